@@ -1,0 +1,81 @@
+import * as z from 'zod';
+
+export const MIN_MAP_ZOOM = 5;
+export const MAX_MAP_ZOOM = 13;
+
+const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+const pinSchema = positionSchema.extend({ id: z.string(), name: z.string() });
+const spotPinSchema = pinSchema.extend({ rating: z.int().min(1).max(5).nullable() });
+const pinReferenceSchema = z.object({ kind: z.enum(['water', 'spot', 'shop']), id: z.string() });
+const insetSchema = z.number().min(0);
+
+const appMessageSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('setAppearance'),
+    theme: z.enum(['dark', 'light']),
+    language: z.enum(['de', 'en']),
+    /** Points covered by native controls. The attribution and `setView` keep clear of them. */
+    insets: z.object({
+      top: insetSchema,
+      right: insetSchema,
+      bottom: insetSchema,
+      left: insetSchema,
+    }),
+  }),
+  z.object({ type: z.literal('setWaters'), waters: z.array(pinSchema) }),
+  z.object({ type: z.literal('setSpots'), spots: z.array(spotPinSchema) }),
+  z.object({ type: z.literal('setShops'), shops: z.array(pinSchema) }),
+  z.object({
+    type: z.literal('setLayerVisibility'),
+    visibility: z.object({ water: z.boolean(), spot: z.boolean(), shop: z.boolean() }),
+  }),
+  z.object({ type: z.literal('setUserPosition'), position: positionSchema.nullable() }),
+  /** The selected pin is never clustered, and the map pans if the insets cover it. */
+  z.object({ type: z.literal('setSelectedPin'), pin: pinReferenceSchema.nullable() }),
+  /** Marks a position that is not saved yet, such as the one in the spot editor. */
+  z.object({ type: z.literal('setDraftPosition'), position: positionSchema.nullable() }),
+  /** Keeps the current zoom if `zoom` is omitted. */
+  z.object({ type: z.literal('setView'), center: positionSchema, zoom: z.number().optional() }),
+  z.object({ type: z.literal('zoomIn') }),
+  z.object({ type: z.literal('zoomOut') }),
+]);
+
+const pageMessageSchema = z.discriminatedUnion('type', [
+  /** Sent after every page load. The page starts empty, so the app sends its whole state again. */
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('pinPressed'), pin: pinReferenceSchema }),
+  z.object({ type: z.literal('mapPressed'), position: positionSchema }),
+  z.object({ type: z.literal('longPressed'), position: positionSchema }),
+  /** `center` is the middle of the area inside the insets. */
+  z.object({ type: z.literal('viewChanged'), center: positionSchema, zoom: z.number() }),
+  z.object({ type: z.literal('tileStatusChanged'), hasMissingTiles: z.boolean() }),
+]);
+
+export type MapPosition = z.infer<typeof positionSchema>;
+export type MapPinReference = z.infer<typeof pinReferenceSchema>;
+export type MapPinKind = MapPinReference['kind'];
+/** A message from the app to the map page. */
+export type MapAppMessage = z.infer<typeof appMessageSchema>;
+/** A message from the map page to the app. */
+export type MapPageMessage = z.infer<typeof pageMessageSchema>;
+
+function parseMessage<Message>(schema: z.ZodType<Message>, json: string): Message | null {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
+/** Returns null if `json` is not a valid message from the app. */
+export function parseMapAppMessage(json: string): MapAppMessage | null {
+  return parseMessage(appMessageSchema, json);
+}
+
+/** Returns null if `json` is not a valid message from the page. */
+export function parseMapPageMessage(json: string): MapPageMessage | null {
+  return parseMessage(pageMessageSchema, json);
+}
