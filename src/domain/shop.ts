@@ -1,0 +1,7 @@
+export interface Shop {
+  placeId: string;
+  name: string;
+  lat: number;
+  lon: number;
+  address: string;
+}

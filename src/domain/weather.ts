@@ -1,0 +1,8 @@
+export interface WeatherReading {
+  tempC: number;
+  pressureHpa: number;
+  pressureTrend3h: number;
+  windKmh: number;
+  windDir: number;
+  cloudPct: number;
+}

@@ -1,0 +1,8 @@
+import fc from 'fast-check';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+fc.configureGlobal({ seed: 20270110 });
