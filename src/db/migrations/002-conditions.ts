@@ -1,0 +1,1 @@
+export const CREATE_CONDITIONS_TABLES: string[] = [];

@@ -1,0 +1,1 @@
+export const CREATE_SHOP_TABLES: string[] = [];

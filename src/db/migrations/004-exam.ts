@@ -1,0 +1,1 @@
+export const CREATE_EXAM_TABLES: string[] = [];

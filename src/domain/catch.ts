@@ -1,0 +1,49 @@
+import { toLocalDateTime, type DateRange, type LocalDateTime, type ZonedTime } from './localTime';
+import type { Jurisdiction } from './region';
+
+export interface Catch {
+  id: string;
+  speciesId: string;
+  /** A name, not a path: iOS moves the data directory on update. */
+  photoFileName: string | null;
+  weightG: number | null;
+  lengthCm: number | null;
+  bait: string | null;
+  /** Can outlive its spot, so that restoring the spot links its catches again. */
+  spotId: string | null;
+  spotName: string | null;
+  lat: number | null;
+  lon: number | null;
+  stateCode: Jurisdiction | null;
+  isKept: boolean | null;
+  caughtAt: string;
+  utcOffsetMinutes: number;
+  scannerConfidence: number | null;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface LoggedCatch extends Catch {
+  isPersonalBest: boolean;
+}
+
+export interface CatchFilter {
+  speciesId?: string;
+  spotId?: string;
+  dateRange?: DateRange;
+}
+
+export interface CatchSummary {
+  catchCount: number;
+  speciesCount: number;
+  maxLengthCm: number | null;
+}
+
+export function getCatchZonedTime({ caughtAt, utcOffsetMinutes }: Catch): ZonedTime {
+  return { instant: caughtAt, utcOffsetMinutes };
+}
+
+/** The time on the angler's watch, whichever time zone the phone is in now. */
+export function getCatchDateTime(record: Catch): LocalDateTime {
+  return toLocalDateTime(getCatchZonedTime(record));
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import type { Language } from './language';
+import { getCatchZonedTime, type Catch } from './catch';
+import { toZonedTime, type ZonedTime } from './localTime';
+import { parseLengthInput, parseWeightInput, type ParsedMeasurement } from './measurementInput';
+import type { StateCode } from './region';
+import type { Spot } from './spot';
+
+export const BAIT_MAX_LENGTH = 60;
+
+/** Resized files in the cache directory that no catch owns yet. */
+export interface PreparedPhoto {
+  photoPath: string;
+  thumbnailPath: string;
+}
+
+export type FormPhoto =
+  { kind: 'stored'; fileName: string } | ({ kind: 'prepared' } & PreparedPhoto);
+
+export type CatchLocation = Pick<Catch, 'spotId' | 'spotName' | 'lat' | 'lon' | 'stateCode'>;
+
+function createMeasurementSchema(parseInput: (input: string) => ParsedMeasurement) {
+  return z.string().transform((input, context) => {
+    const { value, error } = parseInput(input);
+    if (error) {
+      context.addIssue(error);
+    }
+    return value;
+  });
+}
+
+/** Each issue's message is a key of the `catches.errors` strings. */
+export function createCatchFormSchema(getNow: () => Date) {
+  return z.object({
+    speciesId: z.string().min(1, 'speciesMissing'),
+    photo: z.custom<FormPhoto>().nullable(),
+    lengthCm: createMeasurementSchema(parseLengthInput),
+    weightG: createMeasurementSchema(parseWeightInput),
+    bait: z
+      .string()
+      .trim()
+      .max(BAIT_MAX_LENGTH, 'baitTooLong')
+      .transform(bait => bait || null),
+    location: z.custom<CatchLocation>(),
+    time: z
+      .custom<ZonedTime>()
+      .refine(time => Date.parse(time.instant) <= getNow().getTime(), 'timeInFuture'),
+    isKept: z.boolean().nullable(),
+    scannerConfidence: z.number().nullable(),
+  });
+}
+
+type CatchFormSchema = ReturnType<typeof createCatchFormSchema>;
+export type CatchFormInput = z.input<CatchFormSchema>;
+export type CatchFormOutput = z.output<CatchFormSchema>;
+
+export function createEmptyLocation(homeState: StateCode | null): CatchLocation {
+  return { spotId: null, spotName: null, lat: null, lon: null, stateCode: homeState };
+}
+
+export function createSpotLocation({ id, name, lat, lon, stateCode }: Spot): CatchLocation {
+  return { spotId: id, spotName: name, lat, lon, stateCode };
+}
+
+export function createEmptyCatchForm(now: Date, homeState: StateCode | null): CatchFormInput {
+  return {
+    speciesId: '',
+    photo: null,
+    lengthCm: '',
+    weightG: '',
+    bait: '',
+    location: createEmptyLocation(homeState),
+    time: toZonedTime(now),
+    isKept: null,
+    scannerConfidence: null,
+  };
+}
+
+export function createFormFromCatch(record: Catch, language: Language): CatchFormInput {
+  const { spotId, spotName, lat, lon, stateCode, photoFileName } = record;
+  return {
+    speciesId: record.speciesId,
+    photo: photoFileName === null ? null : { kind: 'stored', fileName: photoFileName },
+    lengthCm: String(record.lengthCm ?? '').replace('.', language === 'de' ? ',' : '.'),
+    weightG: String(record.weightG ?? ''),
+    bait: record.bait ?? '',
+    location: { spotId, spotName, lat, lon, stateCode },
+    time: getCatchZonedTime(record),
+    isKept: record.isKept,
+    scannerConfidence: record.scannerConfidence,
+  };
+}

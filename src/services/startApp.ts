@@ -1,0 +1,57 @@
+import { listPhotoFileNames } from '../db/catchRepository';
+import { NewerDatabaseError } from '../db/migrateDatabase';
+import { listRules } from '../db/ruleRepository';
+import { listSpecies } from '../db/speciesRepository';
+import { openUserDatabase } from '../db/userDatabase';
+import { createSpeciesCatalog } from '../domain/speciesCatalog';
+import type { AppServices } from '../platform/appServices';
+import { loadSettingsStore } from '../stores/settingsStore';
+import type { AppRuntime } from './appRuntime';
+import { clearDirectory } from './clearDirectory';
+import { getPhotoDirectory, removeOrphanPhotos } from './photoFiles';
+
+export type StartupResult =
+  | { status: 'ready'; runtime: AppRuntime }
+  | { status: 'failed'; cause: 'newerDatabase' | 'storage'; details: string };
+
+async function createRuntime(services: AppServices): Promise<AppRuntime> {
+  const { files, databases } = services;
+  await files.createDirectory(files.dataDirectory);
+  await files.createDirectory(getPhotoDirectory(files));
+  await clearDirectory(files, files.cacheDirectory);
+
+  const [settings, userDatabase, contentDatabase] = await Promise.all([
+    loadSettingsStore(services.settingsStorage),
+    openUserDatabase(databases),
+    databases.openContentDatabase(),
+  ]);
+  const catalog = createSpeciesCatalog(
+    await listSpecies(contentDatabase),
+    await listRules(contentDatabase),
+  );
+  // Only a database that has opened cleanly can tell which photos are orphans.
+  await removeOrphanPhotos(files, await listPhotoFileNames(userDatabase));
+  return { ...services, settings, userDatabase, contentDatabase, catalog };
+}
+
+/** A failure leaves the user's database and photos untouched. */
+export async function startApp(services: AppServices): Promise<StartupResult> {
+  try {
+    return { status: 'ready', runtime: await createRuntime(services) };
+  } catch (error) {
+    const cause = error instanceof NewerDatabaseError ? 'newerDatabase' : 'storage';
+    return { status: 'failed', cause, details: String(error) };
+  }
+}
+
+/** Lets the user rescue a database that the app cannot open. */
+export async function shareUserDatabase({
+  files,
+  databases,
+  shareSheet,
+}: AppServices): Promise<void> {
+  const copyPath = `${files.cacheDirectory}/uferbuch-user.db`;
+  await files.remove(copyPath);
+  await files.copyFile(databases.userDatabasePath, copyPath);
+  await shareSheet.shareFile(copyPath, 'application/vnd.sqlite3');
+}
