@@ -36,5 +36,5 @@ techniques:
     - Er schnappt beim Aufstieg selten nach kleinen, blinkenden Kunstködern.
     - Er ist sehr empfindlich, löse den Haken deshalb im Wasser und verzichte auf den Kescher.
   en:
-    - On its run upriver it rarely snaps at small, flashing lures.
+    - On its run upriver it very occasionally snaps at small, flashing lures.
     - It is very delicate, so unhook it in the water and do without the net.

@@ -37,6 +37,6 @@ techniques:
     - Lass ihn im Wasser, hebe ihn nie am Schwanz und belasse eine Marke am Fisch.
     - Melde Ort, Länge und Markennummer der Gesellschaft zur Rettung des Störs.
   en:
-    - Released young sturgeon very rarely take a worm on the bottom.
+    - On very rare occasions, a released young sturgeon takes a worm on the bottom.
     - Keep it in the water, never lift it by the tail and leave any tag in place.
     - Report the location, length and tag number to the Society to Save the Sturgeon.
