@@ -155,3 +155,24 @@ questions:
       - Bauchflosse
       - Fettflosse
     explanation: Die unpaare Afterflosse folgt auf den After. Ihre Länge und Randform unterscheiden viele Weißfische.
+  - id: fins-and-skeleton-23
+    text: Wie viele Flossen hat ein Rotauge insgesamt?
+    answer: Sieben
+    distractors:
+      - Fünf
+      - Neun
+    explanation: Zu je zwei Brust- und Bauchflossen kommen eine Rücken-, eine After- und eine Schwanzflosse.
+  - id: fins-and-skeleton-24
+    text: Welchen Vorteil bietet ein schlangenförmiger Körper?
+    answer: Er passt in enge Spalten und Verstecke
+    distractors:
+      - Er erlaubt hohe Sprünge
+      - Er schwebt besser im Freiwasser
+    explanation: Der Aal schlängelt sich durch Steinpackungen, Wurzeln und dichte Pflanzen.
+  - id: fins-and-skeleton-25
+    text: Was schützt bei Knochenfischen die Kiemen?
+    answer: Ein beweglicher, knöcherner Deckel
+    distractors:
+      - Eine Reihe harter Schuppen
+      - Die angelegte Brustflosse
+    explanation: Der Kiemendeckel hilft zugleich, das Atemwasser zu pumpen. Haie und Neunaugen haben stattdessen offene Spalten oder Löcher.

@@ -85,3 +85,24 @@ questions:
       - Arten, die zwischen Meer und Fluss wechseln
       - Arten, die ihren Standplatz nie verlassen
     explanation: Nase und Barbe ziehen oft viele Kilometer zu ihren Laichplätzen. Auch sie brauchen durchgängige Flüsse.
+  - id: growth-13
+    text: Welcher dieser Fische kann am ältesten werden?
+    answer: Karpfen
+    distractors:
+      - Elritze
+      - Bachforelle
+    explanation: Karpfen können über 40 Jahre alt werden. Kleinfische wie die Elritze leben meist nur wenige Jahre.
+  - id: growth-14
+    text: Wann wachsen die meisten heimischen Fische am stärksten?
+    answer: Im Sommerhalbjahr
+    distractors:
+      - Im Winter
+      - Zur Laichzeit
+    explanation: Wärme und reichliche Nahrung fallen dann zusammen. Zur Laichzeit fließt die Energie in Eier und Samen.
+  - id: growth-15
+    text: Was versteht man unter vorgestreckter Brut?
+    answer: Einige Wochen lang aufgezogene Jungfische
+    distractors:
+      - Zu früh geschlüpfte Larven
+      - Auffällig abgemagerte Jungfische
+    explanation: Sie frisst bereits selbst, misst wenige Zentimeter und ist robuster als Dottersackbrut.

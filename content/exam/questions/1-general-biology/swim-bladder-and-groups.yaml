@@ -85,3 +85,38 @@ questions:
       - Salmoniden
       - Perciden
     explanation: Salmoniden sind die Lachsfische, Perciden die Echten Barsche.
+  - id: swim-bladder-and-groups-13
+    text: Wie bezeichnet man strömungsliebende Fischarten?
+    answer: Rheophil
+    distractors:
+      - Stagnophil
+      - Phytophil
+    explanation: Rheophil sind etwa Barbe, Nase und Äsche. Stagnophile Arten bevorzugen stehendes Wasser, phytophile laichen an Pflanzen.
+  - id: swim-bladder-and-groups-14
+    text: Welche Fische fasst man als Weißfische zusammen?
+    answer: Silbrige Karpfenfische wie Rotauge und Ukelei
+    distractors:
+      - Barschartige mit hellem Fleisch
+      - Salmoniden ohne rote Tupfen
+    explanation: Weißfisch ist ein Sammelname der Fischerei und keine eigene Familie.
+  - id: swim-bladder-and-groups-15
+    text: Was bezeichnet der erste Teil eines wissenschaftlichen Namens wie Salmo trutta?
+    answer: Die Gattung
+    distractors:
+      - Die Familie
+      - Die Unterart
+    explanation: Nah verwandte Arten teilen den Gattungsnamen, etwa Forelle (Salmo trutta) und Lachs (Salmo salar).
+  - id: swim-bladder-and-groups-16
+    text: Was kennzeichnet euryhaline Fische wie Aal und Flunder?
+    answer: Sie vertragen stark wechselnde Salzgehalte
+    distractors:
+      - Sie vertragen kein kaltes Wasser
+      - Sie leben ohne Tageslicht
+    explanation: Kiemen und Niere können sich umstellen, sodass diese Fische zwischen Meer und Süßwasser wechseln.
+  - id: swim-bladder-and-groups-17
+    text: Was ist ein Standfisch?
+    answer: Ein Fisch, der einem festen Platz treu bleibt
+    distractors:
+      - Ein Fisch, der nicht mehr wächst
+      - Ein Fisch, der Strömung meidet
+    explanation: Hecht und Bachforelle halten sich oft lange an demselben Unterstand auf.
