@@ -1,0 +1,66 @@
+outline:
+  - [0, 2.6, 2.6]
+  - [2, 0, 4.6]
+  - [8, -4.3, 7.5]
+  - [18, -10.5, 12.3]
+  - [32, -19, 17.6]
+  - [50, -23, 20]
+  - [64, -17, 17.6]
+  - [78, -9.6, 10]
+  - [91, -5.2, 5.2]
+  - [100, -5.2, 5.2]
+colors:
+  - [0, '#37392b']
+  - [0.2, '#68643f']
+  - [0.42, '#a9975c']
+  - [0.68, '#d0bf86']
+  - [1, '#efe6c4']
+sheen: 0.5
+scales: { count: 54, contrast: 0.52 }
+lateralLine:
+  levels: [0.42, 0.56, 0.6, 0.58, 0.52, 0.5]
+eyes:
+  - center: [8.6, -0.3]
+    radius: 2.05
+    iris: '#d6c78c'
+mouth:
+  type: inferior
+  setback: 0.5
+  corner: [4.6, 4.7]
+  lipWidth: 1.1
+  lipColor: '#bba977'
+gills: { type: cover, x: 23 }
+fins:
+  dorsal:
+    base: [54, 66]
+    lengths: [23, 20.2, 13.8, 9.7, 7.4, 6.2]
+    angles: [60, 28]
+    rays: 11
+    colors: ['#55564a', '#484b48']
+  anal:
+    base: [63, 91]
+    lengths: [18, 14, 8.5, 6.3, 5.4, 5, 4.7, 4]
+    angles: [58, 38, 22]
+    rays: 26
+    colors: ['#74715c', '#484b4a']
+  caudal:
+    lengths: [29, 26.1, 18.3, 12.5, 8.7, 13.7, 20.1, 28.7, 31.9]
+    angles: [-32, 32]
+    rays: 19
+    colors: ['#5b5b4c', '#45494a']
+  pectoral:
+    x: 23
+    level: 0.77
+    width: 2.4
+    lengths: [20.9, 22, 18.9, 15, 11, 7.9]
+    angles: [16, 48]
+    rays: 13
+    colors: ['#8b8569', '#5d5f58']
+  pelvic:
+    x: 43
+    level: 0.96
+    width: 3
+    lengths: [15.2, 16, 13.8, 10.9, 8, 5.8]
+    angles: [46, 8]
+    rays: 9
+    colors: ['#8b8569', '#555853']

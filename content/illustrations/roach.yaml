@@ -1,0 +1,65 @@
+outline:
+  - [0, 0.3, 0.3]
+  - [2, -2, 2.5]
+  - [8, -5.6, 5.8]
+  - [18, -10.2, 9.8]
+  - [33, -15, 13.8]
+  - [48, -16.6, 15.3]
+  - [63, -13.2, 13]
+  - [78, -8.2, 8]
+  - [91, -5, 4.9]
+  - [100, -5.1, 5.1]
+colors:
+  - [0, '#2f4242']
+  - [0.2, '#5c7577']
+  - [0.42, '#aebbb8']
+  - [0.68, '#dde0d8']
+  - [1, '#f8f6ee']
+sheen: 0.85
+scales: { count: 42, contrast: 0.58 }
+lateralLine:
+  levels: [0.38, 0.56, 0.61, 0.58, 0.52, 0.5]
+eyes:
+  - center: [8.3, -1.3]
+    radius: 2.5
+    iris: '#dc3a1c'
+mouth:
+  type: terminal
+  corner: [4, 1.7]
+  lipWidth: 0.8
+  lipColor: '#bdb9a6'
+gills: { type: cover, x: 22.5 }
+fins:
+  dorsal:
+    base: [48, 62]
+    lengths: [19, 17.7, 13.3, 10.1, 8.4, 8]
+    angles: [60, 28]
+    rays: 12
+    colors: ['#66706a', '#87705f']
+  anal:
+    base: [71, 84]
+    lengths: [14, 13, 9.8, 7.4, 6.2, 5.9]
+    angles: [56, 20]
+    rays: 12
+    colors: ['#dfb08a', '#dc5e2c']
+  caudal:
+    lengths: [26, 25, 19.2, 13.8, 9.9, 13.8, 19.2, 25, 26]
+    angles: [-31, 31]
+    rays: 19
+    colors: ['#6b726b', '#9a6650']
+  pectoral:
+    x: 22.5
+    level: 0.76
+    width: 2.4
+    lengths: [15.2, 16, 13.8, 10.9, 8, 5.8]
+    angles: [12, 52]
+    rays: 13
+    colors: ['#d3bb9c', '#d2865a']
+  pelvic:
+    x: 47.5
+    level: 0.96
+    width: 3
+    lengths: [14.7, 15.5, 13.3, 10.5, 7.8, 5.6]
+    angles: [46, 8]
+    rays: 9
+    colors: ['#e5b48a', '#e05e28']

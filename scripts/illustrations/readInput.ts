@@ -1,0 +1,40 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { parseDocument } from 'yaml';
+import { z } from 'zod';
+
+import { MAXIMUM_MARKER_COUNT } from './markers/drawMarkers';
+import { type Anchor, anchorSchema, type Drawing, drawingSchema } from './schema/drawingSchema';
+
+export interface IllustrationInput {
+  speciesId: string;
+  drawing: Drawing;
+  /** Marker n points at the nth anchor. */
+  anchors: Anchor[];
+}
+
+const speciesSchema = z.object({
+  features: z.array(z.object({ anchor: anchorSchema })).max(MAXIMUM_MARKER_COUNT),
+});
+
+function readYamlFile<T>(filePath: string, schema: z.ZodType<T>): T {
+  const document = parseDocument(readFileSync(filePath, 'utf8'));
+  const [syntaxError] = document.errors;
+  if (syntaxError) throw new Error(`${filePath}: ${syntaxError.message}`);
+  const result = schema.safeParse(document.toJS());
+  if (result.success) return result.data;
+  const messages = result.error.issues.map(
+    issue => `${filePath}: ${z.core.toDotPath(issue.path) || '(root)'}: ${issue.message}`,
+  );
+  throw new Error(messages.join('\n'));
+}
+
+export function readInput(contentDirectory: string, speciesId: string): IllustrationInput {
+  const getFilePath = (directory: string) =>
+    path.join(contentDirectory, directory, `${speciesId}.yaml`);
+  const drawing = readYamlFile(getFilePath('illustrations'), drawingSchema);
+  if (!existsSync(getFilePath('species'))) return { speciesId, drawing, anchors: [] };
+  const { features } = readYamlFile(getFilePath('species'), speciesSchema);
+  return { speciesId, drawing, anchors: features.map(feature => feature.anchor) };
+}
