@@ -48,7 +48,7 @@ questions:
     answer: An weißen Pünktchen auf Haut und Flossen
     distractors:
       - An schwarzen Knoten in Leber und Niere
-      - An blutigen Geschwüren rund um den After
+      - An blutigen Geschwüren am After
     explanation: Erreger ist das Wimpertierchen Ichthyophthirius, das sich bei dichtem Besatz schnell ausbreitet.
   - id: diseases-08
     text: Welche Fische sind von der Drehkrankheit besonders betroffen?
@@ -75,8 +75,8 @@ questions:
     text: Welche Anzeichen sprechen für die Frühjahrsvirämie der Karpfen?
     answer: Aufgetriebener Bauch und Hautblutungen
     distractors:
-      - Helle, harte Knötchen an Kopf und Rücken
-      - Verkürzte Kiemendeckel und krummer Rücken
+      - Harte Knötchen an Kopf und Rücken
+      - Kurze Kiemendeckel und krummer Rücken
     explanation: Die Viruskrankheit wurde früher zur Bauchwassersucht gezählt und bricht bei steigender Wassertemperatur aus.
   - id: diseases-12
     text: Welche Art erkrankt am Koi-Herpesvirus?
@@ -117,7 +117,7 @@ questions:
     text: Wie sieht ein Befall mit dem Kiemenkrebs Ergasilus aus?
     answer: Helle Pünktchen auf den Kiemenblättchen
     distractors:
-      - Lange weiße Bänder hinter dem Kiemendeckel
+      - Weiße Bänder hinter dem Kiemendeckel
       - Grüner Flaum auf den Kiemendeckeln
     explanation: Besonders Schleien sind betroffen und magern bei starkem Befall ab.
   - id: diseases-18
@@ -194,8 +194,8 @@ questions:
     text: Was verursacht die Schwarzfleckenkrankheit der Weißfische?
     answer: Eingekapselte Saugwurmlarven
     distractors:
-      - Ablagerungen von Schwermetallen
-      - Zu starke Sonneneinstrahlung
+      - Abgelagerte Schwermetalle
+      - Starke Sonneneinstrahlung
     explanation: Die Haut lagert um jede Larve dunklen Farbstoff ab. Endwirte sind fischfressende Vögel wie der Reiher.
   - id: diseases-29
     text: Was zeigt der Augendrehreflex an?

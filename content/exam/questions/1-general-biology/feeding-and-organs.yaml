@@ -26,8 +26,8 @@ questions:
     text: Wozu dient das vorstülpbare Rüsselmaul von Brachse und Karpfen?
     answer: Zum Einsaugen von Bodentieren
     distractors:
-      - Zum Festsaugen in der Strömung
-      - Zum Abschaben harter Algenbeläge
+      - Zum Festsaugen an Steinen
+      - Zum Abschaben von Algen
     explanation: Die Fische saugen Schlamm ein, behalten Larven und Würmer und spucken den Rest aus.
   - id: feeding-and-organs-05
     text: Welche Fische zerkleinern ihre Nahrung mit Schlundzähnen?
@@ -41,7 +41,7 @@ questions:
     answer: Auf dem umgebildeten fünften Kiemenbogen
     distractors:
       - Auf dem vorderen Rand des Unterkiefers
-      - Auf der Innenseite der beiden Kiemendeckel
+      - Auf der Innenseite der Kiemendeckel
     explanation: Die Schlundknochen liegen hinter den Kiemen. Ihre Zähne arbeiten gegen eine Kauplatte am Schädel.
   - id: feeding-and-organs-07
     text: Wozu dienen die spitzen Zähne der Raubfische?
@@ -110,7 +110,7 @@ questions:
     text: Woran erkennt man beim Ausnehmen die Gallenblase?
     answer: Als grünliches Bläschen an der Leber
     distractors:
-      - Als silbrigen Sack unter dem Rückgrat
+      - Als silbrigen Sack am Rückgrat
       - Als dunkelroten Knoten am Enddarm
     explanation: Sie sollte unverletzt bleiben, denn auslaufende Galle macht das Fleisch bitter.
   - id: feeding-and-organs-17
@@ -131,8 +131,8 @@ questions:
     text: Welche Aufgabe hat die Niere eines Süßwasserfisches?
     answer: Überschüssiges Wasser ausscheiden
     distractors:
-      - Verdauungssäfte für den Darm bilden
-      - Gas für die Schwimmblase erzeugen
+      - Verdauungssäfte bilden
+      - Gas für die Schwimmblase bilden
     explanation: Ständig dringt Wasser in den salzreicheren Körper ein. Die Niere gibt es als stark verdünnten Harn ab.
   - id: feeding-and-organs-20
     text: Warum müssen Knochenfische im Meer trinken?
@@ -174,7 +174,7 @@ questions:
     answer: Von wirbellosen Kleintieren
     distractors:
       - Von Schilf und Seerosen
-      - Von Fröschen und Jungfischen
+      - Von Fröschen und Fischen
     explanation: Friedfische fressen vor allem Insektenlarven, Würmer, Schnecken und Plankton. Reine Pflanzenfresser sind selten.
   - id: feeding-and-organs-26
     text: Was ist Anflugnahrung?
@@ -222,7 +222,7 @@ questions:
     text: Was versteht man unter Gründeln?
     answer: Das Durchwühlen des Bodens nach Futter
     distractors:
-      - Das reglose Überwintern in tiefen Mulden
+      - Das Überwintern in tiefen Mulden
       - Das Scheuern des Körpers an Steinen
     explanation: Gründelnde Karpfen, Schleien und Brachsen verraten sich durch Blasen und Schlammwolken.
   - id: feeding-and-organs-33

@@ -96,8 +96,8 @@ questions:
     text: Was sind Gräten im engeren Sinn?
     answer: Verknöchertes Bindegewebe zwischen den Muskeln
     distractors:
-      - Knorpelige Fortsätze an den einzelnen Wirbeln
-      - In den Rumpf eingewachsene Strahlen der Flossen
+      - Knorpelige Fortsätze an den Wirbeln
+      - In den Rumpf gewachsene Flossenstrahlen
     explanation: Zwischenmuskelgräten sind nicht mit der Wirbelsäule verwachsen und oft wie ein Y gegabelt.
   - id: fins-and-skeleton-15
     text: Welche Fische haben besonders viele Zwischenmuskelgräten?

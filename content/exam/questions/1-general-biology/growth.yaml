@@ -27,8 +27,8 @@ questions:
     answer: Das Verhältnis von Gewicht zu Länge
     distractors:
       - Das Verhältnis von Eizahl zu Alter
-      - Das Verhältnis von Futter zu Zuwachs
-    explanation: "Er zeigt den Ernährungszustand: Gewicht in Gramm mal 100, geteilt durch die dritte Potenz der Länge in Zentimetern."
+      - Den Futterbedarf je Kilogramm
+    explanation: 'Er zeigt den Ernährungszustand: Gewicht in Gramm mal 100, geteilt durch die dritte Potenz der Länge in Zentimetern.'
   - id: growth-05
     text: Was frisst die Brut fast aller Fischarten zuerst?
     answer: Kleines Plankton
@@ -69,7 +69,7 @@ questions:
     answer: Sie legen mehr und oft größere Eier
     distractors:
       - Sie laichen zu jeder Jahreszeit ab
-      - Sie bewachen die Brut anderer Fische
+      - Sie bewachen fremde Brut
     explanation: Die Eizahl steigt mit dem Körpergewicht, und aus größeren Eiern schlüpft kräftigere Brut.
   - id: growth-11
     text: Welchen Vorteil hat das Leben im Schwarm für Jungfische?

@@ -33,7 +33,7 @@ questions:
     text: Was gibt man in der Fischzucht in Tagesgraden an?
     answer: Die Entwicklungsdauer der Eier
     distractors:
-      - Die tägliche Erwärmung des Teichs
+      - Die Erwärmung des Teichs
       - Den Längenzuwachs der Brut
     explanation: Tagesgrade sind die Zahl der Tage mal die mittlere Wassertemperatur. Karpfeneier brauchen etwa 60 bis 90, Bachforelleneier über 400.
   - id: reproduction-06
@@ -42,7 +42,7 @@ questions:
     distractors:
       - Nach 32 Tagen
       - Nach 80 Tagen
-    explanation: "Man teilt die Tagesgrade durch die Wassertemperatur: 400 geteilt durch 8 ergibt 50 Tage."
+    explanation: 'Man teilt die Tagesgrade durch die Wassertemperatur: 400 geteilt durch 8 ergibt 50 Tage.'
   - id: reproduction-07
     text: Wie wirkt sich kälteres Wasser auf befruchtete Fischeier aus?
     answer: Die Brut schlüpft später
@@ -61,15 +61,15 @@ questions:
     text: Was kennzeichnet das Augenpunktstadium?
     answer: Die Augen des Embryos scheinen durch die Eihülle
     distractors:
-      - Die Larve trägt einen dunklen Fleck am Schwanzstiel
-      - Das Ei ist abgestorben und von Pilzen befallen
+      - Die Larve trägt einen Fleck am Schwanzstiel
+      - Das Ei ist abgestorben und verpilzt
     explanation: Im Augenpunktstadium sind Salmonideneier recht unempfindlich gegen Stöße und lassen sich transportieren.
   - id: reproduction-10
     text: Was ist Laichausschlag?
     answer: Körnige Hautknötchen zur Paarungszeit
     distractors:
       - Ein Pilzbefall der abgelegten Eier
-      - Eine Hautentzündung nach dem Ablaichen
+      - Eine Entzündung nach dem Ablaichen
     explanation: Die hellen, verhornten Knötchen sind keine Krankheit. Sie verschwinden nach der Laichzeit wieder.
   - id: reproduction-11
     text: Bei welchen Fischen ist Laichausschlag besonders auffällig?
@@ -89,8 +89,8 @@ questions:
     text: Was versteht man unter dem Hochzeitskleid eines Fisches?
     answer: Eine kräftige Färbung zur Laichzeit
     distractors:
-      - Eine Gallerthülle um die reifen Eier
-      - Den Silberglanz vor der Abwanderung
+      - Eine Gallerthülle um die Eier
+      - Den Silberglanz der Jungfische
     explanation: Besonders bunt werden die Männchen von Stichling, Bitterling, Elritze und Saibling.
   - id: reproduction-14
     text: Welche Gruppe besteht nur aus Herbst- und Winterlaichern?
@@ -138,8 +138,8 @@ questions:
     text: Warum schadet Feinschlamm den Eiern von Kieslaichern?
     answer: Er unterbindet die Sauerstoffzufuhr
     distractors:
-      - Er macht sie für Räuber gut sichtbar
-      - Er lässt die Brut zu früh schlüpfen
+      - Er macht sie für Räuber sichtbar
+      - Er lässt die Brut zu früh reifen
     explanation: Schlamm verstopft das Lückensystem im Kies. Ohne frisches Wasser ersticken Eier und Larven.
   - id: reproduction-21
     text: Wie legt ein Forellenweibchen seine Laichgrube an?
@@ -157,10 +157,10 @@ questions:
     explanation: Ein Karpfen bildet etwa 100.000 bis 200.000 Eier je Kilogramm, ein Hecht einige Zehntausend.
   - id: reproduction-23
     text: Wie viele Eier bildet eine Forelle ungefähr je Kilogramm Körpergewicht?
-    answer: "2.000"
+    answer: '2.000'
     distractors:
-      - "20.000"
-      - "200.000"
+      - '20.000'
+      - '200.000'
     explanation: Forellen legen wenige, aber dotterreiche Eier, die im Kies gut geschützt sind.
   - id: reproduction-24
     text: Welcher dieser Fische hat die größten Eier?
@@ -195,14 +195,14 @@ questions:
     answer: Wassertemperatur und Tageslänge
     distractors:
       - Luftdruck und Windrichtung
-      - Wasserhärte und Nährstoffgehalt
+      - Wasserhärte und Nährstoffe
     explanation: Licht und Temperatur regeln über Hormone die Reifung. Nach einem kalten Frühjahr laichen viele Arten später.
   - id: reproduction-29
     text: Was ist ein Portionslaicher?
     answer: Ein Fisch, der in mehreren Schüben ablaicht
     distractors:
-      - Ein Fisch, der nur jedes zweite Jahr ablaicht
-      - Ein Fisch, der seine Eier im Maul ausbrütet
+      - Ein Fisch, der jedes zweite Jahr ablaicht
+      - Ein Fisch, der Eier im Maul ausbrütet
     explanation: Schleie und Karausche laichen über Wochen verteilt. So geht bei einem Wettersturz nicht der ganze Nachwuchs verloren.
   - id: reproduction-30
     text: Was geschieht beim Abstreifen von Laichfischen?

@@ -13,7 +13,7 @@ questions:
     answer: An einer Reihe durchbohrter Schuppen
     distractors:
       - An einer Reihe kleiner Bartfäden
-      - An einer Kante aus verhornten Knötchen
+      - An einer Kante aus Hornknötchen
     explanation: Durch die Poren steht ein Kanal mit Sinneszellen mit dem Wasser in Verbindung.
   - id: senses-03
     text: Womit weicht ein Fisch auch im Dunkeln Hindernissen aus?
@@ -27,7 +27,7 @@ questions:
     answer: Erschütterungen übertragen sich ins Wasser
     distractors:
       - Der Luftdruck über dem Wasser steigt an
-      - Der Sauerstoffgehalt am Ufer sinkt kurz ab
+      - Der Sauerstoffgehalt am Ufer sinkt
     explanation: Trittschall gelangt über den Boden ins Wasser. Gespräche werden dagegen an der Oberfläche weitgehend zurückgeworfen.
   - id: senses-05
     text: Wozu dienen Barteln?
@@ -40,8 +40,8 @@ questions:
     text: Wo können bei Fischen Geschmacksknospen sitzen?
     answer: Im Maul und auf der Körperhaut
     distractors:
-      - Nur auf der Spitze der Zunge
-      - In den Bogengängen des Innenohrs
+      - Nur auf der Zungenspitze
+      - In den Gängen des Innenohrs
     explanation: Viele Fische schmecken auch mit Lippen, Barteln und Flossen und prüfen so Nahrung vor dem Aufnehmen.
   - id: senses-07
     text: Wozu dienen die Nasenöffnungen der Knochenfische?
@@ -138,7 +138,7 @@ questions:
     text: Warum kann ein Fisch auch Personen sehen, die etwas vom Ufer entfernt stehen?
     answer: Licht wird an der Oberfläche gebrochen
     distractors:
-      - Wasser vergrößert wie eine starke Lupe
+      - Wasser vergrößert wie eine Lupe
       - Seine Augen erfassen Wärmestrahlung
     explanation: Durch die Brechung sieht er die Außenwelt in einem runden Fenster. Wer sich duckt, fällt weniger auf.
   - id: senses-21
@@ -188,7 +188,7 @@ questions:
     answer: Im Schädel dicht hinter den Augen
     distractors:
       - Im Nacken unter der Rückenflosse
-      - In der Schnauze vor den Nasengruben
+      - In der Spitze der Schnauze
     explanation: Deshalb zielt der Betäubungsschlag auf die Oberseite des Kopfes kurz hinter den Augen.
   - id: senses-28
     text: Wo verläuft das Rückenmark?
@@ -208,8 +208,8 @@ questions:
     text: Können Fische aus Erfahrung lernen?
     answer: Ja, sie merken sich Futterplätze und Gefahren
     distractors:
-      - Ja, aber nur für die Dauer weniger Sekunden
-      - Nein, ihr Verhalten ist vollständig angeboren
+      - Ja, aber nur für wenige Sekunden
+      - Nein, ihr Verhalten ist rein angeboren
     explanation: Karpfen meiden zum Beispiel einen Köder oft noch Monate, nachdem sie damit gehakt wurden.
   - id: senses-31
     text: Wie breitet sich Schall im Wasser im Vergleich zur Luft aus?

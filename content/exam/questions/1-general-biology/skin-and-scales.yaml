@@ -40,8 +40,8 @@ questions:
     text: Warum fühlt sich ein Fisch mit Kammschuppen rau an?
     answer: Der Hinterrand der Schuppen ist gezähnt
     distractors:
-      - Die Schuppen stehen senkrecht in der Haut
-      - Zwischen den Schuppen lagert sich Kalk ab
+      - Die Schuppen stehen senkrecht ab
+      - Auf den Schuppen lagert sich Kalk ab
     explanation: Die feinen Zähnchen spürt man, wenn man vom Schwanz zum Kopf streicht.
   - id: skin-and-scales-07
     text: Welche Schuppenform haben Karpfenfische?
@@ -117,8 +117,8 @@ questions:
     text: Warum ist die Färbung allein ein unsicheres Bestimmungsmerkmal?
     answer: Sie wechselt mit Gewässer, Alter und Jahreszeit
     distractors:
-      - Sie ist bei allen Arten einer Familie dieselbe
-      - Sie lässt sich nur unter Wasser richtig erkennen
+      - Sie ist bei allen Arten einer Familie gleich
+      - Sie lässt sich nur unter Wasser erkennen
     explanation: Verlässlicher sind Flossenstellung, Maul, Barteln und Schuppenzahl.
   - id: skin-and-scales-18
     text: Welche Folge hat eine beschädigte Schleimhaut häufig?
@@ -146,7 +146,7 @@ questions:
     answer: Dunkle Querflecken auf den Flanken
     distractors:
       - Weiße Pilzstellen an den Flossen
-      - Rote Reste des Dottersacks am Bauch
+      - Rote Dotterreste am Bauch
     explanation: Die Flecken tarnen junge Forellen und Lachse über dem Kiesgrund und verblassen später.
   - id: skin-and-scales-22
     text: Welcher Fisch deckt einen großen Teil seines Sauerstoffbedarfs über die Haut?

@@ -47,7 +47,7 @@ questions:
     text: Wie füllen viele Fischlarven erstmals ihre Schwimmblase?
     answer: Sie schlucken Luft an der Oberfläche
     distractors:
-      - Sie nehmen Gas aus dem Dottersack auf
+      - Sie nutzen Gas aus dem Dottersack
       - Sie saugen Faulgas aus dem Schlamm
     explanation: Die Luft gelangt durch den Luftgang in die Blase. Erst danach können sie frei schweben.
   - id: swim-bladder-and-groups-08

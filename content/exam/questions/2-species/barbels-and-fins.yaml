@@ -146,7 +146,7 @@ questions:
     answer: Ihre Bauchflossen sind verwachsen
     distractors:
       - Sie haben eine Fettflosse
-      - Sie tragen Barteln am Maul
+      - Sie tragen Barteln in den Maulwinkeln
     explanation: Bei Grundeln bilden die Bauchflossen eine Saugscheibe. Die heimische Groppe hat zwei getrennte Bauchflossen.
   - id: barbels-and-fins-22
     text: Wo trägt der Flussbarsch einen auffälligen schwarzen Fleck?
@@ -174,7 +174,7 @@ questions:
     answer: Am weißen Vorderrand der unteren Flossen
     distractors:
       - An der fehlenden Fettflosse
-      - An den großen, dunkel gerandeten Schuppen
+      - An den großen, auffallend dunkel gerandeten Schuppen
     explanation: Brust-, Bauch- und Afterflosse sind hell gesäumt. Beim Bachsaibling folgt auf das Weiß ein schwarzer Streifen.
   - id: barbels-and-fins-26
     text: Welcher dieser Karpfenfische hat die längste Afterflosse?
@@ -197,3 +197,31 @@ questions:
       - Huchen
       - Zander
     explanation: Wie alle Karpfenfische hat der Rapfen eine einzige Rückenflosse.
+  - id: barbels-and-fins-29
+    text: Wie viele Barteln hat die Bachschmerle?
+    answer: Sechs
+    distractors:
+      - Zwei
+      - Zehn
+    explanation: Alle sechs sitzen am Oberkiefer. Der ähnlich gefärbte Gründling hat nur zwei.
+  - id: barbels-and-fins-30
+    text: Welche Farbe haben Bauch- und Afterflosse des Flussbarsches?
+    answer: Rötlich
+    distractors:
+      - Tiefschwarz
+      - Blaugrau
+    explanation: Beim Zander sind diese Flossen blass. Auch die Schwanzflosse des Barsches ist unten oft rot.
+  - id: barbels-and-fins-31
+    text: Welcher Karpfenfisch hat eine lange Rückenflosse und eine kurze Afterflosse?
+    answer: Giebel
+    distractors:
+      - Güster
+      - Zährte
+    explanation: Eine lange Rückenflosse haben Karpfen, Karausche und Giebel. Bei Güster und Zährte ist die Afterflosse lang.
+  - id: barbels-and-fins-32
+    text: Bei welchem Fisch sitzen die Bauchflossen an der Kehle?
+    answer: Quappe
+    distractors:
+      - Schleie
+      - Huchen
+    explanation: Ihre schmalen Bauchflossen stehen noch vor den Brustflossen, wie bei den Dorschen.

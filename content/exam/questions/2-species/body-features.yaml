@@ -211,3 +211,24 @@ questions:
       - Flussbarsch
       - Sonnenbarsch
     explanation: Die Gruben gehören zum Seitenliniensystem und helfen ihm, Beute im Dunkeln zu orten.
+  - id: body-features-31
+    text: Welcher Knochen hilft mit seiner Bezahnung, Forellen und Saiblinge zu unterscheiden?
+    answer: Pflugscharbein
+    distractors:
+      - Schlundknochen
+      - Kiemendeckel
+    explanation: Bei Forellen trägt auch der Stiel dieses Gaumenknochens Zähne, bei Saiblingen nur die vordere Platte.
+  - id: body-features-32
+    text: Welcher Fisch trägt meist sechs bis neun dunkle Querbinden?
+    answer: Flussbarsch
+    distractors:
+      - Schrätzer
+      - Schlammpeitzger
+    explanation: Die Binden tarnen ihn zwischen Pflanzen. Schrätzer und Schlammpeitzger sind längs gestreift.
+  - id: body-features-33
+    text: Welche Karpfenform ist fast oder ganz schuppenlos?
+    answer: Lederkarpfen
+    distractors:
+      - Zeilkarpfen
+      - Wildkarpfen
+    explanation: Er heißt auch Nacktkarpfen. Schuppenarme Formen wurden gezüchtet, weil sie sich leichter zubereiten lassen.

@@ -103,7 +103,7 @@ questions:
     text: Wie ernähren sich Muscheln?
     answer: Sie filtern Schwebstoffe aus dem Wasser
     distractors:
-      - Sie raspeln Algen von Steinen
+      - Sie raspeln Algenbeläge von Steinen und Holz
       - Sie saugen an Pflanzenwurzeln
     explanation: Eine Großmuschel filtert täglich viele Liter und trägt so zur Klärung des Wassers bei.
   - id: crayfish-and-mussels-16
@@ -148,3 +148,24 @@ questions:
       - Aal, Wels und Neunauge
       - Karpfen, Schleie und Giebel
     explanation: Ohne diese Bachfische kann sich die vom Aussterben bedrohte Muschel kaum fortpflanzen.
+  - id: crayfish-and-mussels-22
+    text: Welcher eingeschleppte Krebs vermehrt sich ohne Männchen?
+    answer: Marmorkrebs
+    distractors:
+      - Signalkrebs
+      - Kamberkrebs
+    explanation: Ein einziges ausgesetztes Aquarientier kann deshalb einen ganzen Bestand gründen.
+  - id: crayfish-and-mussels-23
+    text: Welcher heimische Flusskrebs wird am größten?
+    answer: Edelkrebs
+    distractors:
+      - Steinkrebs
+      - Dohlenkrebs
+    explanation: Männchen erreichen ohne Scheren etwa 18 cm. Er bewohnt sommerwarme Bäche und Seen mit Uferhöhlen.
+  - id: crayfish-and-mussels-24
+    text: Was geschieht, wenn ein Flusskrebs eine Schere verliert?
+    answer: Sie wächst bei Häutungen nach
+    distractors:
+      - Er verhungert in wenigen Tagen
+      - Ein Laufbein ersetzt sie
+    explanation: Die neue Schere ist anfangs klein und wird mit jeder Häutung größer.

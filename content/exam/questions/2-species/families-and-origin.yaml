@@ -89,7 +89,7 @@ questions:
     text: Was ist eine Tigerforelle?
     answer: Eine Kreuzung aus Bachforelle und Bachsaibling
     distractors:
-      - Eine Meerforelle im dunklen Laichkleid
+      - Eine Kreuzung aus Meerforelle und Regenbogenforelle
       - Eine gestreifte Zuchtform der Äsche
     explanation: Die auffällig gemusterten Mischlinge sind unfruchtbar.
   - id: families-and-origin-14
@@ -141,3 +141,52 @@ questions:
       - Gründling
       - Groppe
     explanation: Auch Schlammpeitzger und Bachschmerle zählen dazu. Alle haben mindestens sechs Barteln.
+  - id: families-and-origin-21
+    text: Zu welcher Gruppe gehört der Maifisch?
+    answer: Heringsartige
+    distractors:
+      - Karpfenartige
+      - Lachsartige
+    explanation: Er lebt im Meer von Plankton und steigt im Frühjahr zum Laichen in große Flüsse auf.
+  - id: families-and-origin-22
+    text: Welcher Name bezeichnet denselben Fisch wie Blei?
+    answer: Brachse
+    distractors:
+      - Plötze
+      - Rotfeder
+    explanation: Die Brachse heißt auch Brassen. Plötze ist ein Name des Rotauges.
+  - id: families-and-origin-23
+    text: Welcher Fisch wird auch Schill genannt?
+    answer: Zander
+    distractors:
+      - Rapfen
+      - Schleie
+    explanation: Der Name ist im Donauraum verbreitet. Nicht zu verwechseln ist er mit dem Schied, dem Rapfen.
+  - id: families-and-origin-24
+    text: Was ist ein Grashecht?
+    answer: Ein junger, grünlicher Hecht
+    distractors:
+      - Ein pflanzenfressender Hecht
+      - Eine Kreuzung mit dem Zander
+    explanation: Junge Hechte leben im Kraut der Uferzone und sind dort durch ihre hellgrüne Farbe getarnt.
+  - id: families-and-origin-25
+    text: Wie heißt die ins Meer wandernde Form der Regenbogenforelle?
+    answer: Steelhead
+    distractors:
+      - Meerforelle
+      - Königslachs
+    explanation: Die Meerforelle ist dagegen die Wanderform der europäischen Forelle.
+  - id: families-and-origin-26
+    text: Welcher Kleinfisch wurde mit Besatzfischen aus Ostasien eingeschleppt?
+    answer: Blaubandbärbling
+    distractors:
+      - Dreistachliger Stichling
+      - Moderlieschen
+    explanation: Er vermehrt sich rasch, frisst Laich und konkurriert mit heimischen Kleinfischen.
+  - id: families-and-origin-27
+    text: Welche Art gilt weltweit als vom Aussterben bedroht?
+    answer: Europäischer Aal
+    distractors:
+      - Europäischer Wels
+      - Flussbarsch
+    explanation: Seit etwa 1980 ist die Zahl der ankommenden Glasaale auf einen Bruchteil gesunken.

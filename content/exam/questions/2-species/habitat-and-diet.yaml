@@ -239,3 +239,10 @@ questions:
       - Huchen
       - Regenbogenforelle
     explanation: Er verträgt niedrige pH-Werte und Kälte und wurde deshalb früher in versauerte Bäche gesetzt.
+  - id: habitat-and-diet-35
+    text: Welcher kleine Bodenfisch frisst viel Fischlaich und lebt in Unterläufen großer Flüsse?
+    answer: Kaulbarsch
+    distractors:
+      - Schneider
+      - Strömer
+    explanation: Der Kaulbarsch verträgt auch Brackwasser und wird selten länger als 20 cm.

@@ -76,7 +76,7 @@ questions:
     answer: Viele schwarze Punkte auf der Schwanzflosse
     distractors:
       - Rote, hell umrandete Tupfen an den Flanken
-      - Das Fehlen einer Fettflosse
+      - Das Fehlen einer Fettflosse vor der Schwanzflosse
     explanation: Die Regenbogenforelle hat keine roten Tupfen, dafür ein rosa schillerndes Längsband.
   - id: look-alikes-12
     text: Welche Zähne hat der Zander, der Flussbarsch aber nicht?
@@ -132,7 +132,7 @@ questions:
     answer: Sein Rücken ist nicht marmoriert
     distractors:
       - Ihm fehlt die Fettflosse
-      - Er trägt schwarze Tupfen
+      - Er trägt schwarze Tupfen an den Flanken
     explanation: Die wurmartige Zeichnung auf Rücken und Rückenflosse hat nur der Bachsaibling.
   - id: look-alikes-20
     text: Was unterscheidet ein Neunauge vom Aal?
@@ -169,3 +169,45 @@ questions:
       - Große Schuppen und ein vorstehender Oberkiefer
       - Spitze Zähne und eine zweite Rückenflosse
     explanation: Eine Verdickung am Unterkiefer des Rapfens greift in eine Kerbe des Oberkiefers.
+  - id: look-alikes-25
+    text: Welcher Fisch hat eine Maulspalte, die bis hinter das Auge reicht?
+    answer: Bachforelle
+    distractors:
+      - Äsche
+      - Blaufelchen
+    explanation: Forellen packen auch größere Beute. Äsche und Felchen haben ein kleines, enges Maul.
+  - id: look-alikes-26
+    text: Welcher Fisch mit Fettflosse hat deutlich größere Schuppen als eine Forelle?
+    answer: Äsche
+    distractors:
+      - Seesaibling
+      - Bachsaibling
+    explanation: Äschen und Renken sind recht groß beschuppt. Saiblinge haben besonders kleine Schuppen.
+  - id: look-alikes-27
+    text: Welche Art hat helle Tupfen auf dunklerem Grund?
+    answer: Seesaibling
+    distractors:
+      - Meerforelle
+      - Huchen
+    explanation: Helle Tupfen sind typisch für Saiblinge. Forellen, Lachs und Huchen tragen dunkle Flecken auf hellerem Grund.
+  - id: look-alikes-28
+    text: Welcher Weißfisch färbt sich zur Laichzeit oben schwarz und unten orange?
+    answer: Zährte
+    distractors:
+      - Ukelei
+      - Güster
+    explanation: Von diesem dunklen Laichkleid kommt ihr zweiter Name Rußnase.
+  - id: look-alikes-29
+    text: Welcher Karpfenfisch hat einen sehr großen Kopf und dunkel gewölkte Flanken?
+    answer: Marmorkarpfen
+    distractors:
+      - Spiegelkarpfen
+      - Graskarpfen
+    explanation: Der nah verwandte Silberkarpfen ist einfarbig silbrig. Beide filtern Plankton.
+  - id: look-alikes-30
+    text: Welche Maulstellung hat der Huchen?
+    answer: Endständig
+    distractors:
+      - Unterständig
+      - Steil oberständig
+    explanation: Sein Maul ist weit gespalten und kräftig bezahnt, wie es zu einem Fischjäger passt.

@@ -75,7 +75,7 @@ questions:
     text: Wie unterscheidet man die Flunder von der Scholle?
     answer: An rauen Hautwarzen entlang der Seitenlinie
     distractors:
-      - An einer Bartel unter dem Maul
+      - An einer kurzen Bartel unterhalb des Unterkiefers
       - An einer Fettflosse vor dem Schwanz
     explanation: Die Scholle fühlt sich glatt an. Rötliche Flecken können beide Arten tragen.
   - id: marine-fish-12
@@ -155,3 +155,24 @@ questions:
       - Sprotte
       - Stint
     explanation: Sandaale oder Tobiasfische sind eine wichtige Nahrung für Dorsch und Meerforelle.
+  - id: marine-fish-23
+    text: Welcher Plattfisch steigt weit in Flüsse auf, laicht aber im Meer?
+    answer: Flunder
+    distractors:
+      - Scholle
+      - Kliesche
+    explanation: Vor allem junge Flundern leben im Brack- und Süßwasser der Unterläufe.
+  - id: marine-fish-24
+    text: Wann laicht der Dorsch der westlichen Ostsee hauptsächlich?
+    answer: Februar bis April
+    distractors:
+      - Juli bis September
+      - Oktober bis Dezember
+    explanation: Die Laichfische sammeln sich dann in den tieferen, salzreichen Becken.
+  - id: marine-fish-25
+    text: Welcher Meeresfisch hat zwei Rückenflossen, von denen die erste Stacheln trägt?
+    answer: Wolfsbarsch
+    distractors:
+      - Hornhecht
+      - Schellfisch
+    explanation: Der silbrige Räuber jagt im Sommer auch an der deutschen Nordseeküste.

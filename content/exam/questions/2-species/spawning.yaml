@@ -225,3 +225,24 @@ questions:
       - Seine Larven brauchen salziges Wasser
       - Seine Eier brauchen eiskalte Quellbäche
     explanation: Die Eier entwickeln sich treibend bei etwa 20 °C und mehr. Die Bestände stammen aus Besatz.
+  - id: spawning-33
+    text: Wann laicht der Flussbarsch?
+    answer: März bis Juni
+    distractors:
+      - Juli bis September
+      - November bis Januar
+    explanation: Er beginnt bei etwa 7 bis 8 °C, meist kurz nach dem Hecht, und betreibt keine Brutpflege.
+  - id: spawning-34
+    text: In welcher Jahreszeit laicht der Bachsaibling?
+    answer: Im Herbst und Winter
+    distractors:
+      - Im späten Frühjahr
+      - Im warmen Hochsommer
+    explanation: Er laicht zur selben Zeit und an denselben Kiesplätzen wie die Bachforelle.
+  - id: spawning-35
+    text: Worauf legt die Elritze ihre Eier ab?
+    answer: Auf Kies
+    distractors:
+      - Auf Schlamm
+      - Auf Schwimmblätter
+    explanation: Sie laicht von April bis Juli in Schwärmen. Die Männchen haben dann einen roten Bauch.
