@@ -162,3 +162,31 @@ questions:
       - Es entsteht im Alter in ihrer Leber
       - Es haftet an ihren größeren Schuppen
     explanation: Schwer abbaubare Schadstoffe werden mit jeder Beute aufgenommen und kaum ausgeschieden.
+  - id: food-web-24
+    text: Welches Tier ist ein Außenparasit und kein typisches Fischnährtier?
+    answer: Karpfenlaus
+    distractors:
+      - Wasserfloh
+      - Bachflohkrebs
+    explanation: Die Karpfenlaus ist ein Kleinkrebs, der Blut saugt. Sie vermehrt sich wie der Fischegel in warmen, dicht besetzten Gewässern.
+  - id: food-web-25
+    text: Was versteht man unter biologischem Gleichgewicht?
+    answer: Ein ausgewogenes Verhältnis von Erzeugern, Verbrauchern und Zersetzern
+    distractors:
+      - Die gleiche Stückzahl von Raub- und Friedfischen
+      - Die gleiche Temperatur in allen Wasserschichten
+    explanation: Die Bestände schwanken, regulieren sich aber gegenseitig. Überdüngung oder falscher Besatz stören dieses Gefüge.
+  - id: food-web-26
+    text: Wie untersucht man die Nährtiere eines steinigen Baches?
+    answer: Steine umdrehen und ein Netz dahinter halten
+    distractors:
+      - Eine Secchi-Scheibe absenken
+      - Eine Wasserprobe eindampfen
+    explanation: Die meisten Kleintiere sitzen unter Steinen und im Kies. Die Strömung treibt sie in das feinmaschige Netz.
+  - id: food-web-27
+    text: Wo verbringen Libellen den größten Teil ihres Lebens?
+    answer: Als räuberische Larve im Wasser
+    distractors:
+      - Als Puppe im Uferboden
+      - Als Raupe auf Schilfblättern
+    explanation: Die Larvenzeit dauert Monate bis Jahre. Zum Schlüpfen klettern die Larven an Halmen empor, ein Puppenstadium fehlt.

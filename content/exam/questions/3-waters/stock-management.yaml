@@ -183,3 +183,38 @@ questions:
       - Er erhöht den Kalkgehalt des Wassers
       - Er hält Kormorane dauerhaft fern
     explanation: Wer nur Raubfische entnimmt, verschiebt das Gleichgewicht. Auch häufige Friedfische sollten gefangen und verwertet werden.
+  - id: stock-management-27
+    text: Was gehört außer Fischen ebenfalls in die Obhut der Fischereihege?
+    answer: Heimische Krebse, Muscheln und Neunaugen
+    distractors:
+      - Wasservögel und ihre Gelege
+      - Biber, Bisam und Fischotter
+    explanation: Die Hege gilt der ganzen fischereilich bedeutsamen Lebensgemeinschaft. Vögel und Säugetiere fallen unter Jagd- oder Naturschutzrecht.
+  - id: stock-management-28
+    text: Wozu werden Fische markiert?
+    answer: Um Wanderungen und Wachstum zu verfolgen
+    distractors:
+      - Um sie vor Kormoranen zu schützen
+      - Um ihr Geschlecht festzulegen
+    explanation: Wer einen markierten Fisch fängt, meldet Nummer, Ort, Datum und Länge an die angegebene Stelle.
+  - id: stock-management-29
+    text: Wie fängt ein Stellnetz Fische?
+    answer: Sie bleiben beim Durchschwimmen in den Maschen hängen
+    distractors:
+      - Sie werden damit ans Ufer gezogen
+      - Sie schwimmen durch Trichter in eine Kammer
+    explanation: Die Maschenweite bestimmt die Größe der gefangenen Fische. Trichterförmige Kehlen hat die Reuse, ans Ufer gezogen wird das Zugnetz.
+  - id: stock-management-30
+    text: Welches Fanggerät leitet Fische durch trichterförmige Kehlen in eine Kammer?
+    answer: Die Reuse
+    distractors:
+      - Die Senke
+      - Das Wurfnetz
+    explanation: Die Reuse ist ein stehendes Gerät, das vor allem zum Aalfang dient. Ein Gitter am Eingang schützt Fischotter.
+  - id: stock-management-31
+    text: Was soll mit Fischen geschehen, die nach einem Hochwasser in austrocknenden Senken zurückbleiben?
+    answer: Die Berechtigten bergen sie und setzen sie zurück
+    distractors:
+      - Sie werden dort bis zum Herbst gefüttert
+      - Die Senken werden mit Branntkalk behandelt
+    explanation: Ohne Verbindung zum Fluss werden solche Mulden zur Falle. Angelegte Abflussrinnen beugen vor.

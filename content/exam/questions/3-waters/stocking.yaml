@@ -148,3 +148,24 @@ questions:
       - Wasserpflanzen vollständig entfernen
       - Das Gewässer kräftig mit Phosphat düngen
     explanation: Besatz hat erst Erfolg, wenn das Wasser wieder in Ordnung ist und sich die Nahrungsgrundlage erholt hat.
+  - id: stocking-22
+    text: Warum ist die Regenbogenforelle in einem intakten Bachforellenbach unerwünscht?
+    answer: Sie konkurriert um Nahrung und Standplätze
+    distractors:
+      - Sie weidet die Wasserpflanzen ab
+      - Sie trübt das Wasser durch Gründeln
+    explanation: Die Art stammt aus Nordamerika. Heimische Bachforellen und Äschen haben in der Hege Vorrang.
+  - id: stocking-23
+    text: Was ist ein Initialbesatz?
+    answer: Ein zeitlich begrenzter Besatz zum Aufbau eines Bestandes
+    distractors:
+      - Ein jährlicher Besatz mit fangreifen Fischen
+      - Der erste Besatz eines jeden Kalenderjahres
+    explanation: Er dient der Erst- oder Wiederansiedlung. Danach soll sich der Bestand selbst erhalten.
+  - id: stocking-24
+    text: Wie gelangen Fische meist ohne menschliches Zutun in einen Baggersee der Flussaue?
+    answer: Mit dem Hochwasser
+    distractors:
+      - Mit dem Grundwasser
+      - Mit dem Regenwasser
+    explanation: Bei Überflutung wandern Fische aus dem Fluss ein. Das ist bei der Planung von Besatz zu berücksichtigen.

@@ -148,3 +148,24 @@ questions:
       - Damit die Turbine einen höheren Wirkungsgrad erzielt
       - Damit sich mehr Feinschlamm auf der Sohle absetzt
     explanation: Zu wenig Restwasser erwärmt sich stark, und Laichplätze und Wanderwege fallen trocken.
+  - id: structure-and-wildlife-22
+    text: Warum ist die Verrohrung eines Baches schädlich?
+    answer: Licht, natürliche Sohle und Nährtiere fehlen
+    distractors:
+      - Das Wasser wird zu nährstoffarm
+      - Wasserpflanzen wuchern im Rohr
+    explanation: Glatte Rohre mit Absturz am Auslauf sind zudem Wanderhindernisse für Fische und Kleintiere.
+  - id: structure-and-wildlife-23
+    text: Wie schadet der Wellenschlag von Schiffen den Fischen?
+    answer: Er spült Laich und Brut aus dem Flachwasser
+    distractors:
+      - Er entzieht dem Wasser den Sauerstoff
+      - Er versauert das Wasser am Ufer
+    explanation: Sog und Wellen treffen vor allem die Uferzone. Geschützte Nebenrinnen bieten der Brut Zuflucht.
+  - id: structure-and-wildlife-24
+    text: Welche Schlange jagt an heimischen Gewässern schwimmend Frösche und kleine Fische?
+    answer: Ringelnatter
+    distractors:
+      - Kreuzotter
+      - Schlingnatter
+    explanation: Die ungiftige, geschützte Ringelnatter erkennt man an zwei hellen Halbmondflecken hinter dem Kopf.

@@ -169,3 +169,24 @@ questions:
       - Der Boden versauert und bindet Sauerstoff
       - Fischegel und Schnecken vermehren sich stärker
     explanation: Luft und Frost mineralisieren den Schlamm und unterbrechen die Entwicklung vieler Schädlinge.
+  - id: water-types-25
+    text: In welcher Schicht eines tiefen Sees entsteht im Sommer die meiste pflanzliche Nahrung?
+    answer: In der durchlichteten Oberschicht
+    distractors:
+      - In der kalten Tiefenschicht
+      - Im Schlamm des Seebodens
+    explanation: Nur in dieser Nährschicht reicht das Licht zur Photosynthese. In der Zehrschicht darunter überwiegt der Abbau.
+  - id: water-types-26
+    text: Warum bilden sehr flache Seen im Sommer keine dauerhafte Schichtung?
+    answer: Der Wind mischt sie immer wieder bis zum Grund
+    distractors:
+      - Ihr Wasser bleibt ständig bei 4 °C
+      - Ihr Kalkgehalt ist dafür zu hoch
+    explanation: Flachseen erwärmen sich bis zum Boden, und Nährstoffe gelangen laufend zurück ins Wasser.
+  - id: water-types-27
+    text: Wie nennt man einen braunen, kalkarmen und an Huminstoffen reichen Moorsee?
+    answer: Dystroph
+    distractors:
+      - Eutroph
+      - Mesotroph
+    explanation: Dystrophe Seen sind sauer und fischarm. Mesotroph bedeutet mäßig nährstoffreich, eutroph nährstoffreich.

@@ -1,0 +1,150 @@
+area: 4
+topic: Artenschutz und gebietsfremde Arten
+questions:
+  - id: species-protection-01
+    text: Worüber informiert eine Rote Liste?
+    answer: Über den Gefährdungsgrad von Arten
+    distractors:
+      - Über die Schonzeiten der Fischarten
+      - Über meldepflichtige Fischseuchen
+    explanation: Rote Listen sind wissenschaftliche Gutachten. Fangverbote ergeben sich erst aus Gesetzen und Verordnungen.
+  - id: species-protection-02
+    text: Was bedeutet die Kategorie 1 der deutschen Roten Listen?
+    answer: Vom Aussterben bedroht
+    distractors:
+      - Ausgestorben oder verschollen
+      - Derzeit nicht gefährdet
+    explanation: Kategorie 0 heißt ausgestorben oder verschollen, 2 stark gefährdet und 3 gefährdet.
+  - id: species-protection-03
+    text: Was ist die Hauptursache für den Rückgang vieler Flussfischarten?
+    answer: Verbauung und Verlust von Lebensraum
+    distractors:
+      - Der Fraß durch Eisvögel
+      - Die Entnahme von Köderfischen
+    explanation: Wehre, Begradigung und Verschlammung nehmen ihnen Laichplätze und Wanderwege. Artenschutz ist deshalb vor allem Lebensraumschutz.
+  - id: species-protection-04
+    text: Was sind Neozoen?
+    answer: Vom Menschen eingebrachte gebietsfremde Tiere
+    distractors:
+      - Frisch geschlüpfte Larven von Wassertieren
+      - Neu unter Schutz gestellte heimische Tiere
+    explanation: Gebietsfremde Pflanzen heißen Neophyten. Verdrängen solche Arten heimische, nennt man sie invasiv.
+  - id: species-protection-05
+    text: Welche Fischarten sind in Deutschland gebietsfremd?
+    answer: Sonnenbarsch und Blaubandbärbling
+    distractors:
+      - Bitterling und Moderlieschen
+      - Steinbeißer und Schlammpeitzger
+    explanation: Der Sonnenbarsch stammt aus Nordamerika, der Blaubandbärbling aus Ostasien. Beide gelten als invasiv.
+  - id: species-protection-06
+    text: Warum bedrohen Signalkrebs und Kamberkrebs den Edelkrebs?
+    answer: Sie übertragen die Krebspest
+    distractors:
+      - Sie kreuzen sich mit ihm
+      - Sie locken Fischotter an
+    explanation: Die amerikanischen Arten tragen den Erreger, ohne selbst schwer zu erkranken. Für heimische Krebse ist er tödlich.
+  - id: species-protection-07
+    text: Wie verhindert man, dass Erreger mit der Ausrüstung in ein anderes Gewässer gelangen?
+    answer: Stiefel und Kescher reinigen und durchtrocknen
+    distractors:
+      - Das Gerät feucht in einer Tüte aufbewahren
+      - Das Gerät im neuen Gewässer abspülen
+    explanation: Sporen, Larven und Pflanzenteile überleben in feuchtem Material tagelang. Trocknen oder Desinfizieren tötet sie ab.
+  - id: species-protection-08
+    text: Warum dürfen Goldfische aus dem Gartenteich nicht in einem See ausgesetzt werden?
+    answer: Sie können heimische Arten verdrängen und anstecken
+    distractors:
+      - Sie sind für Hechte und Reiher giftig
+      - Sie entziehen dem Wasser den Kalk
+    explanation: Ausgesetzte Zierfische konkurrieren mit heimischen Fischen, fressen Amphibienlarven und schleppen Krankheiten ein.
+  - id: species-protection-09
+    text: Warum sollen Köderfische aus dem beangelten Gewässer stammen?
+    answer: Damit keine Erreger oder fremden Arten eingeschleppt werden
+    distractors:
+      - Damit sie am Haken länger frisch bleiben
+      - Damit sie im Wasser schneller absinken
+    explanation: Auch tote Fische können Viren und Parasiten übertragen.
+  - id: species-protection-10
+    text: Welche Uferpflanze ist ein invasiver Neophyt?
+    answer: Drüsiges Springkraut
+    distractors:
+      - Sumpf-Dotterblume
+      - Gewöhnlicher Blutweiderich
+    explanation: Das Springkraut und der Japanische Staudenknöterich überwuchern Ufer und verdrängen heimische Stauden.
+  - id: species-protection-11
+    text: Welche Pflanze am Ufer verursacht bei Berührung und Sonnenlicht schwere Hautschäden?
+    answer: Riesen-Bärenklau
+    distractors:
+      - Echte Brunnenkresse
+      - Breitblättriger Rohrkolben
+    explanation: Der Saft der bis über drei Meter hohen Staude aus dem Kaukasus führt im Licht zu verbrennungsartigen Blasen.
+  - id: species-protection-12
+    text: Welche Pflanzen sind besonders geschützt und dürfen nicht gepflückt werden?
+    answer: Weiße Seerose und Sumpf-Schwertlilie
+    distractors:
+      - Wasserpest und Kleine Wasserlinse
+      - Brennnessel und Rohrglanzgras
+    explanation: Besonders geschützt sind auch Gelbe Teichrose, Krebsschere und Fieberklee.
+  - id: species-protection-13
+    text: Welche heimischen Amphibien stehen unter besonderem Schutz?
+    answer: Alle Arten
+    distractors:
+      - Nur die Molche
+      - Nur die Laubfrösche
+    explanation: Frösche, Kröten, Unken, Molche und Salamander sind samt Laich und Larven geschützt und kommen als Köder nicht in Frage.
+  - id: species-protection-14
+    text: Welche Insektenlarven sind besonders geschützt und scheiden als Köder aus?
+    answer: Libellenlarven
+    distractors:
+      - Fliegenmaden
+      - Mehlkäferlarven
+    explanation: Alle heimischen Libellenarten sind in jedem Entwicklungsstadium besonders geschützt.
+  - id: species-protection-15
+    text: Welche vom Aussterben bedrohte Muschel braucht kalkarme, saubere Forellenbäche?
+    answer: Flussperlmuschel
+    distractors:
+      - Dreikantmuschel
+      - Körbchenmuschel
+    explanation: Ihre Larven wachsen an den Kiemen von Bachforellen heran. Die beiden anderen Arten wurden eingeschleppt.
+  - id: species-protection-16
+    text: Welcher geschützte Singvogel taucht in schnellen Bächen nach Insektenlarven?
+    answer: Wasseramsel
+    distractors:
+      - Bachstelze
+      - Rohrammer
+    explanation: Der braune Vogel mit weißem Brustlatz zeigt saubere, strukturreiche Bäche an.
+  - id: species-protection-17
+    text: Wie breitete sich die Schwarzmundgrundel in deutschen Flüssen aus?
+    answer: Mit Schiffen und über Kanäle
+    distractors:
+      - Durch Besatz als Speisefisch
+      - Durch Laichzüge aus dem Atlantik
+    explanation: Die Grundel aus dem Schwarzmeerraum besiedelt Steinschüttungen, frisst Laich und verdrängt heimische Bodenfische.
+  - id: species-protection-18
+    text: Welche Fischart war im Rhein ausgestorben und wird dort wieder angesiedelt?
+    answer: Atlantischer Lachs
+    distractors:
+      - Europäischer Wels
+      - Nördlicher Kaulbarsch
+    explanation: Erfolg hat das nur, wo Wanderwege frei und Kieslaichplätze intakt sind. Ähnliche Programme gibt es für Maifisch und Stör.
+  - id: species-protection-19
+    text: Woran erkennt man ein Biberrevier?
+    answer: An kegelförmig benagten Baumstämmen
+    distractors:
+      - An Haufen geknackter Muschelschalen
+      - An Kot mit Schuppen und Gräten
+    explanation: Biber sowie ihre Burgen sind streng geschützt. Kot mit Fischresten stammt vom Otter, Muschelhaufen vom Bisam.
+  - id: species-protection-20
+    text: Welches eingeschleppte Tier wandert zur Fortpflanzung aus den Flüssen ins Meer und stiehlt oft Köder?
+    answer: Wollhandkrabbe
+    distractors:
+      - Steinkrebs
+      - Signalkrebs
+    explanation: Die Chinesische Wollhandkrabbe kam mit Ballastwasser. Man erkennt sie am dichten Haarpelz auf den Scheren.
+  - id: species-protection-21
+    text: Wie darf ein Angler von sich aus auf einen Graureiher am Vereinsgewässer reagieren?
+    answer: Er duldet ihn als Teil der Natur
+    distractors:
+      - Er stellt ihm eine Falle
+      - Er entfernt sein Gelege
+    explanation: Auch fischfressende Vögel sind geschützt. Über Ausnahmen bei erheblichen Schäden entscheidet das Landesrecht oder die Behörde.
