@@ -54,8 +54,8 @@ questions:
     text: Welchen Nutzen haben Krautbestände für Fische?
     answer: Sie bieten Laichplatz, Deckung und Nährtiere
     distractors:
-      - Sie halten Parasiten und Krankheitserreger fern
-      - Sie verhindern Schlammbildung und Verlandung
+      - Sie halten Parasiten fern
+      - Sie verhindern die Verlandung
     explanation: Zwischen den Pflanzen leben Schnecken, Krebschen und Larven, und die Brut findet Schutz vor Räubern.
   - id: aquatic-plants-09
     text: Welche Pflanzen nennt man in der Fischerei die harte Flora?
@@ -97,7 +97,7 @@ questions:
     answer: Quellmoos und Flutender Hahnenfuß
     distractors:
       - Weiße Seerose und Wasserlinse
-      - Rohrkolben und Gemeiner Froschbiss
+      - Rohrkolben und Froschbiss
     explanation: Sie halten mit biegsamen Trieben der Strömung stand und beherbergen viele Fischnährtiere.
   - id: aquatic-plants-15
     text: Welche Bäume festigen ein Bachufer am besten?
@@ -167,7 +167,7 @@ questions:
     answer: Auf ein Überangebot an Nährstoffen
     distractors:
       - Auf einen Mangel an Sonnenlicht
-      - Auf eine starke Belastung mit Säuren
+      - Auf eine Belastung mit Säuren
     explanation: Fadenalgen wuchern in gedüngtem, besonntem Flachwasser und können andere Pflanzen überwachsen.
   - id: aquatic-plants-25
     text: Woran erkennt man den Rohrkolben?

@@ -117,8 +117,8 @@ questions:
     text: Was ist ein Biotop?
     answer: Der Lebensraum einer Lebensgemeinschaft
     distractors:
-      - Die Gesamtheit aller Fische eines Jahrgangs
-      - Das oberste Glied einer Nahrungskette
+      - Die Gesamtheit der Fische eines Sees
+      - Das letzte Glied einer Nahrungskette
     explanation: Der Lebensraum (Biotop) und seine Lebensgemeinschaft (Biozönose) bilden zusammen ein Ökosystem.
   - id: food-web-18
     text: Welche Tiere sind erste Zwischenwirte vieler Saugwürmer der Fische?
@@ -145,7 +145,7 @@ questions:
     text: Was ist Detritus?
     answer: Zerfallende Reste von Pflanzen und Tieren
     distractors:
-      - Frisch abgelegter Laich auf Wasserpflanzen
+      - Frischer Laich auf Wasserpflanzen
       - Vom Hochwasser verlagerter grober Kies
     explanation: Detritus ernährt Würmer, Muscheln, Kleinkrebse und viele Insektenlarven.
   - id: food-web-22

@@ -34,7 +34,7 @@ questions:
     answer: Aus der Luft und von grünen Pflanzen
     distractors:
       - Aus dem Abbau von Laub und Schlamm
-      - Aus Grundwasser und gelöstem Kalkstein
+      - Aus Grundwasser und Kalkstein
     explanation: Sauerstoff gelangt über die Oberfläche und durch die Photosynthese ins Wasser. Abbauvorgänge verbrauchen ihn.
   - id: oxygen-and-temperature-06
     text: Was versorgt einen Gebirgsbach vor allem mit Sauerstoff?
@@ -75,15 +75,15 @@ questions:
     text: Warum gefährdet Schnee auf dem Eis die Fische eines flachen Weihers?
     answer: Ohne Licht bilden Pflanzen keinen Sauerstoff
     distractors:
-      - Unter Schnee kühlt das Tiefenwasser stark aus
-      - Das Gewicht erhöht den Wasserdruck gefährlich
+      - Das Tiefenwasser kühlt stark aus
+      - Das Gewicht erhöht den Wasserdruck
     explanation: Das Eis sperrt die Luft aus, der Schnee das Licht. Freigeräumte Bahnen bringen die Photosynthese wieder in Gang.
   - id: oxygen-and-temperature-12
     text: Was versteht man unter der Ausstickung eines Gewässers?
     answer: Ein Fischsterben durch Sauerstoffmangel
     distractors:
       - Eine Überdüngung mit Stickstoffsalzen
-      - Ein Trockenfallen der flachen Uferbereiche
+      - Ein Trockenfallen der Uferbereiche
     explanation: Besonders flache, schlammreiche Gewässer können unter lang anhaltendem Eis ihren Sauerstoff aufbrauchen.
   - id: oxygen-and-temperature-13
     text: Wann entsteht in einem Teich eine Sauerstoffübersättigung?

@@ -61,8 +61,8 @@ questions:
     text: Was versteht man unter der Selbstreinigung eines Gewässers?
     answer: Den Abbau von Schmutz durch Kleinlebewesen
     distractors:
-      - Das Abtreiben von Müll bei einem Hochwasser
-      - Das Verdunsten von Giften an der Oberfläche
+      - Das Abtreiben von Müll bei Hochwasser
+      - Das Verdunsten gelöster Gifte
     explanation: Bakterien, Pilze und Kleintiere bauen organische Stoffe ab. In strukturreichen, gut belüfteten Bächen gelingt das am besten.
   - id: pollution-10
     text: Was bewertet der Saprobienindex?
@@ -139,7 +139,7 @@ questions:
     answer: Einen guten ökologischen und chemischen Zustand
     distractors:
       - Einen möglichst hohen Ertrag an Speisefischen
-      - Eine durchgehende Schiffbarkeit bis zum Oberlauf
+      - Eine durchgehende Schiffbarkeit
     explanation: Bewertet werden unter anderem Fische, wirbellose Tiere, Wasserpflanzen und Algen.
   - id: pollution-21
     text: Wohin gehören die Kadaver nach einem Fischsterben?

@@ -5,8 +5,8 @@ questions:
     text: Was ist das Ziel der fischereilichen Hege?
     answer: Ein gesunder, zum Gewässer passender Bestand
     distractors:
-      - Ein möglichst dichter Bestand begehrter Arten
-      - Ein Bestand ohne Raubfische und ohne Kleinfische
+      - Ein dichter Bestand begehrter Arten
+      - Ein Bestand ganz ohne Raubfische
     explanation: Hege erhält einen artenreichen heimischen Fischbestand und seinen Lebensraum. Sie umfasst auch Arten, die niemand angelt.
   - id: stock-management-02
     text: Was versteht man unter Verbuttung?
@@ -124,8 +124,8 @@ questions:
     text: Welche Laichhilfe eignet sich für Zander?
     answer: Versenkte Nester aus Reisig oder Wurzelwerk
     distractors:
-      - Schwimmende Inseln aus glatter Kunststofffolie
-      - Aufgeschüttete Bänke aus weichem Faulschlamm
+      - Schwimmende Inseln aus Folie
+      - Bänke aus weichem Schlamm
     explanation: Zander laichen über festem Grund gern an Wurzeln und Zweigen. Der Milchner bewacht das Gelege.
   - id: stock-management-19
     text: Wie fördert man die natürliche Vermehrung von Forellen und Äschen?
@@ -164,9 +164,9 @@ questions:
     explanation: Er untersucht das Wasser, wertet Fanglisten aus und plant Hege und Besatz.
   - id: stock-management-24
     text: Was ist bei auffällig vielen kranken Fischen im Gewässer zu tun?
-    answer: Den Fischgesundheitsdienst einschalten
+    answer: Den Fischgesundheitsdienst oder Tierarzt einschalten
     distractors:
-      - Die Tiere in ein Nachbargewässer umsetzen
+      - Die Tiere in ein Nachbargewässer setzen
       - Auf Verdacht Arzneimittel ins Wasser geben
     explanation: Nur eine Untersuchung klärt die Ursache, am besten an lebenden, erkrankten Tieren. Umsetzen würde Erreger verbreiten.
   - id: stock-management-25

@@ -13,7 +13,7 @@ questions:
     answer: Aus gesunden Beständen desselben Flussgebiets
     distractors:
       - Aus besonders schnellwüchsigen Mastlinien
-      - Aus möglichst weit entfernten Einzugsgebieten
+      - Aus weit entfernten Einzugsgebieten
     explanation: Regionale Stämme sind an ihr Gewässer angepasst. Fremde Herkünfte können diese Anpassung verwässern.
   - id: stocking-03
     text: Was ist vor dem Aussetzen angelieferter Fische nötig?
@@ -55,7 +55,7 @@ questions:
     answer: Schlechtes Wachstum und mehr Krankheiten
     distractors:
       - Schnelleres Wachstum und größere Fische
-      - Mehr Nährtiere und deutlich klareres Wasser
+      - Mehr Nährtiere und klareres Wasser
     explanation: Nahrung und Unterstände sind begrenzt. Zu viele Fische konkurrieren, magern ab und werden anfällig.
   - id: stocking-09
     text: Welche Art gehört nicht als Besatz in einen Forellenbach?
@@ -146,7 +146,7 @@ questions:
     answer: Ursache beheben und Nährtiere abwarten
     distractors:
       - Wasserpflanzen vollständig entfernen
-      - Das Gewässer kräftig mit Phosphat düngen
+      - Das Gewässer mit Phosphat düngen
     explanation: Besatz hat erst Erfolg, wenn das Wasser wieder in Ordnung ist und sich die Nahrungsgrundlage erholt hat.
   - id: stocking-22
     text: Warum ist die Regenbogenforelle in einem intakten Bachforellenbach unerwünscht?

@@ -40,8 +40,8 @@ questions:
     text: Welche Bedeutung hat Totholz im Fluss?
     answer: Es schafft Unterstände und Strömungsvielfalt
     distractors:
-      - Es vergiftet das Wasser mit seinen Gerbstoffen
-      - Es verdrängt die Nährtiere vom Gewässergrund
+      - Es vergiftet das Wasser mit Gerbstoffen
+      - Es verdrängt die Nährtiere vom Grund
     explanation: An Stämmen und Ästen entstehen Kolke und Ruhezonen. Das Holz wird von vielen Kleintieren besiedelt.
   - id: structure-and-wildlife-07
     text: Was ist ein Kolk oder Gumpen?
@@ -89,8 +89,8 @@ questions:
     text: Warum sind Auen für Flussfische wichtig?
     answer: Sie bieten Laichplätze und Zuflucht bei Hochwasser
     distractors:
-      - Sie halten das Flusswasser das ganze Jahr über kalt
-      - Sie versperren Raubfischen den Weg in den Oberlauf
+      - Sie halten das Flusswasser ganzjährig kalt
+      - Sie versperren Raubfischen den Weg
     explanation: Überflutete Flächen und Nebengewässer sind strömungsarm, warm und nahrungsreich.
   - id: structure-and-wildlife-14
     text: Wie viel Fisch frisst ein Kormoran ungefähr am Tag?
@@ -145,8 +145,8 @@ questions:
     text: Warum muss unterhalb einer Wasserausleitung eine Mindestwassermenge im Flussbett bleiben?
     answer: Damit die Strecke bewohnbar und passierbar bleibt
     distractors:
-      - Damit die Turbine einen höheren Wirkungsgrad erzielt
-      - Damit sich mehr Feinschlamm auf der Sohle absetzt
+      - Damit die Turbine mehr Leistung erzielt
+      - Damit sich mehr Feinschlamm absetzt
     explanation: Zu wenig Restwasser erwärmt sich stark, und Laichplätze und Wanderwege fallen trocken.
   - id: structure-and-wildlife-22
     text: Warum ist die Verrohrung eines Baches schädlich?

@@ -125,7 +125,7 @@ questions:
     answer: Organische Reste zersetzen sich ohne Sauerstoff
     distractors:
       - Kalk fällt bei starker Sonneneinstrahlung aus
-      - Feiner Sand wird von der Strömung zusammengespült
+      - Die Strömung spült feinen Sand zusammen
     explanation: Fehlt Sauerstoff am Grund, werden Pflanzen- und Tierreste nur unvollständig abgebaut. Eisensulfid färbt den Schlamm schwarz.
   - id: water-chemistry-19
     text: Was zeigt ein hoher BSB5-Wert an?

@@ -111,7 +111,7 @@ questions:
     answer: Eine abgetrennte frühere Flussschleife
     distractors:
       - Ein künstlicher Kanal zu einer Mühle
-      - Eine tiefe Schicht ohne Wasseraustausch
+      - Eine Schicht ohne Wasseraustausch
     explanation: Altwässer und Altarme sind ruhig, warm und pflanzenreich und damit wichtige Laich- und Rückzugsräume.
   - id: water-types-17
     text: Wie ist ein junger, vom Grundwasser gespeister Baggersee meist beschaffen?
@@ -167,7 +167,7 @@ questions:
     answer: Schlamm wird abgebaut und Parasiten sterben
     distractors:
       - Der Boden versauert und bindet Sauerstoff
-      - Fischegel und Schnecken vermehren sich stärker
+      - Fischegel vermehren sich stärker
     explanation: Luft und Frost mineralisieren den Schlamm und unterbrechen die Entwicklung vieler Schädlinge.
   - id: water-types-25
     text: In welcher Schicht eines tiefen Sees entsteht im Sommer die meiste pflanzliche Nahrung?

@@ -48,7 +48,7 @@ questions:
     answer: Er ist wasserreich und hat wenig Bindegewebe
     distractors:
       - Er enthält besonders viel Zucker
-      - Er enthält so gut wie kein Eiweiß
+      - Er enthält kaum Eiweiß und dafür sehr viel Stärke
     explanation: Bakterien und Enzyme zersetzen das lockere Gewebe rasch. Baldiges Ausnehmen und Kühlen bremst das.
   - id: fish-as-food-08
     text: Das rohe Blut welches Fisches ist giftig und reizt Augen und Wunden?
@@ -89,7 +89,7 @@ questions:
     text: Warum gehört der Fang an warmen Tagen nicht ungekühlt in eine geschlossene Plastiktüte?
     answer: Wärme und Nässe lassen Keime rasch wachsen
     distractors:
-      - Die Folie trocknet das Fleisch aus
+      - Die Folie entzieht dem Fleisch zu viel Feuchtigkeit
       - Die Schuppen wachsen an der Folie fest
     explanation: Besser ist eine Kühltasche mit Kühlakkus, notfalls ein luftiger Korb im Schatten.
   - id: fish-as-food-14

@@ -3,14 +3,14 @@ topic: Verhalten am Gewässer
 questions:
   - id: habitat-care-01
     text: Warum soll man den Schilfgürtel nicht betreten?
-    answer: Er ist Brut- und Laichplatz und leicht zu schädigen
+    answer: Er ist Brut- und Laichplatz
     distractors:
       - Er gibt beim Knicken Giftstoffe ab
       - Er breitet sich sonst zu stark aus
     explanation: In geknickte Halme dringt Wasser ein, sodass die Wurzelstöcke faulen. Brütende Vögel verlassen bei Störung ihr Nest.
   - id: habitat-care-02
     text: Was geschieht mit Schnurresten?
-    answer: Man nimmt sie mit und entsorgt sie zu Hause
+    answer: Man entsorgt sie zu Hause
     distractors:
       - Man vergräbt sie am Ufer
       - Man versenkt sie mit einem Stein
@@ -33,7 +33,7 @@ questions:
     text: Wie schadet übermäßiges Anfüttern einem See?
     answer: Futterreste düngen ihn und zehren Sauerstoff
     distractors:
-      - Das Futter entzieht dem Wasser Kalk
+      - Das Futter entzieht dem Wasser Kalk und Nährstoffe
       - Die Fische stellen das Laichen ein
     explanation: Nicht gefressenes Futter fault am Grund. Man füttert nur, wo es erlaubt ist, und nur in kleinen Mengen.
   - id: habitat-care-06
@@ -55,11 +55,11 @@ questions:
     answer: Die Regeln der Schutzgebietsverordnung kennen
     distractors:
       - Den Angelplatz von Bewuchs befreien
-      - Die Ankunft bei der Polizei anmelden
+      - Die Ankunft bei der nächsten Polizeidienststelle anmelden
     explanation: Die Verordnung kann Angeln, Betreten und Bootfahren zeitlich oder örtlich einschränken oder ganz verbieten.
   - id: habitat-care-09
     text: Warum sind verlorene Bleischrote eine Gefahr für Wasservögel?
-    answer: Sie werden verschluckt und vergiften die Tiere
+    answer: Verschluckt vergiften sie die Tiere
     distractors:
       - Sie verkleben das Gefieder der Tiere
       - Sie stören den Magnetsinn der Tiere
@@ -82,7 +82,7 @@ questions:
     text: Warum hält man im Winter Abstand zu rastenden Wasservögeln?
     answer: Jedes Auffliegen kostet sie knappe Energie
     distractors:
-      - Sie verteidigen dann ihre Gelege
+      - Sie verteidigen in dieser Zeit ihre Gelege heftig
       - Sie sind dann alle flugunfähig
     explanation: Wintergäste finden wenig Nahrung und brauchen ungestörte Ruheplätze.
   - id: habitat-care-13
@@ -108,7 +108,7 @@ questions:
     explanation: Die Eier gleichen Kieseln und werden leicht zertreten. Zur Brutzeit betritt man Kiesinseln deshalb nicht.
   - id: habitat-care-16
     text: Wo brütet der Eisvogel?
-    answer: In selbst gegrabenen Röhren in Steilufern
+    answer: In Röhren in Steilufern
     distractors:
       - In Schwimmnestern am Schilfrand
       - In Horsten auf hohen Bäumen
@@ -166,7 +166,7 @@ questions:
     text: Warum sammelt man keine Köder durch Umgraben der Uferböschung?
     answer: Offener Boden wird vom Wasser abgetragen
     distractors:
-      - Uferwürmer sind für Fische giftig
+      - Würmer aus dem Uferboden sind für Fische unverträglich
       - Der Boden versauert durch die Luft
     explanation: Die Grasnarbe hält Ufer und Deiche zusammen. Löcher sind Angriffsstellen für das nächste Hochwasser.
   - id: habitat-care-25

@@ -3,10 +3,10 @@ topic: Hälterung und Transport
 questions:
   - id: holding-and-transport-01
     text: Was versteht man unter Hältern?
-    answer: Das vorübergehende Halten lebender Fische ohne Fütterung
+    answer: Das zeitweilige Aufbewahren lebender Fische
     distractors:
       - Das Mästen von Fischen in Teichen
-      - Das Lagern geschlachteter Fische auf Eis
+      - Das Lagern frisch geschlachteter Fische auf Eis
     explanation: Hältern belastet Fische. Ob und wie es am Angelgewässer zulässig ist, regeln Landesrecht und Erlaubnisschein.
   - id: holding-and-transport-02
     text: Wie muss ein Setzkescher beschaffen sein, wo er erlaubt ist?
@@ -19,7 +19,7 @@ questions:
     text: Wie wird ein Setzkescher ausgelegt?
     answer: Waagerecht, gestreckt und unter Wasser
     distractors:
-      - Senkrecht von der Mauer hängend
+      - Senkrecht von der Ufermauer herabhängend
       - Zusammengeschoben im Flachwasser
     explanation: Er wird verankert, damit er nicht zusammenfällt und die Fische den ganzen Raum nutzen können.
   - id: holding-and-transport-04
@@ -54,12 +54,12 @@ questions:
     text: Was ist beim Transport lebender Fische am wichtigsten?
     answer: Genug kühles, sauerstoffreiches Wasser
     distractors:
-      - Reichlich Futter im Behälter
+      - Reichlich eiweißreiches Futter im Behälter
       - Helles Licht von allen Seiten
     explanation: Mit Fischmenge, Temperatur und Fahrzeit steigt der Sauerstoffbedarf. Längere Transporte brauchen eine Belüftung.
   - id: holding-and-transport-09
     text: Warum werden Fische vor einem längeren Transport nicht gefüttert?
-    answer: Verdauung kostet Sauerstoff und Kot belastet das Wasser
+    answer: Verdauung und Kot belasten das Wasser
     distractors:
       - Satte Fische springen häufiger aus dem Behälter
       - Hungrige Fische bilden dickere Schuppen
@@ -96,7 +96,7 @@ questions:
     text: Warum ist es tierschutzwidrig, lebende Fische an einer Schnur durch die Kiemen anzubinden?
     answer: Es verletzt sie und behindert die Atmung
     distractors:
-      - Es lockt Raubfische an den Platz
+      - Es lockt Raubfische und Reiher an den Angelplatz
       - Es lässt sie zu stark auskühlen
     explanation: Anbinden verursacht anhaltende Schmerzen und Schäden und ist keine zulässige Form der Hälterung.
   - id: holding-and-transport-15

@@ -5,7 +5,7 @@ questions:
     text: Was bedeutet waidgerechtes Angeln?
     answer: Fischen vermeidbare Schmerzen und Leiden ersparen
     distractors:
-      - Möglichst viele Fische am Tag fangen
+      - Mit möglichst wenig Aufwand möglichst viele Fische fangen
       - Stets das feinste Gerät verwenden
     explanation: Waidgerechtigkeit verbindet Achtung vor dem Tier mit Rücksicht auf die Natur und sinnvoller Verwertung des Fangs.
   - id: humane-fishing-02
@@ -26,7 +26,7 @@ questions:
     text: Was geschieht mit einem unverletzten, untermaßigen Fisch?
     answer: Er wird sofort schonend zurückgesetzt
     distractors:
-      - Er wird bis zum Abend gehältert
+      - Er wird bis zum Ende des Angeltags gehältert
       - Er wird als Köderfisch verwendet
     explanation: Man löst den Haken möglichst noch im Wasser und lässt den Fisch ohne Verzögerung frei.
   - id: humane-fishing-05
@@ -34,7 +34,7 @@ questions:
     answer: Aufrecht mit dem Kopf gegen die Strömung halten
     distractors:
       - Mit Schwung in die Flussmitte werfen
-      - Auf der Seite ins Flachwasser legen
+      - In Seitenlage ins warme, stehende Flachwasser legen
     explanation: So strömt frisches Wasser über die Kiemen. Man lässt los, sobald der Fisch aus eigener Kraft wegschwimmt.
   - id: humane-fishing-06
     text: Ein lebensfähiger, geschonter Fisch hat den Haken tief geschluckt. Was schont ihn am meisten?
@@ -48,7 +48,7 @@ questions:
     answer: Mit einem geräumigen Unterfangkescher
     distractors:
       - Mit einem spitzen Gaff
-      - Durch Hochziehen an der Schnur
+      - Durch zügiges Hochziehen an der Hauptschnur
     explanation: Der Kescher trägt das Gewicht gleichmäßig. Ein Gaff verletzt den Fisch so schwer, dass er nicht mehr zurückgesetzt werden kann.
   - id: humane-fishing-08
     text: Welches Keschernetz schont Haut und Flossen am besten?
@@ -90,14 +90,14 @@ questions:
     answer: Den Platz wechseln oder größere Köder wählen
     distractors:
       - Kleinere Haken anbinden und weiterangeln
-      - Die Jungfische vorübergehend hältern
+      - Die Jungfische bis zum Ende des Angelns hältern
     explanation: Jeder Fang belastet den Fisch. Größere Köder und Haken halten Jungfische fern.
   - id: humane-fishing-14
     text: Warum darf eine ausgelegte Angel nicht unbeaufsichtigt bleiben?
     answer: Ein gehakter Fisch würde unnötig lange leiden
     distractors:
       - Der Köder verliert sonst seinen Geruch
-      - Die Schnur saugt sich sonst voll Wasser
+      - Die Schnur würde Wasser ziehen und an Tragkraft verlieren
     explanation: Ohne Aufsicht schlucken Fische tief oder setzen sich fest. Auch Wasservögel können an den Haken geraten.
   - id: humane-fishing-15
     text: Wie hält man einen schweren, lebenden Fisch kurz außerhalb des Wassers?
@@ -117,7 +117,7 @@ questions:
     text: Warum ist sehr feines Gerät beim Angeln auf große Fische nicht waidgerecht?
     answer: Es verlängert den Drill und führt zu Abrissen
     distractors:
-      - Es verscheucht die kleineren Fische
+      - Es verscheucht durch sein Schwingen die kleineren Fische
       - Es treibt den Haken zu tief ins Maul
     explanation: Abgerissene Fische schleppen Haken und Schnur mit sich. Das Gerät richtet sich nach dem größten zu erwartenden Fisch.
   - id: humane-fishing-18
@@ -145,7 +145,7 @@ questions:
     text: Wann beendet ein waidgerechter Angler die Entnahme spätestens?
     answer: Wenn Eigenbedarf oder Fanglimit erreicht sind
     distractors:
-      - Wenn der Setzkescher voll ist
+      - Wenn im Setzkescher kein weiterer Fisch Platz findet
       - Wenn die Köder aufgebraucht sind
     explanation: Man entnimmt nur, was erlaubt ist und sinnvoll verwertet werden kann.
   - id: humane-fishing-22
@@ -159,7 +159,7 @@ questions:
     text: Wie verhält man sich, wenn Fische sichtbar auf dem Laichplatz stehen?
     answer: Man lässt sie in Ruhe und angelt anderswo
     distractors:
-      - Man wirft sie mit Reizködern an
+      - Man wirft sie gezielt mit auffälligen Reizködern an
       - Man treibt sie watend ins Tiefe
     explanation: Laichende Fische sind leicht zu stören. Wird ein nestbewachender Zander gefangen, geht sein Gelege meist verloren.
   - id: humane-fishing-24
@@ -173,14 +173,14 @@ questions:
     text: Wozu dient eine Rachensperre?
     answer: Sie hält das Raubfischmaul beim Hakenlösen offen
     distractors:
-      - Sie verhindert das Verschlucken des Köders
+      - Sie hindert den Raubfisch am Verschlucken des Köders
       - Sie verschließt die Kiemen beim Transport
     explanation: Spitze Enden verletzen das Maul. Bei Fischen, die zurückgesetzt werden, arbeitet man besser nur mit einer langen Zange.
   - id: humane-fishing-26
     text: Warum soll eine Grundmontage das Blei bei Schnurbruch freigeben?
     answer: Damit der Fisch es nicht mitschleppen muss
     distractors:
-      - Damit das Vorfach schneller verrottet
+      - Damit das Vorfach am Grund schneller verrotten kann
       - Damit der Haken tiefer eindringen kann
     explanation: Ein fest verbundenes Blei kann sich verfangen und den abgerissenen Fisch am Grund fesseln.
   - id: humane-fishing-27
@@ -188,7 +188,7 @@ questions:
     answer: Es reißt schwere Wunden und trifft wahllos
     distractors:
       - Es macht die Haken zu schnell stumpf
-      - Es lockt zu viele Raubfische an
+      - Es lockt durch das Blut zu viele Raubfische an den Platz
     explanation: Beim sogenannten Reißen entkommen viele Fische verletzt. Ein Fisch soll den Köder selbst mit dem Maul nehmen.
   - id: humane-fishing-28
     text: Was schadet einem Fisch, der zurückgesetzt werden muss, am meisten?
@@ -201,20 +201,20 @@ questions:
     text: Warum verwendet man für Friedfische keine Drillinge?
     answer: Sie verletzen das kleine Maul unnötig schwer
     distractors:
-      - Sie sind für Teigköder zu leicht
+      - Sie sind für weiche Köder wie Teig und Brot zu leicht
       - Sie rosten im Schlamm zu schnell
     explanation: Ein Einzelhaken hält im zähen Friedfischmaul sicher und lässt sich leicht lösen.
   - id: humane-fishing-30
     text: Warum darf man einem lebenden Fisch nicht in die Kiemenbögen greifen?
-    answer: Die Kiemen bluten schon bei kleinen Verletzungen stark
+    answer: Die Kiemen bluten sehr leicht
     distractors:
       - Die Kiemen sondern ein Hautgift ab
       - Der Fisch verliert dadurch seine Färbung
     explanation: Die fein durchbluteten Kiemenblättchen reißen leicht. Solche Verletzungen sind oft tödlich.
   - id: humane-fishing-31
-    text: Was verhindert die Regel, große Fische nicht allein für ein Foto zu fangen?
-    answer: Leiden ohne vernünftigen Grund
+    text: Warum ist es nicht waidgerecht, Fische allein für ein Foto zu fangen?
+    answer: Sie leiden ohne vernünftigen Grund
     distractors:
-      - Die Verbuttung des Bestandes
-      - Die Ausbreitung fremder Arten
+      - Der Bestand verbuttet dadurch schneller
+      - Fremde Arten breiten sich dadurch aus
     explanation: Angeln ist durch Nahrungserwerb oder Hege gerechtfertigt. Bloße Freude an Drill und Trophäe genügt dafür nicht.

@@ -19,7 +19,7 @@ questions:
     text: Was ist die Hauptursache für den Rückgang vieler Flussfischarten?
     answer: Verbauung und Verlust von Lebensraum
     distractors:
-      - Der Fraß durch Eisvögel
+      - Der Fraß durch Eisvögel und Ringelnattern
       - Die Entnahme von Köderfischen
     explanation: Wehre, Begradigung und Verschlammung nehmen ihnen Laichplätze und Wanderwege. Artenschutz ist deshalb vor allem Lebensraumschutz.
   - id: species-protection-04
@@ -48,18 +48,18 @@ questions:
     answer: Stiefel und Kescher reinigen und durchtrocknen
     distractors:
       - Das Gerät feucht in einer Tüte aufbewahren
-      - Das Gerät im neuen Gewässer abspülen
+      - Das Gerät erst im neuen Gewässer gründlich abspülen
     explanation: Sporen, Larven und Pflanzenteile überleben in feuchtem Material tagelang. Trocknen oder Desinfizieren tötet sie ab.
   - id: species-protection-08
     text: Warum dürfen Goldfische aus dem Gartenteich nicht in einem See ausgesetzt werden?
-    answer: Sie können heimische Arten verdrängen und anstecken
+    answer: Sie gefährden heimische Arten
     distractors:
       - Sie sind für Hechte und Reiher giftig
       - Sie entziehen dem Wasser den Kalk
     explanation: Ausgesetzte Zierfische konkurrieren mit heimischen Fischen, fressen Amphibienlarven und schleppen Krankheiten ein.
   - id: species-protection-09
     text: Warum sollen Köderfische aus dem beangelten Gewässer stammen?
-    answer: Damit keine Erreger oder fremden Arten eingeschleppt werden
+    answer: Damit keine Erreger eingeschleppt werden
     distractors:
       - Damit sie am Haken länger frisch bleiben
       - Damit sie im Wasser schneller absinken
@@ -145,6 +145,6 @@ questions:
     text: Wie darf ein Angler von sich aus auf einen Graureiher am Vereinsgewässer reagieren?
     answer: Er duldet ihn als Teil der Natur
     distractors:
-      - Er stellt ihm eine Falle
+      - Er fängt ihn mit einer Lebendfalle
       - Er entfernt sein Gelege
     explanation: Auch fischfressende Vögel sind geschützt. Über Ausnahmen bei erheblichen Schäden entscheidet das Landesrecht oder die Behörde.

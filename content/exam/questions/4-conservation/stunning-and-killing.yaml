@@ -13,11 +13,11 @@ questions:
     answer: Auf den Schädel knapp hinter den Augen
     distractors:
       - Auf die Spitze des Oberkiefers
-      - Auf den Ansatz der Rückenflosse
+      - Auf den Rücken am Ansatz der Rückenflosse
     explanation: Dort liegt das Gehirn. Der Schlag muss kräftig und gezielt geführt werden.
   - id: stunning-and-killing-03
     text: Womit betäubt ein Angler einen Fisch?
-    answer: Mit einem ausreichend schweren Schlagholz
+    answer: Mit einem Schlagholz
     distractors:
       - Mit der flachen Hand
       - Mit einem Bad in Eiswasser
@@ -34,7 +34,7 @@ questions:
     answer: An der Kehle kurz vor den Brustflossen
     distractors:
       - Am Bauch kurz vor der Afteröffnung
-      - Am Rücken dicht hinter dem Kopf
+      - Am Rücken dicht hinter dem Ende des Schädels
     explanation: Das Herz liegt auf der Bauchseite direkt hinter den Kiemen.
   - id: stunning-and-killing-06
     text: Warum genügt der Kopfschlag allein nicht?
@@ -47,7 +47,7 @@ questions:
     text: Woran erkennt man eine wirksame Betäubung?
     answer: Augendrehreflex und Atembewegungen fehlen
     distractors:
-      - Die Kiemendeckel schlagen gleichmäßig
+      - Die Kiemendeckel schlagen langsam und gleichmäßig
       - Der Fisch richtet sich wieder auf
     explanation: Beim wachen Fisch bleibt das Auge waagerecht, wenn man den Körper kippt. Beim betäubten folgt es starr der Drehung.
   - id: stunning-and-killing-08
@@ -62,20 +62,20 @@ questions:
     answer: Die großen Blutgefäße an den Kiemen
     distractors:
       - Den Gang zur Schwimmblase
-      - Die Nerven der Seitenlinie
+      - Die Nervenbahnen entlang der Seitenlinie
     explanation: Der betäubte Fisch blutet dadurch schnell aus, was auch die Haltbarkeit des Fleisches verbessert.
   - id: stunning-and-killing-10
     text: Wie kann ein Angler einen einzelnen Aal fachgerecht töten?
     answer: Wirbelsäule hinter dem Kopf durchtrennen und sofort ausnehmen
     distractors:
-      - Ihn in einem Eimer mit Salz totlaufen lassen
+      - Ihn in einem geschlossenen Eimer mit Salz oder Salmiak totlaufen lassen
       - Ihn lebend in die Gefriertruhe legen
     explanation: Beim Aal wirkt ein Kopfschlag unsicher. Nach dem Stich durch die Wirbelsäule werden sofort die Eingeweide samt Herz entfernt.
   - id: stunning-and-killing-11
     text: Wie werden Plattfische fachgerecht getötet?
-    answer: Durch einen schnellen Schnitt durch Kehle und Wirbelsäule
+    answer: Durch einen Schnitt durch Kehle und Wirbelsäule
     distractors:
-      - Durch einen Stich in die Schwanzwurzel
+      - Durch einen tiefen Stich in die Mitte der Schwanzwurzel
       - Durch Ablegen auf trockenem Sand
     explanation: Der Schnitt muss beides zugleich durchtrennen. Ein vorheriger Betäubungsschlag ist auch hier möglich.
   - id: stunning-and-killing-12
@@ -96,7 +96,7 @@ questions:
     text: Wie wird die Gesamtlänge eines Fisches ermittelt?
     answer: Von der Kopfspitze bis zum Ende der Schwanzflosse
     distractors:
-      - Vom Auge bis zur Schwanzwurzel
+      - Von der Kopfspitze bis zum Ansatz der Schwanzflosse
       - Vom Kiemendeckel bis zur Afterflosse
     explanation: Der Fisch liegt dazu gerade auf einer nassen Unterlage. Gemessen wird in gerader Linie und nicht über die Körperwölbung.
   - id: stunning-and-killing-15

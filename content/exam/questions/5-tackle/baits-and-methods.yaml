@@ -3,7 +3,7 @@ topic: Köder und Angelmethoden
 questions:
   - id: baits-and-methods-01
     text: Was versteht man unter Spinnfischen?
-    answer: Das Auswerfen und Einholen bewegter Raubfischköder
+    answer: Das Werfen und Einholen bewegter Köder
     distractors:
       - Das Anbieten von Spinnen an der Oberfläche
       - Das Auslegen eines Köders mit Grundblei
@@ -47,7 +47,7 @@ questions:
     text: Wie fängt man Barben am ehesten?
     answer: Mit Käse oder Wurm am Grund der Strömung
     distractors:
-      - Mit Schwimmbrot im stillen Altwasser
+      - Mit Schwimmbrot an der Oberfläche des Altwassers
       - Mit einem Popper über dem Krautfeld
     explanation: Barben suchen ihre Nahrung mit unterständigem Maul auf kiesigem Flussgrund.
   - id: baits-and-methods-08
@@ -61,7 +61,7 @@ questions:
     text: Wie angelt man auf Schleien?
     answer: Mit Wurm oder Mais am Grund nahe dem Kraut
     distractors:
-      - Mit schnellem Blinker im Freiwasser
+      - Mit einem schnell geführten Blinker im Freiwasser
       - Mit einer Trockenfliege in der Strömung
     explanation: Schleien beißen vor allem in der Dämmerung und spielen oft lange mit dem Köder.
   - id: baits-and-methods-10
@@ -96,7 +96,7 @@ questions:
     text: Welche Methode passt zum Rapfen?
     answer: Schnelles Spinnfischen nahe der Oberfläche
     distractors:
-      - Grundangeln mit Teig im Schlamm
+      - Ruhiges Grundangeln mit Teig über weichem Schlamm
       - Stippen mit Hanf am Schilfrand
     explanation: Der Rapfen jagt Ukeleis in der Strömung, oft mit lautem Klatschen.
   - id: baits-and-methods-15
@@ -117,7 +117,7 @@ questions:
     text: Wie bewahrt man Tauwürmer auf?
     answer: Kühl in feuchtem Moos oder Erde
     distractors:
-      - Trocken in warmem Sand
+      - Warm in trockenem Sand oder Sägemehl
       - In einem Glas voll Wasser
     explanation: Würmer atmen über die feuchte Haut und vertragen weder Hitze noch Trockenheit.
   - id: baits-and-methods-18
@@ -146,7 +146,7 @@ questions:
     answer: Kräftige Rute, Schnur 0,35 mm, Laufblei, Haken 4
     distractors:
       - Feine Rute, Schnur 0,12 mm, Pose, Haken 18
-      - Fliegenrute, Schwimmschnur, Nymphe, Haken 14
+      - Fliegenrute, Schwimmschnur, Trockenfliege, Haken 14
     explanation: Dazu gehören ein Wurm als Köder und ein Bissanzeiger, der auch im Dunkeln auffällt.
   - id: baits-and-methods-22
     text: Welche Zusammenstellung passt zum Angeln auf Brachsen?
@@ -194,7 +194,7 @@ questions:
     text: Womit fängt man Hornhechte an der Küste?
     answer: Mit schmalen Fischfetzen nahe der Oberfläche
     distractors:
-      - Mit Boilies am Festblei
+      - Mit süßen Boilies an der Festbleimontage am Grund
       - Mit schweren Pilkern in großer Tiefe
     explanation: Hornhechte kommen etwa zur Rapsblüte ins Flachwasser und nehmen auch schlanke Blinker.
   - id: baits-and-methods-29
@@ -222,7 +222,7 @@ questions:
     text: Was kennzeichnet das Vertikalangeln?
     answer: Der Köder wird senkrecht unter dem Boot geführt
     distractors:
-      - Die Rute steht senkrecht im Strandhalter
+      - Die Rute wird senkrecht in einem Strandhalter abgestellt
       - Der Köder wird steil in die Luft geworfen
     explanation: Meist wird ein Gummifisch mit kleinen Bewegungen knapp über dem Grund gehalten, vor allem für Zander.
   - id: baits-and-methods-33

@@ -20,7 +20,7 @@ questions:
     answer: Ein Insekt auf der Wasseroberfläche
     distractors:
       - Eine Larve am Gewässergrund
-      - Einen flüchtenden Kleinfisch
+      - Einen flüchtenden Kleinfisch im Freiwasser
     explanation: Sie schwimmt auf ihren Hecheln und wird oft gefettet. Die Nassfliege wird unter der Oberfläche geführt.
   - id: fly-fishing-04
     text: Welche künstliche Fliege stellt eine Insektenlarve dar?
@@ -31,7 +31,7 @@ questions:
     explanation: Nymphen sind oft beschwert und treiben in Grundnähe, wo Forellen und Äschen die meiste Nahrung finden.
   - id: fly-fishing-05
     text: Was ist ein Streamer?
-    answer: Eine größere Fliege, die ein Fischchen nachahmt
+    answer: Eine Fliege in Fischchenform
     distractors:
       - Eine Schnur mit sinkender Spitze
       - Ein Bissanzeiger aus Schaumstoff
@@ -40,7 +40,7 @@ questions:
     text: Worauf beruht die AFTMA-Klasse einer Fliegenschnur?
     answer: Auf dem Gewicht ihrer vorderen 9,14 m
     distractors:
-      - Auf der Tragkraft ihres Kerns
+      - Auf der Tragkraft ihres geflochtenen Kerns
       - Auf der Länge ihres Vorfachs
     explanation: Je höher die Klasse, desto schwerer die Schnur. Rute und Schnur müssen dieselbe Klasse haben.
   - id: fly-fishing-07
@@ -117,6 +117,6 @@ questions:
     text: Warum trägt man beim Waten im Fluss einen Gürtel über der Wathose?
     answer: Er bremst bei einem Sturz das Eindringen von Wasser
     distractors:
-      - Er ersetzt eine Rettungsweste
+      - Er ersetzt in tiefem Wasser eine ohnmachtssichere Rettungsweste
       - Er verbessert den Halt der Sohlen
     explanation: Eine vollgelaufene Hose macht das Aufstehen schwer. Watstock und Rettungsweste erhöhen die Sicherheit weiter.

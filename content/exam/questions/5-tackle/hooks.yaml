@@ -40,7 +40,7 @@ questions:
     text: Woran erkennt man einen typischen Wurmhaken?
     answer: Am langen Schenkel mit kleinen Haltewiderhaken
     distractors:
-      - Am sehr kurzen Schenkel mit Spiralfeder
+      - Am sehr kurzen Schenkel mit aufgesetzter Spiralfeder
       - An drei gleich langen, verlöteten Spitzen
     explanation: Die Häkchen am Schenkel verhindern, dass der Wurm in den Bogen rutscht.
   - id: hooks-07
@@ -62,7 +62,7 @@ questions:
     answer: Die Spitze muss auf dem Fingernagel haften
     distractors:
       - Der Bogen muss beim Biegen knacken
-      - Der Schenkel muss im Licht glänzen
+      - Der Schenkel muss im Gegenlicht gleichmäßig glänzen
     explanation: Rutscht die Spitze ab, wird nachgeschliffen oder gewechselt. Stumpfe Haken führen zu verlorenen und verletzten Fischen.
   - id: hooks-10
     text: Wo fasst ein Kreishaken (Circle Hook) in der Regel?
@@ -80,7 +80,7 @@ questions:
     explanation: Der Haken muss den Köder tragen, und seine Spitze muss frei greifen können.
   - id: hooks-12
     text: Welchen Vorteil hat ein Offsethaken im Gummiköder?
-    answer: Die anliegende Spitze bleibt kaum im Kraut hängen
+    answer: Er bleibt kaum im Kraut hängen
     distractors:
       - Er lässt den Köder um die Achse rotieren
       - Er macht ein Stahlvorfach überflüssig
@@ -117,6 +117,6 @@ questions:
     text: Was bezweckt der Anhieb?
     answer: Er treibt die Hakenspitze ins Fischmaul
     distractors:
-      - Er ermüdet den Fisch vor dem Drill
+      - Er ermüdet den Fisch schon vor Beginn des Drills
       - Er löst den Köder vom Haken
     explanation: Vorher nimmt man lose Schnur auf. Bei harten Raubfischmäulern fällt er kräftiger aus als bei Weißfischen.

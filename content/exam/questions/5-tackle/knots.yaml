@@ -34,7 +34,7 @@ questions:
     answer: Zum Einstellen der Tiefe einer Laufpose
     distractors:
       - Zum Anbinden eines Plättchenhakens
-      - Zum Verbinden zweier Vorfächer
+      - Zum Verbinden zweier ungleich starker Vorfächer
     explanation: Er lässt sich auf der Schnur verschieben und gleitet beim Wurf durch die Ringe. Eine Perle hält die Pose an ihm auf.
   - id: knots-06
     text: Welcher Knoten verbindet Schnüre sehr unterschiedlicher Stärke?

@@ -55,7 +55,7 @@ questions:
     answer: Das Stück abschneiden und neu montieren
     distractors:
       - Das Stück einfetten und weiterangeln
-      - Die Bremse fester einstellen
+      - Die Bremse zum Ausgleich etwas fester einstellen
     explanation: Schon kleine Kerben verringern die Tragkraft erheblich. Nach jedem Hänger prüft man die Schnur mit den Fingern.
   - id: lines-and-leaders-09
     text: Was ist ein Vorfach?
@@ -66,7 +66,7 @@ questions:
     explanation: "Es wird dem Zielfisch angepasst: fein für scheue Friedfische, bissfest für Hechte."
   - id: lines-and-leaders-10
     text: Warum ist das Vorfach beim Friedfischangeln schwächer als die Hauptschnur?
-    answer: Bei Überlastung geht nur das kurze Endstück verloren
+    answer: Es soll bei Überlastung zuerst reißen
     distractors:
       - Es soll den Köder schneller sinken lassen
       - Es soll den Drall der Schnur aufnehmen
@@ -83,7 +83,7 @@ questions:
     answer: Es ist abriebfest und im Wasser unauffällig
     distractors:
       - Es schwimmt und ist besonders weich
-      - Es löst sich im Wasser nach Tagen auf
+      - Es löst sich im Wasser nach wenigen Tagen auf
     explanation: Es bricht das Licht ähnlich wie Wasser und sinkt. In üblichen Stärken ist es nicht hechtsicher.
   - id: lines-and-leaders-13
     text: Welche monofile Hauptschnur passt zum Posenangeln auf Rotaugen?
@@ -122,16 +122,16 @@ questions:
     explanation: Welse können über zwei Meter lang werden. Auch Haken, Wirbel, Rute und Rolle müssen dieser Last gewachsen sein.
   - id: lines-and-leaders-18
     text: Warum wählt man zum Aalangeln eine kräftige Schnur?
-    answer: Der Aal muss zügig von Hindernissen weggeführt werden
+    answer: Er setzt sich leicht an Hindernissen fest
     distractors:
-      - Der Aal springt im Drill meterhoch
-      - Der Aal nimmt nur schwere Köder
+      - Er springt im Drill mehrmals hoch aus dem Wasser
+      - Er nimmt nur sehr schwere Köder
     explanation: Aale setzen sich mit dem Schwanz fest. Üblich ist monofile Schnur von etwa 0,30 bis 0,35 mm.
   - id: lines-and-leaders-19
     text: Wozu dient eine Schlagschnur?
     answer: Sie fängt die Last kräftiger Würfe ab
     distractors:
-      - Sie zeigt vorsichtige Bisse an
+      - Sie zeigt sehr vorsichtige Bisse deutlicher an
       - Sie füllt den Kern der Spule auf
     explanation: Die stärkere Schnur wird vor die Hauptschnur geknüpft und schützt auch vor Abrieb an Muscheln und Steinen.
   - id: lines-and-leaders-20
@@ -164,7 +164,7 @@ questions:
     explanation: Schnur, Knoten, Wirbel, Vorfach und Haken müssen aufeinander abgestimmt sein.
   - id: lines-and-leaders-24
     text: Warum entfettet man beim Posenangeln im Wind die Schnur?
-    answer: Damit sie einsinkt und nicht abgetrieben wird
+    answer: Damit sie unter die Oberfläche sinkt
     distractors:
       - Damit sie hoch auf dem Wasser schwimmt
       - Damit sie sich stärker dehnen kann
@@ -173,7 +173,7 @@ questions:
     text: Was versteht man unter dem Memory-Effekt einer Schnur?
     answer: Sie behält die Windungen der Spule bei
     distractors:
-      - Sie wechselt im Wasser ihre Farbe
+      - Sie passt ihre Farbe nach und nach dem Wasser an
       - Sie wird mit jedem Drill tragfähiger
     explanation: Vor allem steife, alte monofile Schnur springt in Kringeln von der Rolle und sollte ersetzt werden.
   - id: lines-and-leaders-26
@@ -188,13 +188,13 @@ questions:
     answer: Mit gestreckter Schnur ziehen und das Gesicht abwenden
     distractors:
       - Mit stark gebogener Rute ruckartig reißen
-      - Die Schnur um die bloße Hand wickeln und zerren
+      - Die Schnur mehrmals um die bloße Hand wickeln und zerren
     explanation: Der Köder kann zurückschnellen, und gespannte Schnur schneidet in die Haut. Man wickelt sie um ein Holzstück.
   - id: lines-and-leaders-28
     text: Warum kommt unter geflochtene Schnur oft eine Lage Monofil auf die Spule?
     answer: Damit das Geflecht auf dem Kern nicht durchrutscht
     distractors:
-      - Damit sich die Tragkraft verdoppelt
+      - Damit sich die Tragkraft des Geflechts im Drill verdoppelt
       - Damit das Geflecht schneller sinkt
     explanation: Die Unterfütterung gibt dem glatten Geflecht Halt und füllt zugleich eine tiefe Spule auf.
   - id: lines-and-leaders-29

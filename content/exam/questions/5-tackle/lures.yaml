@@ -13,7 +13,7 @@ questions:
     answer: Ein gewölbtes Blech, das im Wasser taumelt
     distractors:
       - Ein Leuchtkörper für die Posenspitze
-      - Ein Federbüschel, das oben schwimmt
+      - Ein Federbüschel, das auf der Oberfläche treibt
     explanation: Der löffelförmige Köder ahmt einen kranken Fisch nach und lässt sich weit werfen.
   - id: lures-03
     text: Welcher Kunstköder hat einen festen Fischkörper und meist eine Tauchschaufel?
@@ -40,7 +40,7 @@ questions:
     text: Was ist ein Jigkopf?
     answer: Ein Einzelhaken mit angegossenem Gewicht
     distractors:
-      - Ein Drilling mit Federschmuck
+      - Ein Drilling mit eingebundenem Federschmuck
       - Ein Wirbel mit Kugellager
     explanation: Auf ihn werden Gummiköder gezogen. Sein Gewicht richtet sich nach Tiefe und Strömung.
   - id: lures-07
@@ -125,7 +125,7 @@ questions:
     answer: Ein Vorfach mit mehreren kleinen Nymphen
     distractors:
       - Ein Netz zum Hältern von Brut
-      - Ein mehrteiliger Hechtwobbler
+      - Ein mehrteiliger Wobbler zum Schleppen auf Hecht
     explanation: Sie ahmt aufsteigende Mückenpuppen nach und wird, wo erlaubt, senkrecht auf Renken angeboten.
   - id: lures-19
     text: Wozu dient ein Stinger an einem großen Gummifisch?
@@ -138,6 +138,6 @@ questions:
     text: Welche Köderfarben gelten in klarem Wasser bei Sonne als erste Wahl?
     answer: Natürliche, gedeckte Farben
     distractors:
-      - Grelle Neonfarben
+      - Grelle, fluoreszierende Farben
       - Nachleuchtende Farben
     explanation: Bei guter Sicht wirken unauffällige Dekore echter. Auffällige Farben helfen eher in trübem Wasser.

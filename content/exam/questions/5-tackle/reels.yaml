@@ -6,13 +6,13 @@ questions:
     answer: Ihre Spule dreht sich beim Wurf nicht
     distractors:
       - Sie ist fest mit der Rute verklebt
-      - Sie wird nur beim Ansitz benutzt
+      - Sie wird nur beim Ansitz an festem Platz benutzt
     explanation: Die Schnur läuft über den Rand der feststehenden Spule ab. Deshalb lassen sich auch leichte Köder weit werfen.
   - id: reels-02
     text: Was kennzeichnet eine Multirolle?
     answer: Ihre quer liegende Spule dreht sich beim Wurf
     distractors:
-      - Ein Bügel kreist um ihre feste Spule
+      - Ein Bügel kreist beim Kurbeln um ihre feste Spule
       - Sie fasst mehrere Schnüre gleichzeitig
     explanation: Die Schnur wird ohne Umlenkung aufgewickelt. Das macht die Rolle kraftvoll und vermeidet Drall.
   - id: reels-03
@@ -20,7 +20,7 @@ questions:
     answer: Für schweres Meeres- und Schleppangeln
     distractors:
       - Für feines Stippen auf Ukelei
-      - Für das Werfen von Trockenfliegen
+      - Für das Werfen leichter Trockenfliegen am Bach
     explanation: Sie verträgt hohe Lasten und fasst viel starke Schnur.
   - id: reels-04
     text: Wozu dient die Rollenbremse?
@@ -33,7 +33,7 @@ questions:
     text: Wie wird die Rollenbremse eingestellt?
     answer: Deutlich unter der Tragkraft des schwächsten Teils
     distractors:
-      - Knapp über der Tragkraft der Hauptschnur
+      - Knapp über der angegebenen Tragkraft der Hauptschnur
       - So fest, dass die Spule blockiert
     explanation: Als Richtwert gilt etwa ein Drittel der Tragkraft. Man prüft die Einstellung vor dem Angeln bei gebogener Rute.
   - id: reels-06
@@ -54,14 +54,14 @@ questions:
     text: Welche Aufgabe hat das Schnurlaufröllchen?
     answer: Es lenkt die Schnur reibungsarm auf die Spule
     distractors:
-      - Es misst die ausgeworfene Schnurlänge
+      - Es misst beim Wurf die Länge der ablaufenden Schnur
       - Es klemmt die Schnur beim Transport fest
     explanation: Es sitzt am Bügel und muss sich leicht drehen. Ein festsitzendes Röllchen beschädigt die Schnur.
   - id: reels-09
     text: Was tut man an der Stationärrolle unmittelbar vor dem Wurf?
     answer: Schnur mit dem Finger halten und Bügel öffnen
     distractors:
-      - Bremse ganz lösen und Bügel schließen
+      - Bremse ganz lösen und den Bügel geschlossen halten
       - Spule abnehmen und Kurbel einklappen
     explanation: Der Zeigefinger gibt die Schnur im Vorschwung frei. Nach dem Auftreffen wird der Bügel geschlossen.
   - id: reels-10
@@ -75,7 +75,7 @@ questions:
     text: Welchen Vorteil hat eine Freilaufrolle?
     answer: Der Fisch kann bei geschlossenem Bügel leicht abziehen
     distractors:
-      - Die Schnur wird von selbst eingeholt
+      - Die Schnur wird nach einem Biss durch eine Feder eingeholt
       - Der Köder fliegt ohne Bügelöffnen weiter
     explanation: Eine Kurbeldrehung schaltet auf die voreingestellte Kampfbremse um. Das ist beim Ansitz auf Karpfen beliebt.
   - id: reels-12
@@ -145,7 +145,7 @@ questions:
     text: Wozu dient der Schnurclip an der Spule beim Feederangeln?
     answer: Zum Einhalten derselben Wurfweite
     distractors:
-      - Zum Verstärken der Bremskraft
+      - Zum Verstärken der Bremskraft im Drill
       - Zum Entfernen von Schnurdrall
     explanation: So landet der Futterkorb immer auf demselben Platz. Bei großen Fischen ist Vorsicht nötig, weil der Clip die Schnur blockiert.
   - id: reels-22
@@ -159,12 +159,12 @@ questions:
     text: Warum bewegt sich die Spule einer Stationärrolle beim Kurbeln vor und zurück?
     answer: Damit die Schnur gleichmäßig verlegt wird
     distractors:
-      - Damit der Köder ruckartig läuft
+      - Damit der Köder im Wasser ruckartig und lebhaft läuft
       - Damit die Bremse gekühlt wird
     explanation: Eine saubere Kreuzwicklung verhindert, dass Schnurlagen ineinander einschneiden.
   - id: reels-24
     text: Was ist eine Centrepin?
-    answer: Eine leicht laufende Rolle ohne Übersetzung
+    answer: Eine Rolle ohne Übersetzung
     distractors:
       - Eine Rolle mit elektrischem Antrieb
       - Eine Rolle mit zwei getrennten Spulen

@@ -13,7 +13,7 @@ questions:
     answer: Wenn die Angeltiefe die Rutenlänge übersteigt
     distractors:
       - Wenn der Köder an der Oberfläche treibt
-      - Wenn ohne Rolle im Flachen geangelt wird
+      - Wenn mit der Kopfrute im flachen Wasser geangelt wird
     explanation: Sie gleitet beim Wurf zum Blei und steigt im Wasser bis zum Stopper auf.
   - id: rigs-03
     text: Wann ist eine Pose richtig austariert?
@@ -47,7 +47,7 @@ questions:
     text: Wozu dient ein Lotblei?
     answer: Zum Ermitteln der Wassertiefe
     distractors:
-      - Zum Lösen von Hängern
+      - Zum Lösen festsitzender Kunstköder
       - Zum Beschweren von Wobblern
     explanation: Man hängt es an den Haken und verschiebt die Pose, bis ihre Spitze gerade aus dem Wasser schaut.
   - id: rigs-08
@@ -55,13 +55,13 @@ questions:
     answer: Er verhindert das Verdrehen der Schnur
     distractors:
       - Er bringt den Köder zum Schwimmen
-      - Er federt den Anhieb ab
+      - Er federt den Anhieb und harte Fluchten ab
     explanation: Seine Ösen drehen sich gegeneinander. Mit einem Karabiner erlaubt er zudem den schnellen Köderwechsel.
   - id: rigs-09
     text: Welchen Vorteil hat eine Laufbleimontage?
     answer: Der Fisch spürt beim Abziehen kaum Widerstand
     distractors:
-      - Der Fisch hakt sich am Gewicht selbst
+      - Der Fisch hakt sich am Gewicht des Bleis von selbst
       - Der Köder treibt frei an der Oberfläche
     explanation: Die Schnur gleitet durch das liegende Blei. Das ist bei misstrauischen Fischen wie Zander und Aal wichtig.
   - id: rigs-10
@@ -89,7 +89,7 @@ questions:
     text: Wozu sitzt eine Gummiperle zwischen Laufblei und Wirbel?
     answer: Sie schützt den Knoten vor Schlägen
     distractors:
-      - Sie lässt das Vorfach auftreiben
+      - Sie lässt das Vorfach vom Grund auftreiben
       - Sie lockt Fische durch Geruch an
     explanation: Ohne Puffer würde das Blei bei jedem Wurf auf den Knoten prallen.
   - id: rigs-14
@@ -97,11 +97,11 @@ questions:
     answer: Er bringt Lockfutter dicht an den Hakenköder
     distractors:
       - Er hält Köderfische frisch
-      - Er schützt den Haken vor Kraut
+      - Er schützt Haken und Köder beim Einholen vor Kraut
     explanation: Er dient zugleich als Wurfgewicht. Das Futter löst sich am Grund und bildet eine Duftspur.
   - id: rigs-15
     text: Wo sitzt der Köder bei der Haarmontage?
-    answer: An einem kurzen Faden neben dem freien Haken
+    answer: An einem Faden neben dem Haken
     distractors:
       - Über Spitze und Bogen des Hakens
       - Direkt auf dem Wirbel vor dem Blei
@@ -117,14 +117,14 @@ questions:
     text: Wozu dient eine Wasserkugel?
     answer: Als Wurfgewicht für leichte Oberflächenköder
     distractors:
-      - Als Anker für die Grundmontage
+      - Als Anker für die Grundmontage in starker Strömung
       - Als Behälter für Wasserproben
     explanation: Teilweise mit Wasser gefüllt, lässt sie sich weit werfen und schwimmt trotzdem.
   - id: rigs-18
     text: Was ist ein Sbirolino?
     answer: Ein schwimmender oder sinkender Wurfkörper
     distractors:
-      - Ein rotierender Metallköder
+      - Ein rotierender Metallköder für große Raubfische
       - Ein elektronischer Bissanzeiger
     explanation: Mit ihm wirft man leichte Köder an langem Vorfach weit hinaus und holt sie langsam ein, vor allem auf Forellen.
   - id: rigs-19
@@ -146,13 +146,13 @@ questions:
     answer: Es verringert Hänger auf steinigem Grund
     distractors:
       - Es betäubt den gefangenen Fisch
-      - Es hält die Rute am Ufer fest
+      - Es hält die Rute am steinigen Ufer sicher fest
     explanation: Der luftgefüllte Schlauch mit Gewicht am Ende steht aufrecht und hält die Schnur über den Steinen.
   - id: rigs-22
     text: Was soll ein Anti-Tangle-Röhrchen verhindern?
     answer: Dass sich das Vorfach beim Wurf verwickelt
     distractors:
-      - Dass der Köder zu schnell absinkt
+      - Dass der Köder nach dem Wurf zu schnell absinkt
       - Dass der Fisch die Schnur durchbeißt
     explanation: Es hält Blei oder Futterkorb auf Abstand zum Vorfach.
   - id: rigs-23
@@ -173,7 +173,7 @@ questions:
     text: Wo sitzt das Gewicht bei der Drop-Shot-Montage?
     answer: Am Schnurende unterhalb des Hakens
     distractors:
-      - Direkt am Kopf des Hakens
+      - Unmittelbar am Öhr des Hakens festgeklemmt
       - Frei gleitend oberhalb der Pose
     explanation: Der Köder schwebt über dem Grund und lässt sich auf der Stelle bewegen, vor allem für Barsch und Zander.
   - id: rigs-26
@@ -188,7 +188,7 @@ questions:
     answer: Zum Aufziehen eines Köders auf das Vorfach
     distractors:
       - Zum Töten kleiner Köderfische
-      - Zum Nachschärfen der Hakenspitze
+      - Zum Öffnen festgezogener Knoten in der Hauptschnur
     explanation: Mit ihr fädelt man tote Köderfische, Würmer oder Boilies so auf, dass sie beim Wurf halten.
   - id: rigs-28
     text: Was ist eine Senke?

@@ -6,13 +6,13 @@ questions:
     answer: Den passenden Gewichtsbereich für Köder und Blei
     distractors:
       - Das Eigengewicht der Rute samt Rolle
-      - Das Höchstgewicht des Fisches im Drill
+      - Das höchste zulässige Gewicht eines Fisches im Drill
     explanation: Zu schwere Gewichte können die Rute brechen, zu leichte laden sie beim Wurf nicht auf.
   - id: rods-02
     text: Was beschreibt die Aktion einer Rute?
     answer: Ihr Biegeverhalten unter Last
     distractors:
-      - Ihre Länge beim Transport
+      - Ihre Länge im zerlegten Zustand
       - Ihre größte Wurfweite
     explanation: Man unterscheidet Spitzenaktion, halbparabolische und parabolische Aktion.
   - id: rods-03
@@ -20,7 +20,7 @@ questions:
     answer: Gleichmäßig über die ganze Länge
     distractors:
       - Fast nur im oberen Drittel
-      - Fast nur dicht über dem Griff
+      - Fast nur im Bereich dicht über dem Griff
     explanation: Sie federt Fluchten gut ab und schont feine Vorfächer und weiche Fischmäuler.
   - id: rods-04
     text: Welchen Vorteil bietet eine straffe Rute mit Spitzenaktion?
@@ -54,7 +54,7 @@ questions:
     text: Welche Aufgabe haben die Rutenringe?
     answer: Sie führen die Schnur und verteilen die Last
     distractors:
-      - Sie bremsen die Schnur im Drill
+      - Sie bremsen die Schnur und ersetzen die Rollenbremse
       - Sie halten die Rutenteile zusammen
     explanation: Durch die Ringe folgt die Schnur der Biegung der Rute. Sie müssen beim Zusammenstecken in einer Flucht stehen.
   - id: rods-09
@@ -131,21 +131,21 @@ questions:
     text: Wie hält man die Rute im Drill?
     answer: Schräg aufgerichtet, sodass sie federt
     distractors:
-      - Gerade auf den Fisch gerichtet
+      - Waagerecht und gerade auf den Fisch gerichtet
       - Weit hinter den Kopf gekippt
     explanation: Die gebogene Rute fängt Stöße ab und hält die Schnur gespannt. Ein zu spitzer Winkel kann die Spitze brechen.
   - id: rods-20
     text: Wozu dient der Gummizug in einer Kopfrute?
     answer: Er federt die Fluchten größerer Fische ab
     distractors:
-      - Er schleudert den Köder hinaus
+      - Er schleudert den Köder über die Rutenspitze hinaus
       - Er hält die Rutenteile zusammen
     explanation: Weil Rolle und Bremse fehlen, schützt der Gummi das feine Vorfach.
   - id: rods-21
     text: Warum hat eine Spinnrute für Stationärrollen einen großen ersten Ring?
     answer: Er fängt die in Spiralen ablaufende Schnur ein
     distractors:
-      - Er dient als Gegengewicht zur Rolle
+      - Er dient als Gegengewicht zur schweren Rolle am Griff
       - Er nimmt beim Transport den Köder auf
     explanation: Der Leitring beruhigt die Schnur. Ruten für Multirollen kommen mit kleineren, dichter gesetzten Ringen aus.
   - id: rods-22
