@@ -93,19 +93,19 @@ questions:
       - Taumelkäfer
     explanation: Die oft roten Larven leben in großer Zahl im Schlamm und werden beim Gründeln aufgenommen.
   - id: food-web-14
-    text: Wie ernähren sich Teichmuscheln?
-    answer: Sie filtern Schwebstoffe aus dem Wasser
+    text: Welches Insekt läuft auf dem Oberflächenhäutchen stiller Gewässer?
+    answer: Wasserläufer
     distractors:
-      - Sie raspeln Algen von Pflanzenstängeln
-      - Sie saugen an der Haut von Grundfischen
-    explanation: Eine Großmuschel filtert täglich viele Liter und trägt so zur Klärung des Wassers bei.
+      - Rückenschwimmer
+      - Wasserskorpion
+    explanation: Die Oberflächenspannung trägt seine fein behaarten Beine. Er saugt Insekten aus, die aufs Wasser fallen.
   - id: food-web-15
-    text: Was versteht man unter Anflugnahrung?
-    answer: Insekten, die auf das Wasser fallen
+    text: Was bezeichnet man in einem Bach als Drift?
+    answer: Mit der Strömung treibende Kleintiere
     distractors:
-      - Larven, die im Bodenschlamm leben
-      - Algen, die auf den Steinen wachsen
-    explanation: Forelle, Äsche, Döbel und Ukelei nehmen sie von der Oberfläche. Ufergehölze erhöhen das Angebot.
+      - Am Ufer angespültes Laub und Holz
+      - Flussaufwärts ziehende Schwärme von Jungfischen
+    explanation: Forellen und Äschen stehen in der Strömung und fangen die abtreibenden Larven und Krebschen ab.
   - id: food-web-16
     text: Was bezeichnet der Begriff Benthos?
     answer: Die Lebewesen des Gewässerbodens

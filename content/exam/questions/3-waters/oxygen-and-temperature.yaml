@@ -51,12 +51,12 @@ questions:
       - Die Aufnahme von Luft an der Wasseroberfläche
     explanation: Bakterien veratmen Sauerstoff, wenn sie Laub, Algen, Futterreste oder Abwasser zersetzen. Wärme beschleunigt diesen Vorgang.
   - id: oxygen-and-temperature-08
-    text: Welches Verhalten der Fische deutet auf Sauerstoffmangel hin?
-    answer: Luftschnappen an der Oberfläche
+    text: Wo ist das Wasser eines Flusses an heißen Tagen meist am sauerstoffreichsten?
+    answer: Unterhalb von Wehren und Schnellen
     distractors:
-      - Scheuern an Steinen und Wurzeln
-      - Gründeln im weichen Bodenschlamm
-    explanation: Bei der Notatmung nutzen Fische die oberste, noch sauerstoffhaltige Wasserschicht. Scheuern weist eher auf Hautparasiten hin.
+      - Am Grund verschlammter Staubereiche
+      - Unterhalb von Abwassereinläufen
+    explanation: Stürzendes Wasser reißt Luft mit. Im Sommer sammeln sich dort und an kühlen Zuflüssen viele Fische.
   - id: oxygen-and-temperature-09
     text: Welchen Sauerstoffgehalt sollte ein Forellengewässer dauerhaft haben?
     answer: Mehr als 7 mg/l
@@ -128,12 +128,12 @@ questions:
       - In mittlerer Tiefe
     explanation: Unter dem Eis hat das Wasser fast 0 °C, in der Tiefe etwa 4 °C. Dort halten viele Fische Winterruhe.
   - id: oxygen-and-temperature-19
-    text: In welchem Temperaturbereich wachsen Karpfen am besten?
-    answer: "20 bis 26 °C"
+    text: Wie verändert sich der Wasserdruck mit der Tiefe?
+    answer: Er steigt je 10 m um etwa 1 bar
     distractors:
-      - "4 bis 8 °C"
-      - "10 bis 14 °C"
-    explanation: Karpfen lieben Wärme und fressen unter etwa 8 °C nur wenig. Flache, sonnige Teiche sind deshalb ideal.
+      - Er steigt je 100 m um etwa 1 bar
+      - Er bleibt unterhalb von 2 m gleich
+    explanation: In 10 m Tiefe herrscht bereits der doppelte Druck wie an der Oberfläche. Fische gleichen das über die Gasmenge der Schwimmblase aus.
   - id: oxygen-and-temperature-20
     text: Welche Wassertemperatur sagt Bachforellen im Sommer am meisten zu?
     answer: "10 bis 16 °C"

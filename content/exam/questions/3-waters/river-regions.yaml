@@ -16,12 +16,12 @@ questions:
       - Der größte Räuber eines Gewässers
     explanation: Der Leitfisch findet dort typische Lebensbedingungen. Regelmäßig mit ihm vorkommende Arten heißen Begleitfische.
   - id: river-regions-03
-    text: Welche Begleitfische leben in der Forellenregion?
-    answer: Groppe, Elritze und Schmerle
+    text: In welcher Fischregion ist das Bachneunauge vor allem zu Hause?
+    answer: In der Forellenregion
     distractors:
-      - Güster, Schleie und Rotfeder
-      - Zander, Ukelei und Kaulbarsch
-    explanation: Diese Kleinfische und das Bachneunauge teilen mit der Bachforelle das kühle, sauerstoffreiche Wasser.
+      - In der Brachsenregion
+      - In der Brackwasserregion
+    explanation: Es teilt die kühlen Oberläufe mit Groppe, Elritze und Schmerle, den typischen Begleitfischen der Bachforelle.
   - id: river-regions-04
     text: Wie ist der Grund in der Forellenregion typischerweise beschaffen?
     answer: Steinig und grobkiesig
@@ -107,12 +107,12 @@ questions:
       - In der unteren Äschenregion
     explanation: In den Mündungen der Nordseezuflüsse wechseln Wasserstand, Strömung und Salzgehalt mit den Gezeiten.
   - id: river-regions-16
-    text: Was bedeutet die Bezeichnung rheophil bei Fischen?
-    answer: Strömungsliebend
+    text: Welche Fischregion folgt flussabwärts auf die Brachsenregion eines Nordseezuflusses?
+    answer: Die Brackwasserregion
     distractors:
-      - Wärmeliebend
-      - Schlammbewohnend
-    explanation: Rheophil sind etwa Barbe, Nase und Äsche. Stillwasserarten wie die Schleie heißen stagnophil.
+      - Die Barbenregion
+      - Die Salmonidenregion
+    explanation: Im Mündungsgebiet mischen sich Fluss- und Meerwasser. Wanderfische stellen sich dort auf den anderen Salzgehalt um.
   - id: river-regions-17
     text: In welcher Region ist das Wasser im Jahreslauf am gleichmäßigsten kühl?
     answer: In der oberen Forellenregion

@@ -114,12 +114,12 @@ questions:
       - Mit ausgelegten Legangeln
     explanation: Gleichstrom zieht Fische zur Anode und betäubt sie kurz. Die Methode erfordert Ausbildung und behördliche Zulassung.
   - id: stock-management-17
-    text: Was beschreibt der Korpulenzfaktor?
-    answer: Den Ernährungszustand eines Fisches
+    text: Worauf deuten viele magere Fische mit auffällig großen Köpfen hin?
+    answer: Auf Nahrungsmangel im Gewässer
     distractors:
-      - Die Besatzdichte eines Gewässers
-      - Die Eizahl eines laichreifen Rogners
-    explanation: Er wird aus Gewicht in Gramm mal 100, geteilt durch die dritte Potenz der Länge in Zentimetern, berechnet.
+      - Auf einen zu dünnen Bestand
+      - Auf einen hohen Kalkgehalt
+    explanation: Kümmerwuchs zeigt, dass zu viele Fische von der vorhandenen Nahrung leben müssen. Weiterer Besatz würde ihn verschlimmern.
   - id: stock-management-18
     text: Welche Laichhilfe eignet sich für Zander?
     answer: Versenkte Nester aus Reisig oder Wurzelwerk
@@ -163,12 +163,12 @@ questions:
       - Bußgelder gegen Einleiter verhängen
     explanation: Er untersucht das Wasser, wertet Fanglisten aus und plant Hege und Besatz.
   - id: stock-management-24
-    text: Was ist bei auffällig vielen kranken Fischen im Gewässer zu tun?
-    answer: Den Fischgesundheitsdienst oder Tierarzt einschalten
+    text: Was versteht man unter einem Fischunterstand?
+    answer: Einen Platz mit Deckung und Strömungsschutz
     distractors:
-      - Die Tiere in ein Nachbargewässer setzen
-      - Auf Verdacht Arzneimittel ins Wasser geben
-    explanation: Nur eine Untersuchung klärt die Ursache, am besten an lebenden, erkrankten Tieren. Umsetzen würde Erreger verbreiten.
+      - Einen zu geringen Bestand an Laichfischen
+      - Ein überdachtes Becken zum Hältern
+    explanation: Unterspülte Ufer, Wurzeln und große Steine bestimmen mit, wie viele revierbildende Forellen ein Bach trägt.
   - id: stock-management-25
     text: Was soll die Förderung von Raubfischen bei der Biomanipulation eines Sees bewirken?
     answer: Mehr Wasserflöhe und dadurch weniger Algen

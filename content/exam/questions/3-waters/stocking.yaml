@@ -37,19 +37,19 @@ questions:
       - Sie trüben sonst das Uferwasser
     explanation: Hechte sind schon als Jungfische Kannibalen. Jeder braucht einen eigenen Unterstand im Kraut.
   - id: stocking-06
-    text: Was bedeutet die Angabe K2 auf einem Lieferschein für Satzfische?
-    answer: Zweisömmerige Karpfen
+    text: Was sind Setzlinge?
+    answer: Junge Fische für den Besatz
     distractors:
-      - Karpfen von zwei Kilogramm
-      - Karpfen zweiter Güteklasse
-    explanation: Der Buchstabe nennt die Art, die Ziffer die Zahl der erlebten Sommer. S1 steht entsprechend für einsömmerige Schleien.
+      - Abgelaichte alte Elterntiere
+      - Am Grund abgelegte Fischeier
+    explanation: Setzlinge sind meist ein oder zwei Sommer alt. Beim Kauf zählen Art, Herkunft, Alter und Gesundheit.
   - id: stocking-07
-    text: Was ist vorgestreckte Brut?
-    answer: Einige Wochen lang aufgezogene Jungfische
+    text: Wozu dienen Brutboxen im Kies eines Baches?
+    answer: Zum Erbrüten von Salmonideneiern vor Ort
     distractors:
-      - Frisch geschlüpfte Larven mit vollem Dottersack
-      - Befruchtete Eier mit sichtbaren Augenpunkten
-    explanation: Vorgestreckte Fische fressen bereits selbst und sind widerstandsfähiger als Dottersackbrut.
+      - Zum Fang aufsteigender Laichfische
+      - Zum Züchten von Nährtieren für Karpfen
+    explanation: Die Brut schlüpft im eigenen Bachwasser und ist von Anfang an daran gewöhnt. Die Boxen dürfen nicht verschlammen.
   - id: stocking-08
     text: Welche Folge hat ein Überbesatz?
     answer: Schlechtes Wachstum und mehr Krankheiten
@@ -86,12 +86,12 @@ questions:
       - Er weidet die Futterpflanzen der Krebse ab
     explanation: Der schlanke Aal erreicht Krebse auch im Versteck, besonders die weichen Butterkrebse nach der Häutung.
   - id: stocking-13
-    text: Woher stammen Aale für den Besatz?
-    answer: Aus Wildfängen von Glasaalen
+    text: Welche Gewässer eignen sich für einen Aalbesatz zur Stützung der Art?
+    answer: Solche mit freiem Weg zum Meer
     distractors:
-      - Aus Laichteichen im Binnenland
-      - Aus abgestreiften Eiern im Bruthaus
-    explanation: Aale lassen sich nicht in wirtschaftlichem Umfang vermehren. Besatz dient dem Bestand nur dort, wo Blankaale zum Meer abwandern können.
+      - Abgeschlossene Baggerseen
+      - Kalte Quellbäche im Hochgebirge
+    explanation: Nur Blankaale, die das Meer erreichen, können zur Fortpflanzung beitragen.
   - id: stocking-14
     text: Welchen Schaden richten Graskarpfen in einem See an?
     answer: Sie vernichten die Pflanzenbestände
@@ -135,12 +135,12 @@ questions:
       - Nach dem Tagespreis der Satzfische
     explanation: Ein Gewässer trägt nur eine begrenzte Fischmenge. Vor jedem Besatz steht deshalb eine Bestandsaufnahme.
   - id: stocking-20
-    text: Was braucht der Bitterling, damit seine Ansiedlung gelingt?
-    answer: Teich- oder Malermuscheln
+    text: Wie kommen Satzfische schonend vom Fahrzeug ins Gewässer?
+    answer: Über eine nasse Rutsche oder in Wannen
     distractors:
-      - Schnell überströmten Grobkies
-      - Leere Gehäuse von Schnecken
-    explanation: Das Weibchen legt seine Eier mit einer Legeröhre in den Kiemenraum lebender Großmuscheln.
+      - Durch Abkippen von einer hohen Brücke
+      - In trockenen Körben mit der Schubkarre
+    explanation: Stürze, Druck und trockene Flächen verletzen die Schleimhaut und führen später zu Verpilzungen.
   - id: stocking-21
     text: Was muss nach einem Fischsterben vor dem Neubesatz geschehen?
     answer: Ursache beheben und Nährtiere abwarten

@@ -184,12 +184,12 @@ questions:
       - Zur Abdichtung
     explanation: Branntkalk wirkt stark alkalisch und tötet Krankheitserreger und Parasiten. Vor dem Neubesatz muss der pH-Wert wieder gesunken sein.
   - id: water-chemistry-27
-    text: Welches Organ nimmt bei stark saurem oder alkalischem Wasser zuerst Schaden?
-    answer: Die Kiemen
+    text: Warum schaden dichte Fichtenforste einem kalkarmen Bach?
+    answer: Sie fördern seine Versauerung
     distractors:
-      - Die Schwimmblase
-      - Die Gallenblase
-    explanation: Die zarten Kiemenblättchen stehen in direktem Kontakt mit dem Wasser. Säure führt zu bräunlichen Belägen, Lauge zu Verätzungen.
+      - Sie überdüngen ihn mit Phosphat
+      - Sie erhöhen seine Wasserhärte
+    explanation: Nadelstreu bildet Säuren und ist für Kleintiere schlechte Nahrung. Erlen und andere Laubbäume sind am Ufer günstiger.
   - id: water-chemistry-28
     text: Auf welchem Weg gelangt heute das meiste Nitrat in unsere Gewässer?
     answer: Durch Auswaschung gedüngter Äcker

@@ -79,12 +79,12 @@ questions:
       - Die Fische fallen dort in Winterruhe
     explanation: Kleine Wassermengen heizen sich in kurzer Zeit auf. Schatten und Dunkelheit beruhigen die Fische außerdem.
   - id: holding-and-transport-12
-    text: Wie oft müssen gehälterte Fische in einem Becken mindestens kontrolliert werden?
-    answer: Täglich
+    text: Was geschieht mit einem verendeten Fisch im Hälterbecken?
+    answer: Er wird sofort entfernt
     distractors:
-      - Wöchentlich
-      - Monatlich
-    explanation: Dabei prüft man Wasser und Verhalten und entfernt tote Tiere sofort.
+      - Er bleibt als Futter im Becken
+      - Er wird beim nächsten Ablassen entnommen
+    explanation: Kadaver belasten das Wasser und verbreiten Keime. Zugleich prüft man Sauerstoff, Temperatur und den Zustand der übrigen Fische.
   - id: holding-and-transport-13
     text: Warum verwendet man frisch gechlortes Wasser nicht zur Hälterung?
     answer: Chlor schädigt die Kiemen

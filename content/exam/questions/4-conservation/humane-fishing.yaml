@@ -121,12 +121,12 @@ questions:
       - Es treibt den Haken zu tief ins Maul
     explanation: Abgerissene Fische schleppen Haken und Schnur mit sich. Das Gerät richtet sich nach dem größten zu erwartenden Fisch.
   - id: humane-fishing-18
-    text: Was droht Zandern und Barschen, die aus großer Tiefe hochgedrillt werden?
-    answer: Eine Überdehnung der Schwimmblase
+    text: Warum angelt man nicht in großer Tiefe, wo viele untermaßige Zander stehen?
+    answer: Sie überleben das Zurücksetzen oft nicht
     distractors:
-      - Ein Verlust ihrer Kammschuppen
-      - Eine Unterkühlung der Kiemen
-    explanation: Ihre geschlossene Schwimmblase gleicht den Druck nur langsam aus. Da solche Fische oft sterben, meidet man sehr tiefe Stellen.
+      - Sie beschädigen dort das Vorfach besonders häufig
+      - Sie nehmen in der Tiefe mehr Schadstoffe auf
+    explanation: Beim Hochdrillen überdehnt sich ihre geschlossene Schwimmblase, und innere Organe werden verletzt.
   - id: humane-fishing-19
     text: Warum verzichtet man bei großer Hitze auf das Angeln in Forellenbächen?
     answer: Die Fische erholen sich im warmen Wasser schlecht
@@ -205,12 +205,12 @@ questions:
       - Sie rosten im Schlamm zu schnell
     explanation: Ein Einzelhaken hält im zähen Friedfischmaul sicher und lässt sich leicht lösen.
   - id: humane-fishing-30
-    text: Warum darf man einem lebenden Fisch nicht in die Kiemenbögen greifen?
-    answer: Die Kiemen bluten sehr leicht
+    text: Warum hängt man einen lebenden Fisch zum Wiegen nicht am Kiemendeckel auf?
+    answer: Kiemen und Wirbelsäule nehmen Schaden
     distractors:
-      - Die Kiemen sondern ein Hautgift ab
+      - Die Waage zeigt dann ein zu hohes Gewicht an
       - Der Fisch verliert dadurch seine Färbung
-    explanation: Die fein durchbluteten Kiemenblättchen reißen leicht. Solche Verletzungen sind oft tödlich.
+    explanation: Ohne den Auftrieb des Wassers lastet das ganze Gewicht auf einer Stelle. Kiemenverletzungen bluten stark und sind oft tödlich.
   - id: humane-fishing-31
     text: Warum ist es nicht waidgerecht, Fische allein für ein Foto zu fangen?
     answer: Sie leiden ohne vernünftigen Grund

@@ -37,12 +37,12 @@ questions:
       - Steinbeißer und Schlammpeitzger
     explanation: Der Sonnenbarsch stammt aus Nordamerika, der Blaubandbärbling aus Ostasien. Beide gelten als invasiv.
   - id: species-protection-06
-    text: Warum bedrohen Signalkrebs und Kamberkrebs den Edelkrebs?
-    answer: Sie übertragen die Krebspest
+    text: Welche heimische Schildkröte ist streng geschützt und vom Aussterben bedroht?
+    answer: Europäische Sumpfschildkröte
     distractors:
-      - Sie kreuzen sich mit ihm
-      - Sie locken Fischotter an
-    explanation: Die amerikanischen Arten tragen den Erreger, ohne selbst schwer zu erkranken. Für heimische Krebse ist er tödlich.
+      - Rotwangen-Schmuckschildkröte
+      - Nordamerikanische Schnappschildkröte
+    explanation: Sie lebt in stillen, pflanzenreichen Gewässern. Die beiden anderen Arten stammen aus Amerika und wurden ausgesetzt.
   - id: species-protection-07
     text: Wie verhindert man, dass Erreger mit der Ausrüstung in ein anderes Gewässer gelangen?
     answer: Stiefel und Kescher reinigen und durchtrocknen
@@ -93,19 +93,19 @@ questions:
       - Nur die Laubfrösche
     explanation: Frösche, Kröten, Unken, Molche und Salamander sind samt Laich und Larven geschützt und kommen als Köder nicht in Frage.
   - id: species-protection-14
-    text: Welche Insektenlarven sind besonders geschützt und scheiden als Köder aus?
-    answer: Libellenlarven
+    text: Woran erkennt man den Eisvogel?
+    answer: An blauem Rücken und orangefarbenem Bauch
     distractors:
-      - Fliegenmaden
-      - Mehlkäferlarven
-    explanation: Alle heimischen Libellenarten sind in jedem Entwicklungsstadium besonders geschützt.
+      - An schwarzem Gefieder und weißem Stirnschild
+      - An grauem Rücken und langem, wippendem Schwanz
+    explanation: Der streng geschützte Stoßtaucher erbeutet Kleinfische von einer Sitzwarte aus. Das weiße Stirnschild trägt das Blässhuhn.
   - id: species-protection-15
-    text: Welche vom Aussterben bedrohte Muschel braucht kalkarme, saubere Forellenbäche?
-    answer: Flussperlmuschel
+    text: Was tut man mit einer lebenden Großmuschel, die am Haken hängt?
+    answer: Man löst sie und legt sie ins Wasser zurück
     distractors:
-      - Dreikantmuschel
-      - Körbchenmuschel
-    explanation: Ihre Larven wachsen an den Kiemen von Bachforellen heran. Die beiden anderen Arten wurden eingeschleppt.
+      - Man öffnet sie und nutzt sie als Köder
+      - Man legt sie für die Vögel ans Ufer
+    explanation: Die heimischen Teich- und Flussmuscheln sind geschützt. Sie filtern das Wasser und ermöglichen dem Bitterling die Fortpflanzung.
   - id: species-protection-16
     text: Welcher geschützte Singvogel taucht in schnellen Bächen nach Insektenlarven?
     answer: Wasseramsel
@@ -135,12 +135,12 @@ questions:
       - An Kot mit Schuppen und Gräten
     explanation: Biber sowie ihre Burgen sind streng geschützt. Kot mit Fischresten stammt vom Otter, Muschelhaufen vom Bisam.
   - id: species-protection-20
-    text: Welches eingeschleppte Tier wandert zur Fortpflanzung aus den Flüssen ins Meer und stiehlt oft Köder?
-    answer: Wollhandkrabbe
+    text: Welcher eingeschleppte Marder jagt an Gewässern Fische, Krebse und Vogelbrut?
+    answer: Mink
     distractors:
-      - Steinkrebs
-      - Signalkrebs
-    explanation: Die Chinesische Wollhandkrabbe kam mit Ballastwasser. Man erkennt sie am dichten Haarpelz auf den Scheren.
+      - Iltis
+      - Hermelin
+    explanation: Der Amerikanische Nerz entkam aus Pelztierfarmen. Iltis und Hermelin sind heimisch.
   - id: species-protection-21
     text: Wie darf ein Angler von sich aus auf einen Graureiher am Vereinsgewässer reagieren?
     answer: Er duldet ihn als Teil der Natur

@@ -35,7 +35,7 @@ questions:
     distractors:
       - Am Bauch kurz vor der Afteröffnung
       - Am Rücken dicht hinter dem Ende des Schädels
-    explanation: Das Herz liegt auf der Bauchseite direkt hinter den Kiemen.
+    explanation: Das Herz liegt auf der Bauchseite direkt hinter den Kiemen. Austretendes Blut zeigt, dass der Stich getroffen hat.
   - id: stunning-and-killing-06
     text: Warum genügt der Kopfschlag allein nicht?
     answer: Der Fisch kann wieder zu Bewusstsein kommen
@@ -100,12 +100,12 @@ questions:
       - Vom Kiemendeckel bis zur Afterflosse
     explanation: Der Fisch liegt dazu gerade auf einer nassen Unterlage. Gemessen wird in gerader Linie und nicht über die Körperwölbung.
   - id: stunning-and-killing-15
-    text: Wie tötet man Flusskrebse für die Küche?
-    answer: Einzeln in stark kochendem Wasser
+    text: Warum soll das Messer für den Herzstich spitz und scharf sein?
+    answer: Damit der Blutentzug rasch und sicher gelingt
     distractors:
-      - Durch langsames Erhitzen im Topf
-      - Durch Austrocknen an der Luft
-    explanation: Das Wasser muss sprudelnd kochen und die Tiere sofort ganz bedecken.
+      - Damit die Betäubung entfallen kann
+      - Damit die Schwimmblase sicher geöffnet wird
+    explanation: Der Fisch muss verbluten, solange die Betäubung wirkt. Stumpfe Klingen rutschen ab und gefährden auch den Angler.
   - id: stunning-and-killing-16
     text: Was bedeuten einzelne Muskelzuckungen bei einem betäubten und ausgebluteten Fisch?
     answer: Es sind Reflexe von Nerven und Muskeln

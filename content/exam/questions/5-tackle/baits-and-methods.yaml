@@ -212,12 +212,12 @@ questions:
       - Schnell geführte Köder an der Oberfläche
     explanation: Bei Kälte ist der Stoffwechsel langsam, und die Fische sind rasch satt.
   - id: baits-and-methods-31
-    text: Warum tritt man am Ufer vorsichtig auf?
-    answer: Fische spüren Erschütterungen des Bodens
+    text: Wo lohnt sich im Fluss ein Wurf auf Raubfische besonders?
+    answer: An der Kante zwischen Strömung und Ruhigwasser
     distractors:
-      - Fische riechen aufgewirbelten Staub
-      - Fische folgen den Schritten ins Flache
-    explanation: Trittschall überträgt sich ins Wasser. Auch Schatten und hastige Bewegungen verscheuchen Fische.
+      - Über kahlem, knöcheltiefem Sand in der Sonne
+      - Mitten in der stärksten Strömung an der Oberfläche
+    explanation: Dort stehen Räuber kraftsparend und lauern auf vorbeitreibende Beute, etwa an Buhnenköpfen und Einmündungen.
   - id: baits-and-methods-32
     text: Was kennzeichnet das Vertikalangeln?
     answer: Der Köder wird senkrecht unter dem Boot geführt
