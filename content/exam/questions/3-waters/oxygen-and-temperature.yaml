@@ -17,10 +17,10 @@ questions:
     explanation: Warmes Wasser löst weniger Gas als kaltes. Zugleich steigt der Sauerstoffbedarf der Fische, was Hitzeperioden gefährlich macht.
   - id: oxygen-and-temperature-03
     text: Wie viel Sauerstoff enthält luftgesättigtes Süßwasser bei 20 °C ungefähr?
-    answer: "9 mg/l"
+    answer: '9 mg/l'
     distractors:
-      - "3 mg/l"
-      - "20 mg/l"
+      - '3 mg/l'
+      - '20 mg/l'
     explanation: Der Sättigungswert beträgt bei 0 °C rund 14,6 mg/l, bei 10 °C rund 11 mg/l und bei 20 °C rund 9 mg/l.
   - id: oxygen-and-temperature-04
     text: Zu welcher Tageszeit ist der Sauerstoff in einem verkrauteten Teich im Sommer am knappsten?
@@ -136,10 +136,10 @@ questions:
     explanation: In 10 m Tiefe herrscht bereits der doppelte Druck wie an der Oberfläche. Fische gleichen das über die Gasmenge der Schwimmblase aus.
   - id: oxygen-and-temperature-20
     text: Welche Wassertemperatur sagt Bachforellen im Sommer am meisten zu?
-    answer: "10 bis 16 °C"
+    answer: '10 bis 16 °C'
     distractors:
-      - "22 bis 25 °C"
-      - "26 bis 30 °C"
+      - '22 bis 25 °C'
+      - '26 bis 30 °C'
     explanation: Forellen brauchen sommerkühles Wasser. Über 20 °C geraten sie zunehmend unter Stress.
   - id: oxygen-and-temperature-21
     text: Wie wirkt eingeleitetes Kühlwasser eines Kraftwerks auf einen Fluss?

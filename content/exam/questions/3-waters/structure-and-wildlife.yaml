@@ -94,10 +94,10 @@ questions:
     explanation: Überflutete Flächen und Nebengewässer sind strömungsarm, warm und nahrungsreich.
   - id: structure-and-wildlife-14
     text: Wie viel Fisch frisst ein Kormoran ungefähr am Tag?
-    answer: "400 bis 500 Gramm"
+    answer: '400 bis 500 Gramm'
     distractors:
-      - "40 bis 50 Gramm"
-      - "3 bis 4 Kilogramm"
+      - '40 bis 50 Gramm'
+      - '3 bis 4 Kilogramm'
     explanation: Kormorane jagen tauchend, oft in Gruppen. In eisfreien Flüssen können sie im Winter besonders Äschenbestände stark verringern.
   - id: structure-and-wildlife-15
     text: Wie erbeutet der Graureiher Fische?

@@ -17,10 +17,10 @@ questions:
     explanation: Bei pH 7 halten sich saure und basische Wirkung die Waage. Eine Stufe auf der Skala bedeutet den Faktor zehn.
   - id: water-chemistry-03
     text: Welcher pH-Bereich ist für die meisten heimischen Fische günstig?
-    answer: "6,5 bis 8,5"
+    answer: '6,5 bis 8,5'
     distractors:
-      - "3,5 bis 5,0"
-      - "9,5 bis 11,0"
+      - '3,5 bis 5,0'
+      - '9,5 bis 11,0'
     explanation: Fische gedeihen in neutralem bis leicht alkalischem Wasser. Unter etwa pH 5 und über etwa pH 9 drohen Schäden an Kiemen und Haut.
   - id: water-chemistry-04
     text: Wie reagiert das Wasser von Hochmooren?

@@ -101,10 +101,10 @@ questions:
     explanation: Salzwasser strömt nur im Westen aus der Nordsee ein, während Flüsse überall Süßwasser zuführen.
   - id: water-types-15
     text: Wie hoch ist der Salzgehalt der offenen Nordsee ungefähr?
-    answer: "3,5 Prozent"
+    answer: '3,5 Prozent'
     distractors:
-      - "0,8 Prozent"
-      - "12 Prozent"
+      - '0,8 Prozent'
+      - '12 Prozent'
     explanation: Das entspricht rund 35 Gramm Salz je Liter. Die mittlere Ostsee hat weniger als ein Prozent.
   - id: water-types-16
     text: Was ist ein Altwasser?

@@ -45,10 +45,10 @@ questions:
     explanation: Je höher die Klasse, desto schwerer die Schnur. Rute und Schnur müssen dieselbe Klasse haben.
   - id: fly-fishing-07
     text: Welche Schnurklasse passt zum Fliegenfischen auf Bachforelle und Äsche?
-    answer: "4 bis 5"
+    answer: '4 bis 5'
     distractors:
-      - "9 bis 10"
-      - "12 bis 14"
+      - '9 bis 10'
+      - '12 bis 14'
     explanation: Leichte Klassen legen kleine Fliegen sanft ab. Für Hecht und Lachs nimmt man etwa Klasse 8 bis 10.
   - id: fly-fishing-08
     text: Was bedeutet das Kürzel WF bei einer Fliegenschnur?

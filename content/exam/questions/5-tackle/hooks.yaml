@@ -45,10 +45,10 @@ questions:
     explanation: Die Häkchen am Schenkel verhindern, dass der Wurm in den Bogen rutscht.
   - id: hooks-07
     text: Welche Hakengröße passt zum Rotaugenangeln mit Maden?
-    answer: "14 bis 18"
+    answer: '14 bis 18'
     distractors:
-      - "2 bis 4"
-      - "1/0 bis 3/0"
+      - '2 bis 4'
+      - '1/0 bis 3/0'
     explanation: Kleine, dünndrähtige Haken passen zum kleinen Maul und verletzen die Made kaum.
   - id: hooks-08
     text: Welcher Haken eignet sich zum Karpfenangeln?

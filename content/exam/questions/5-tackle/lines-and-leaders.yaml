@@ -63,7 +63,7 @@ questions:
     distractors:
       - Die unterste Schnurlage auf der Spule
       - Das Schnurstück zwischen Rolle und Leitring
-    explanation: "Es wird dem Zielfisch angepasst: fein für scheue Friedfische, bissfest für Hechte."
+    explanation: 'Es wird dem Zielfisch angepasst: fein für scheue Friedfische, bissfest für Hechte.'
   - id: lines-and-leaders-10
     text: Warum ist das Vorfach beim Friedfischangeln schwächer als die Hauptschnur?
     answer: Es soll bei Überlastung zuerst reißen
@@ -87,31 +87,31 @@ questions:
     explanation: Es bricht das Licht ähnlich wie Wasser und sinkt. In üblichen Stärken ist es nicht hechtsicher.
   - id: lines-and-leaders-13
     text: Welche monofile Hauptschnur passt zum Posenangeln auf Rotaugen?
-    answer: "0,14 bis 0,18 mm"
+    answer: '0,14 bis 0,18 mm'
     distractors:
-      - "0,30 bis 0,35 mm"
-      - "0,45 bis 0,50 mm"
+      - '0,30 bis 0,35 mm'
+      - '0,45 bis 0,50 mm'
     explanation: Für kleine Weißfische genügen etwa 2 bis 3 kg Tragkraft. Dicke Schnur stört die feine Bissanzeige.
   - id: lines-and-leaders-14
     text: Welche monofile Hauptschnur passt zum Karpfenangeln?
-    answer: "0,30 bis 0,35 mm"
+    answer: '0,30 bis 0,35 mm'
     distractors:
-      - "0,12 bis 0,16 mm"
-      - "0,70 bis 0,80 mm"
+      - '0,12 bis 0,16 mm'
+      - '0,70 bis 0,80 mm'
     explanation: Karpfen kämpfen ausdauernd. Etwa 7 bis 11 kg Tragkraft geben genug Reserve.
   - id: lines-and-leaders-15
     text: Welche monofile Schnur passt zum leichten Spinnfischen auf Forelle und Barsch?
-    answer: "0,20 bis 0,25 mm"
+    answer: '0,20 bis 0,25 mm'
     distractors:
-      - "0,08 bis 0,10 mm"
-      - "0,40 bis 0,45 mm"
+      - '0,08 bis 0,10 mm'
+      - '0,40 bis 0,45 mm'
     explanation: Mit etwa 3 bis 6 kg Tragkraft lassen sich kleine Köder gut werfen und die Fische sicher drillen.
   - id: lines-and-leaders-16
     text: Welche Tragkraft sollte die Schnur beim Hechtangeln ungefähr haben?
-    answer: "8 bis 12 kg"
+    answer: '8 bis 12 kg'
     distractors:
-      - "1 bis 2 kg"
-      - "3 bis 4 kg"
+      - '1 bis 2 kg'
+      - '3 bis 4 kg'
     explanation: Das entspricht monofiler Schnur von etwa 0,30 bis 0,40 mm. Schwere Köder verlangen noch mehr Reserve.
   - id: lines-and-leaders-17
     text: Für welchen Fisch ist eine geflochtene Schnur mit 50 kg Tragkraft angemessen?
@@ -206,8 +206,8 @@ questions:
     explanation: Schleien beißen vorsichtig, flüchten aber kräftig ins Kraut. Rund 5 kg Tragkraft sind ein guter Mittelweg.
   - id: lines-and-leaders-30
     text: Welche monofile Schnur passt zum Grundangeln auf Zander?
-    answer: "0,25 bis 0,30 mm"
+    answer: '0,25 bis 0,30 mm'
     distractors:
-      - "0,10 bis 0,14 mm"
-      - "0,55 bis 0,60 mm"
+      - '0,10 bis 0,14 mm'
+      - '0,55 bis 0,60 mm'
     explanation: Zander reagieren empfindlich auf Widerstand. Etwa 5 bis 8 kg Tragkraft reichen für den Drill aus.

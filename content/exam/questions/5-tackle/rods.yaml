@@ -94,10 +94,10 @@ questions:
     explanation: Sie ist etwa 3,60 bis 4,50 m lang und trägt viele kleine Ringe, damit dünne Schnur nicht am Blank klebt.
   - id: rods-14
     text: Welche Rute passt zum Spinnfischen an einem schmalen, zugewachsenen Bach?
-    answer: "1,80 m lang mit 2 bis 12 g Wurfgewicht"
+    answer: '1,80 m lang mit 2 bis 12 g Wurfgewicht'
     distractors:
-      - "3,90 m lang mit 20 bis 60 g Wurfgewicht"
-      - "2,70 m lang mit 80 bis 150 g Wurfgewicht"
+      - '3,90 m lang mit 20 bis 60 g Wurfgewicht'
+      - '2,70 m lang mit 80 bis 150 g Wurfgewicht'
     explanation: Mit einer kurzen, leichten Rute wirft man kleine Köder auch unter Zweigen genau.
   - id: rods-15
     text: Welche Rute eignet sich zum Brandungsangeln?
