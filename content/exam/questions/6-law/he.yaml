@@ -56,5 +56,5 @@ questions:
     distractors:
       - Den Bau von Stegen und Parkplätzen am Ufer
       - Die Begradigung von Bachläufen
-    explanation: "Hege bedeutet mehr als Besatz: Auch die Lebensräume sind zu schützen und zu entwickeln."
+    explanation: 'Hege bedeutet mehr als Besatz: Auch die Lebensräume sind zu schützen und zu entwickeln.'
     source: § 3 Abs. 2 HFischG (Stand 17.11.2022)

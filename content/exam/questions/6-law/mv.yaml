@@ -96,7 +96,7 @@ questions:
     distractors:
       - Höchstens drei
       - Höchstens zehn
-    explanation: Die Grenze gilt je Handangel, gleich auf welche Art geangelt wird.
+    explanation: Auch ein dichter Schwarm rechtfertigt nicht mehr als sechs Haken am Paternoster einer Handangel.
     source: § 9 Nr. 4 KüFVO M-V (Stand 06.01.2020)
   - id: mv-13
     text: Welche Entfernung zu Stellnetzen müssen Küstenangler in Mecklenburg-Vorpommern mindestens wahren?
@@ -115,13 +115,13 @@ questions:
     explanation: Die Vermarktung von Fängen ist Sache der Berufsfischerei.
     source: § 9 Nr. 1 KüFVO M-V (Stand 06.01.2020)
   - id: mv-15
-    text: In welcher Form dürfen Küstenangler in Mecklenburg-Vorpommern Filets anlanden?
-    answer: Als zwei Filets mit Haut je Fisch
+    text: Was gilt in Mecklenburg-Vorpommern für die Fischerei in Nationalparken und Naturschutzgebieten?
+    answer: Sie ist nur im Rahmen des Schutzzwecks zulässig
     distractors:
-      - Als gehäutete Filets in Beuteln
-      - Als beliebig zerteilte Stücke
-    explanation: An der Haut kann die Aufsicht die Fischart noch erkennen.
-    source: § 9 Nr. 3 KüFVO M-V (Stand 06.01.2020)
+      - Sie ist dort in jedem Gebiet ausnahmslos verboten
+      - Sie ist mit Fischereischein unbeschränkt zulässig
+    explanation: Was im einzelnen Gebiet erlaubt ist, ergibt sich aus dessen Schutzvorschriften.
+    source: § 13 Abs. 1 LFischG M-V (undatierte Fassung)
   - id: mv-16
     text: Darf ein Brandungsangler in Mecklenburg-Vorpommern seine ausgelegten Ruten allein lassen?
     answer: Nein, er muss sie ständig beaufsichtigen
