@@ -1,0 +1,124 @@
+import 'leaflet/dist/leaflet.css';
+import './page.css';
+import './symbols/symbols.css';
+import { DomUtil, map as createMap } from 'leaflet';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapAppMessage } from '../src/domain/mapMessages';
+import { mapColors } from '../src/theme/mapColors';
+import { connectToApp, postToApp, type AppMessageOf } from './bridge';
+import { listenForLongPress } from './longPress';
+import { PositionMarker } from './symbols/PositionMarker';
+import { SymbolLayer } from './symbols/SymbolLayer';
+import { mapTexts } from './texts';
+import { BaseLayer } from './tiles/BaseLayer';
+import { loadTowns } from './tiles/tilePack';
+import { convertToPosition, Viewport } from './viewport';
+
+const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+const map = createMap('map', {
+  center: [51, 10.4],
+  zoom: 6,
+  minZoom: MIN_MAP_ZOOM,
+  maxZoom: MAX_MAP_ZOOM,
+  maxBounds: [
+    [-85, -180],
+    [85, 180],
+  ],
+  bounceAtZoomLimits: false,
+  zoomControl: false,
+  attributionControl: false,
+  zoomAnimation: isAnimated,
+  fadeAnimation: false,
+});
+const attribution = DomUtil.create('footer', 'attribution', document.body);
+const viewport = new Viewport(map);
+const baseLayer = new BaseLayer(mapColors.dark);
+const userMarker = new PositionMarker(map, 'user-position', 'userPosition');
+const draftMarker = new PositionMarker(map, 'pin spot draft', 'selection');
+const symbolLayer = new SymbolLayer(map, mapTexts.de, symbol => {
+  if (symbol.type === 'cluster') viewport.zoomTo(symbol, symbol.expansionZoom);
+  else postToApp({ type: 'pinPressed', pin: { kind: symbol.kind, id: symbol.id } });
+});
+const { model } = symbolLayer;
+
+function applyAppearance(appearance: Omit<AppMessageOf<'setAppearance'>, 'type'>): void {
+  const { theme, language, insets } = appearance;
+  const root = document.documentElement;
+  for (const [name, color] of Object.entries(mapColors[theme])) {
+    root.style.setProperty(`--${name}`, color);
+  }
+  baseLayer.setColors(mapColors[theme]);
+
+  const texts = mapTexts[language];
+  root.lang = language;
+  map.getContainer().setAttribute('aria-label', texts.map);
+  attribution.textContent = texts.attribution;
+  userMarker.setAccessibleName(texts.userPosition);
+  draftMarker.setAccessibleName(texts.draftPosition);
+  symbolLayer.setTexts(texts);
+
+  attribution.style.bottom = `${insets.bottom}px`;
+  attribution.style.left = `${insets.left}px`;
+  viewport.insets = insets;
+}
+
+function revealSelectedPin(): void {
+  const pin = model.findSelectedPin();
+  if (pin) viewport.reveal(pin);
+}
+
+function handleMessage(message: MapAppMessage): void {
+  switch (message.type) {
+    case 'setAppearance':
+      applyAppearance(message);
+      return revealSelectedPin();
+    case 'setWaters':
+      return model.setPins('water', message.waters);
+    case 'setSpots':
+      return model.setPins('spot', message.spots);
+    case 'setShops':
+      return model.setPins('shop', message.shops);
+    case 'setLayerVisibility':
+      return model.setVisibility(message.visibility);
+    case 'setUserPosition':
+      return userMarker.setPosition(message.position);
+    case 'setDraftPosition':
+      return draftMarker.setPosition(message.position);
+    case 'setSelectedPin':
+      model.setSelection(message.pin);
+      return revealSelectedPin();
+    case 'setView':
+      return viewport.setView(message.center, message.zoom);
+    case 'zoomIn':
+      return viewport.zoomBy(1);
+    case 'zoomOut':
+      return viewport.zoomBy(-1);
+  }
+}
+
+let hadMissingTiles: boolean | undefined;
+
+function reportTileStatus(): void {
+  if (baseLayer.isLoading()) return;
+  const hasMissingTiles = baseLayer.hasMissingTilesInView(map);
+  if (hasMissingTiles !== hadMissingTiles)
+    postToApp({ type: 'tileStatusChanged', hasMissingTiles });
+  hadMissingTiles = hasMissingTiles;
+}
+
+applyAppearance({ theme: 'dark', language: 'de', insets: viewport.insets });
+map.getContainer().setAttribute('role', 'region');
+map.on('click', ({ latlng }) =>
+  postToApp({ type: 'mapPressed', position: convertToPosition(latlng) }),
+);
+map.on('moveend', () =>
+  postToApp({ type: 'viewChanged', center: viewport.getCenter(), zoom: map.getZoom() }),
+);
+listenForLongPress(map.getContainer(), event =>
+  postToApp({ type: 'longPressed', position: convertToPosition(map.mouseEventToLatLng(event)) }),
+);
+// The tile pack loads after `ready`, because its scripts would delay the load event.
+connectToApp(handleMessage, () => {
+  baseLayer.on('load', reportTileStatus).addTo(map);
+  map.on('moveend', reportTileStatus);
+  loadTowns(towns => model.setTowns(towns));
+});

@@ -1,0 +1,44 @@
+/* The colour variables come from src/theme/mapColors.ts. */
+
+@font-face {
+  font-family: Barlow;
+  font-weight: 500;
+  src: url('../assets/fonts/Barlow-Medium.ttf');
+}
+
+@font-face {
+  font-family: Barlow;
+  font-weight: 600;
+  src: url('../assets/fonts/Barlow-SemiBold.ttf');
+}
+
+html,
+body,
+#map {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: var(--foreignLand);
+  font:
+    500 13px/16px Barlow,
+    sans-serif;
+  -webkit-text-size-adjust: none;
+  -webkit-touch-callout: none;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+#map {
+  z-index: 0;
+  outline: none;
+}
+
+.attribution {
+  position: fixed;
+  padding: 2px 8px;
+  border-top-right-radius: 6px;
+  background: var(--attributionBackground);
+  color: var(--mutedText);
+  font-size: 12px;
+  pointer-events: none;
+}

@@ -1,0 +1,218 @@
+/* symbolBoxes.ts holds the same sizes for collision detection. */
+
+/* A 44 px touch target, centred on the position, with the visible head in its middle. */
+.symbol {
+  position: absolute;
+  top: -22px;
+  left: -22px;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  width: 44px;
+  height: 44px;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  background: none;
+  font: inherit;
+  cursor: inherit;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.water {
+  --size: 24px;
+  --fill: var(--waterPin);
+  --onFill: var(--onWaterPin);
+  --glyph: url('glyphs/water.svg');
+  color: var(--waterText);
+}
+
+.spot {
+  --size: 30px;
+  --fill: var(--spotPin);
+  --onFill: var(--onSpotPin);
+  --glyph: url('glyphs/spot.svg');
+  color: var(--text);
+}
+
+.shop {
+  --size: 26px;
+  --fill: var(--shopPin);
+  --onFill: var(--onShopPin);
+  --glyph: url('glyphs/shop.svg');
+  color: var(--text);
+}
+
+.draft {
+  --glyph: url('glyphs/plus.svg');
+}
+
+.head {
+  display: flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  box-sizing: border-box;
+  width: var(--size);
+  height: var(--size);
+  border-radius: 50%;
+  background: var(--fill);
+  color: var(--onFill);
+}
+
+.pin .head,
+.cluster .head {
+  border: 1.5px solid var(--pinOutline);
+  box-shadow: 0 1px 3px var(--pinShadow);
+}
+
+button:active .head {
+  filter: brightness(0.8);
+}
+
+.shop .head {
+  border-radius: 7px;
+}
+
+.pin .glyph,
+.cluster .glyph {
+  width: calc(var(--size) * 0.58);
+  height: calc(var(--size) * 0.58);
+  background: currentColor;
+  mask: var(--glyph) center / contain no-repeat;
+}
+
+/* A drop whose tip points at the position. */
+.pin.spot {
+  top: -48px;
+}
+
+.pin.spot .head {
+  border-radius: 50% 50% 2px;
+  transform: rotate(45deg);
+}
+
+.pin.spot .glyph {
+  transform: rotate(-45deg);
+}
+
+.pin[aria-current='true'] {
+  --size: 34px;
+}
+
+.pin[aria-current='true'] .head {
+  box-shadow:
+    0 0 0 2.5px var(--selection),
+    0 2px 8px 2px var(--pinShadow);
+}
+
+.cluster {
+  --size: 32px;
+}
+
+.cluster .head {
+  flex-direction: column;
+  font-weight: 600;
+  line-height: 13px;
+}
+
+.cluster .glyph {
+  width: 11px;
+  height: 10px;
+}
+
+.cluster.water .head {
+  --fill: var(--waterCluster);
+  --onFill: var(--onWaterCluster);
+  border-color: var(--waterPin);
+}
+
+.town {
+  --size: 4px;
+  --fill: currentColor;
+  color: var(--mutedText);
+}
+
+.town.major {
+  --size: 6px;
+  color: var(--text);
+}
+
+.user-position {
+  --size: 20px;
+  --fill: var(--userPosition);
+  background: var(--userPositionHalo);
+}
+
+.user-position .head {
+  border: 3px solid var(--userPositionOutline);
+  box-shadow: 0 1px 4px var(--pinShadow);
+}
+
+.label {
+  --distance: calc(50% + var(--size) / 2 + 2px);
+  position: absolute;
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  text-align: center;
+  pointer-events: none;
+}
+
+.label.right {
+  left: var(--distance);
+  align-items: flex-start;
+  text-align: left;
+}
+
+.label.left {
+  right: var(--distance);
+  align-items: flex-end;
+  text-align: right;
+}
+
+.label.above {
+  bottom: var(--distance);
+}
+
+.label.below {
+  top: var(--distance);
+}
+
+.name {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  width: max-content;
+  max-width: 128px;
+  padding: 1px 2px;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  line-height: 14px;
+  paint-order: stroke;
+  -webkit-text-stroke: 3px var(--textHalo);
+}
+
+.pin .name,
+.major .name {
+  font-weight: 600;
+}
+
+.rating {
+  display: flex;
+  gap: 1px;
+  padding: 1px 2px;
+  border-radius: 6px;
+  background: var(--textHalo);
+}
+
+.star {
+  width: 11px;
+  height: 11px;
+  background: var(--emptyStar);
+  mask: url('glyphs/star.svg') center / contain no-repeat;
+}
+
+.star.filled {
+  background: var(--star);
+}

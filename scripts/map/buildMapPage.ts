@@ -1,0 +1,28 @@
+import { cp } from 'node:fs/promises';
+
+const OUTPUT_DIRECTORY = 'build/assets/bundled/map';
+
+async function buildMapPage(): Promise<void> {
+  const { build } = await import('vite');
+  await build({
+    configFile: false,
+    logLevel: 'warn',
+    publicDir: 'map/public',
+    build: {
+      outDir: OUTPUT_DIRECTORY,
+      emptyOutDir: true,
+      target: ['safari15', 'chrome90'],
+      // A classic script with inlined fonts, because module scripts fail on `file:` URLs.
+      lib: {
+        entry: 'map/main.ts',
+        name: 'mapPage',
+        formats: ['iife'],
+        fileName: () => 'map.js',
+        cssFileName: 'map',
+      },
+    },
+  });
+  await cp('assets/map', OUTPUT_DIRECTORY, { recursive: true });
+}
+
+void buildMapPage();

@@ -1,0 +1,3 @@
+declare module 'lineclip' {
+  export function clipPolygon(ring: number[][], bounds: readonly number[]): number[][];
+}

@@ -1,0 +1,79 @@
+import type { FeatureCollection } from 'geojson';
+import { OVERVIEW_LEVEL, REGION_LEVEL } from '../../../map/tileFormat';
+import { REGION_BOUNDS, SOURCE_BOUNDS } from './coverage';
+import {
+  clipPolygons,
+  listEdges,
+  listLines,
+  listPolygons,
+  smoothLine,
+  smoothPolygon,
+  touchesBounds,
+  type Line,
+} from './geometry';
+import { readGeoMap } from './readGeoMap';
+import { readStateRings } from './readRegions';
+import { readShapefile } from './readShapefile';
+import { createLineFeature, createPolygonFeature, type TileFeature } from './tileFeature';
+
+const HOME_COUNTRY_ALPHA3_CODES = ['DEU', 'AUT', 'CHE'];
+
+async function readCountries(inputDirectory: string): Promise<TileFeature[]> {
+  const collection = await readGeoMap(inputDirectory, 'countries-maritime-10m');
+  return (collection as FeatureCollection).features.flatMap(({ geometry, properties }) => {
+    const polygons = clipPolygons(listPolygons(geometry), SOURCE_BOUNDS);
+    const homeLand = HOME_COUNTRY_ALPHA3_CODES.includes(String(properties?.A3)) ? polygons : [];
+    return [
+      ...homeLand.map(polygon => createPolygonFeature('homeLand', OVERVIEW_LEVEL, polygon)),
+      ...polygons.flat().map(ring => createLineFeature('countryBorder', OVERVIEW_LEVEL, ring)),
+    ];
+  });
+}
+
+/** Returns each border between two rings once. Outer edges would duplicate the country border. */
+function extractSharedBorders(rings: Line[]): Line[] {
+  const visitedEdges = new Set<string>();
+  const borders: Line[] = [];
+  for (const [start, end] of rings.flatMap(listEdges)) {
+    visitedEdges.add([start, end].join());
+    if (!visitedEdges.has([end, start].join())) continue;
+    const lastBorder = borders.at(-1);
+    if (lastBorder?.at(-1) === start) lastBorder.push(end);
+    else borders.push([start, end]);
+  }
+  return borders;
+}
+
+async function readStateBorders(inputDirectory: string): Promise<TileFeature[]> {
+  const ringsByState = Object.entries(await readStateRings(inputDirectory));
+  return ['DE-', 'AT-']
+    .map(prefix => ringsByState.flatMap(([code, rings]) => (code.startsWith(prefix) ? rings : [])))
+    .flatMap(extractSharedBorders)
+    .map(border => createLineFeature('stateBorder', OVERVIEW_LEVEL, smoothLine(border)));
+}
+
+async function readMotorways(inputDirectory: string): Promise<TileFeature[]> {
+  const roads = await readShapefile(inputDirectory, 'natural_earth/cultural/ne_10m_roads');
+  return roads
+    .filter(road => road.getAttribute('type') === 'Major Highway')
+    .flatMap(road => listLines(road.geometry))
+    .filter(line => touchesBounds(line, REGION_BOUNDS))
+    .map(line => createLineFeature('motorway', REGION_LEVEL, smoothLine(line)));
+}
+
+async function readUrbanAreas(inputDirectory: string): Promise<TileFeature[]> {
+  const areas = await readShapefile(inputDirectory, 'natural_earth/cultural/ne_10m_urban_areas');
+  return areas
+    .flatMap(area => listPolygons(area.geometry))
+    .filter(([outerRing]) => touchesBounds(outerRing, REGION_BOUNDS))
+    .map(polygon => createPolygonFeature('urbanArea', REGION_LEVEL, smoothPolygon(polygon)));
+}
+
+export async function readLandFeatures(inputDirectory: string): Promise<TileFeature[]> {
+  return [
+    ...(await readCountries(inputDirectory)),
+    ...(await readStateBorders(inputDirectory)),
+    ...(await readMotorways(inputDirectory)),
+    ...(await readUrbanAreas(inputDirectory)),
+  ];
+}
