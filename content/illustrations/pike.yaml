@@ -1,8 +1,8 @@
 outline:
-  - [0, 1.2, 1.2]
-  - [2, -0.1, 2.6]
-  - [8, -1.6, 4.2]
-  - [15, -4.7, 5.7]
+  - [0, 1.4, 1.4]
+  - [2, -0.28, 3.08]
+  - [8, -1.5, 4.4]
+  - [15, -4.7, 5.9]
   - [28, -7.2, 7.6]
   - [45, -8.3, 9]
   - [62, -8.2, 8.8]
@@ -51,8 +51,8 @@ fins:
     colors: ['#8d8a48', '#b5763a']
     spots: { color: '#2a2a14', radius: 0.6, rows: 4, density: 0.5 }
   caudal:
-    lengths: [16.1, 17.5, 15.1, 11.6, 9.1, 11.6, 15.1, 17.5, 16.1]
-    angles: [-31, 31]
+    lengths: [17.2, 17.5, 14.5, 11.4, 9.6, 11.4, 14.5, 17.5, 17.2]
+    angles: [-30, 30]
     rays: 19
     colors: ['#6c7435', '#ab6a36']
     spots: { color: '#2a2a14', radius: 0.65, rows: 5, density: 0.45 }
@@ -68,8 +68,8 @@ fins:
     x: 53
     level: 0.96
     width: 2.4
-    lengths: [7.7, 10.6, 11, 9.9, 7.7, 5]
-    angles: [46, 8]
+    lengths: [7.1, 9.7, 10.1, 9.1, 7.1, 4.6]
+    angles: [44, 10]
     rays: 9
     colors: ['#b0a35a', '#c4803e']
 markings:
@@ -84,13 +84,13 @@ markings:
     softness: 0.7
   - type: spots
     color: '#e6e3a0'
-    count: 125
-    radius: 0.6
+    count: 105
+    radius: 0.55
     x: [29, 99]
-    level: [0.17, 0.8]
-    roughness: 0.55
-    stretch: 1.9
-    opacity: 0.8
+    level: [0.15, 0.8]
+    roughness: 0.3
+    stretch: 2
+    opacity: 0.82
   - type: mottle
     color: '#dcdc98'
     size: 1.7

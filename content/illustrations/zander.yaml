@@ -1,6 +1,6 @@
 outline:
   - [0, 0.8, 0.8]
-  - [2, -0.9, 2.5]
+  - [2, -1.18, 2.78]
   - [9, -3.8, 5]
   - [18, -6.8, 7.2]
   - [30, -9.8, 9.2]
@@ -57,8 +57,8 @@ fins:
     colors: ['#c4c2a2', '#c9bf9c']
     spines: 2
   caudal:
-    lengths: [17.5, 19, 16.3, 12.5, 9.9, 12.5, 16.3, 19, 17.5]
-    angles: [-31, 31]
+    lengths: [18.6, 19, 15.8, 12.4, 10.5, 12.4, 15.8, 19, 18.6]
+    angles: [-30, 30]
     rays: 19
     colors: ['#6f775a', '#94957a']
     spots: { color: '#23261c', radius: 0.36, rows: 6, density: 0.65 }
@@ -73,9 +73,9 @@ fins:
   pelvic:
     x: 32
     level: 0.96
-    width: 3
-    lengths: [9.8, 13.4, 14, 12.6, 9.8, 6.3]
-    angles: [46, 8]
+    width: 3.2
+    lengths: [9, 12.4, 12.9, 11.6, 9, 5.8]
+    angles: [44, 10]
     rays: 7
     colors: ['#d0cbab', '#d2c29a']
     spines: 1
@@ -83,11 +83,11 @@ markings:
   - type: bars
     color: '#252d22'
     positions: [31, 39, 46, 54, 62, 70, 78, 86, 94]
-    widths: [4.2, 3, 2.4, 1]
+    widths: [4.4, 3.4, 2.8, 1.6]
     level: [0, 0.6]
-    roughness: 1.5
+    roughness: 0.8
     opacity: 0.66
-    softness: 0.55
+    softness: 0.7
   - type: mottle
     color: '#2e382a'
     size: 1.4

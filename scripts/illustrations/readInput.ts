@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parseDocument } from 'yaml';
@@ -34,7 +34,6 @@ export function readInput(contentDirectory: string, speciesId: string): Illustra
   const getFilePath = (directory: string) =>
     path.join(contentDirectory, directory, `${speciesId}.yaml`);
   const drawing = readYamlFile(getFilePath('illustrations'), drawingSchema);
-  if (!existsSync(getFilePath('species'))) return { speciesId, drawing, anchors: [] };
   const { features } = readYamlFile(getFilePath('species'), speciesSchema);
   return { speciesId, drawing, anchors: features.map(feature => feature.anchor) };
 }

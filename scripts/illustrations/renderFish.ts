@@ -8,16 +8,8 @@ import { drawEyes } from './parts/eyes';
 import { drawGills } from './parts/gills';
 import { drawLateralLine } from './parts/lateralLine';
 import { drawMouth, traceGape } from './parts/mouth';
-import { drawFinSilhouette, drawRayedFin } from './parts/rayedFin';
-import {
-  blur,
-  clipTo,
-  createDocument,
-  createElement,
-  INK,
-  strokeLine,
-  toPathData,
-} from './parts/svg';
+import { drawFinShadow, drawRayedFin } from './parts/rayedFin';
+import { clipTo, createDocument, createElement, INK, strokeLine, toPathData } from './parts/svg';
 import { renderSkin } from './skin/renderSkin';
 
 const UNBOUNDED_AREA = 'M-99 -99H199V99H-99Z';
@@ -25,9 +17,7 @@ const UNBOUNDED_AREA = 'M-99 -99H199V99H-99Z';
 function drawBody(fish: Fish, skin: string): string {
   const { topEdge, bottomEdge } = fish.body;
   const contour = [...topEdge.slice(0, -2).reverse(), ...bottomEdge.slice(0, -2)];
-  const finShadows = fish.fins
-    .filter(fin => fin.name === 'pectoral')
-    .map(fin => blur('fin-shadow', 0.45, drawFinSilhouette(fin, 'translate(0.3 0.8)', 0.32)));
+  const finShadows = fish.fins.filter(fin => fin.name === 'pectoral').map(drawFinShadow);
   const gape = traceGape(fish);
   return clipTo(
     'gape',
@@ -36,6 +26,12 @@ function drawBody(fish: Fish, skin: string): string {
     clipTo('body', toPathData(contour), drawLateralLine(fish), drawGills(fish), ...finShadows),
     strokeLine(contour, INK, 0.16, 0.72),
   );
+}
+
+function drawFarPelvicFin({ drawing, fins, seed }: Fish): string {
+  const fin = fins.find(({ name }) => name === 'pelvic');
+  if (!fin || !drawing.fins.pelvic?.isFarSideVisible) return '';
+  return createElement('g', { transform: 'translate(-6 -1.2)' }, drawRayedFin(fin, seed));
 }
 
 /** Returns the RGBA pixels of the detail image. */
@@ -47,6 +43,7 @@ export async function renderFish(fish: Fish, viewport: Viewport): Promise<Buffer
     'g',
     { transform: `translate(${offsetX} ${offsetY}) scale(${scale})` },
     drawAppendages(fish, 'far'),
+    drawFarPelvicFin(fish),
     drawAdiposeFin(fish),
     ...medianFins.map((fin, index) => drawRayedFin(fin, fish.seed + index)),
     drawBody(fish, await renderSkin(fish, scale)),

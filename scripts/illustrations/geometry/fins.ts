@@ -33,7 +33,7 @@ function createFin(name: RayedFinName, style: FinStyle, getBase: Path, body: Bod
     getPoint: (position, reach) => {
       const base = getBase(position);
       const curvature = RAY_CURVATURE * (name === 'caudal' ? position * 2 - 1 : 1 - position * 1.2);
-      const sweep = name === 'pectoral' || name === 'pelvic' ? -curvature : curvature;
+      const sweep = name === 'pectoral' ? -curvature : curvature;
       const angle = direction * (getAngle(position) + sweep * (1 - reach));
       return projectPoint(base, angle + body.getAxisAngle(base[0]), getLength(position) * reach);
     },
@@ -85,17 +85,21 @@ export function createFins(fins: Fins, body: Body): Fin[] {
 }
 
 /** The membrane dips between spines and is slightly scalloped between soft rays. */
-export function traceFinOutline({ style, getPoint }: Fin): Point[] {
+export function traceFinEdge({ style, getPoint }: Fin): Point[] {
   const samplesPerRay = 6;
+  const spineDip = style.spines > 3 ? 0.18 : 0.04;
   const margin = sampleEvenly((style.rays - 1) * samplesPerRay + 1, (position, index) => {
     const phase = (index % samplesPerRay) / samplesPerRay;
-    const dip = index / samplesPerRay < style.spines ? 0.17 : 0.014;
+    const dip = index / samplesPerRay < style.spines ? spineDip : 0.007;
     return getPoint(position, 1 - dip * Math.sin(Math.PI * phase ** 0.7));
   });
   return [
     ...sampleEvenly(10, reach => getPoint(0, reach * 0.98)),
     ...margin,
     ...sampleEvenly(10, reach => getPoint(1, (1 - reach) * 0.98)),
-    ...sampleEvenly(24, position => getPoint(1 - position, 0)),
   ];
+}
+
+export function traceFinOutline(fin: Fin): Point[] {
+  return [...traceFinEdge(fin), ...sampleEvenly(24, position => fin.getPoint(1 - position, 0))];
 }

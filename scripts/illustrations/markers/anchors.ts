@@ -19,14 +19,14 @@ function computeAnchors({ drawing, body, fins, mouthLine }: Fish): Record<Anchor
       : getPoint((gills.x[0] + gills.x[1]) / 2, 0.68);
 
   return {
-    mouth: mouthLine(0.15),
-    barbels: barbel ? createPath(barbel.points)(0.8) : translatePoint(mouthLine(1), 0, 1),
-    eye: eye ? projectPoint(eye.center, -90, eye.radius * 1.15) : getPoint(8, 0.3),
+    mouth: translatePoint(mouthLine(0), -0.5, drawing.mouth.type === 'superior' ? -0.5 : 0.7),
+    barbels: barbel ? createPath(barbel.points)(0.9) : translatePoint(mouthLine(1), 0, 1),
+    eye: eye ? projectPoint(eye.center, -90, eye.radius + 0.4) : getPoint(8, 0.3),
     head: getPoint(headLength * 0.6, 0.12),
     gillCover: gillPoint,
     gillOpenings: gillPoint,
     back: getPoint(headLength + 9, 0.07),
-    flank: getPoint(58, 0.5),
+    flank: getPoint(60, 0.45),
     belly: getPoint(41, 0.92),
     lateralLine: getPoint(lateralX, body.getLateralLevel(lateralX)),
     dorsalFin: locateFin('dorsal', 0.35, getPoint(50, 0)),

@@ -19,9 +19,9 @@ export const MAXIMUM_MARKER_COUNT = DIGIT_PATHS.length;
 function drawMarker({ target, center }: Marker, digitPath: string): string {
   return [
     strokeLine([target, center], WHITE, 8, 0.6),
-    fillCircle(target, 8.5, WHITE, 0.9),
+    fillCircle(target, 7.5, WHITE, 0.9),
     strokeLine([target, center], DISC_COLOR, 3.5),
-    fillCircle(target, 6, DISC_COLOR),
+    fillCircle(target, 5, DISC_COLOR),
     fillCircle(center, MARKER_RADIUS, DISC_COLOR),
     createElement('path', {
       d: digitPath,

@@ -1,5 +1,3 @@
-import { lerp } from './interpolation';
-
 export interface Rgb {
   red: number;
   green: number;
@@ -13,9 +11,9 @@ export function parseColor(hex: string): Rgb {
 
 /** Mutates `target`, because the skin shader calls this several times per pixel. */
 export function blendInto(target: Rgb, source: Rgb, opacity: number): void {
-  target.red = lerp(target.red, source.red, opacity);
-  target.green = lerp(target.green, source.green, opacity);
-  target.blue = lerp(target.blue, source.blue, opacity);
+  target.red += (source.red - target.red) * opacity;
+  target.green += (source.green - target.green) * opacity;
+  target.blue += (source.blue - target.blue) * opacity;
 }
 
 export function mixColors(startHex: string, endHex: string, fraction: number): string {

@@ -43,3 +43,11 @@ export function createUniformSpline(samples: readonly number[]): Curve {
   const intervalCount = Math.max(1, samples.length - 1);
   return createSpline(samples.map((value, index) => [index / intervalCount, value]));
 }
+
+const LOOKUP_SIZE = 1024;
+
+/** Replaces a function on the interval 0..1 with a lookup table, for use per pixel. */
+export function tabulate<T>(compute: (fraction: number) => T): (fraction: number) => T {
+  const table = sampleEvenly(LOOKUP_SIZE, compute);
+  return fraction => table[Math.round(clamp(fraction) * (LOOKUP_SIZE - 1))] ?? compute(fraction);
+}

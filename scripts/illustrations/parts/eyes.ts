@@ -8,18 +8,26 @@ import {
   defineRadialGradient,
   fillCircle,
   fillEllipse,
+  fillPolygon,
   INK,
   strokeLine,
   strokeTapered,
   WHITE,
 } from './svg';
 
-function drawEye({ center, radius, iris }: Drawing['eyes'][number], index: number): string {
+const PUPIL_COLOR = '#08090b';
+
+function drawEye(eye: Drawing['eyes'][number], index: number): string {
+  const { center, radius, iris } = eye;
   const locatePoint = (x: number, y: number) => translatePoint(center, x * radius, y * radius);
   const createArc =
     (start: number, sweep: number, distance: number): Path =>
     fraction =>
       projectPoint(center, start + sweep * fraction, radius * distance);
+  const pupilTip = [locatePoint(-0.25, -0.48), locatePoint(-0.9, 0.05), locatePoint(-0.25, 0.48)];
+  const lids = [120, -60].map(start =>
+    strokeTapered(createArc(start, 120, 1), '#e9ead9', radius * 0.75, 0.65),
+  );
   return [
     defineRadialGradient(`socket-${index}`, [
       [0.55, INK, 0.45],
@@ -41,7 +49,9 @@ function drawEye({ center, radius, iris }: Drawing['eyes'][number], index: numbe
     fillCircle(center, radius, `url(#iris-${index})`),
     fillCircle(center, radius, `url(#eye-shade-${index})`),
     strokeLine(sampleEvenly(36, createArc(0, 360, 1)), INK, 0.08 + radius * 0.04, 0.85),
-    fillEllipse(locatePoint(-0.04, 0), [radius * 0.56, radius * 0.52], '#08090b'),
+    fillEllipse(locatePoint(-0.04, 0), [radius * 0.56, radius * 0.52], PUPIL_COLOR),
+    eye.hasPointedPupil ? fillPolygon(pupilTip, PUPIL_COLOR) : '',
+    ...(eye.hasAdiposeLids ? lids : []),
     fillEllipse(locatePoint(-0.22, -0.27), [radius * 0.17, radius * 0.12], WHITE, 0.92),
     strokeTapered(createArc(10, 90, 0.36), '#9db8c8', radius * 0.1, 0.4),
   ].join('');

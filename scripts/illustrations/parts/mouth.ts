@@ -1,7 +1,14 @@
 import type { Fish } from '../geometry/fish';
 import { mixColors } from '../math/color';
-import { type Curve, createUniformSpline, lerp, sampleEvenly } from '../math/interpolation';
-import { getAngle, type Path, type Point, projectPoint, translatePoint } from '../math/point';
+import { clamp, type Curve, createUniformSpline, lerp, sampleEvenly } from '../math/interpolation';
+import {
+  getAngle,
+  getDistance,
+  type Path,
+  type Point,
+  projectPoint,
+  translatePoint,
+} from '../math/point';
 import type { Drawing } from '../schema/drawingSchema';
 import {
   createElement,
@@ -30,13 +37,20 @@ function offsetPath(path: Path, getOffset: Curve): Path {
 }
 
 function getJawEdge(mouthLine: Path, jaws: Jaws, side: number): Path {
-  return offsetPath(mouthLine, fraction => (side * jaws.gape * (1 - fraction)) / 2);
+  // An open jaw meets the rounded snout further back than the closed mouth line does.
+  const start = (jaws.gape * 0.3) / getDistance(mouthLine(0), mouthLine(1));
+  return offsetPath(
+    fraction => mouthLine(lerp(start, 1, fraction)),
+    fraction => (side * jaws.gape * (1 - fraction)) / 2,
+  );
 }
 
 function drawLip(edge: Path, side: number, color: string, widths: number[]): string {
-  const getWidth = createUniformSpline(widths);
+  const getProfile = createUniformSpline(widths);
+  const getWidth: Curve = fraction =>
+    getProfile(fraction) * Math.sqrt(clamp(Math.min(fraction, 1 - fraction) * 10));
   const axis = offsetPath(edge, fraction => (side * getWidth(fraction)) / 2);
-  const outline = traceRibbon(axis, getWidth, 32);
+  const outline = traceRibbon(axis, getWidth, 60);
   return [
     strokeLine(outline, INK, 0.7, 0.08),
     fillPolygon(outline, color),
@@ -67,9 +81,9 @@ function drawJaws(mouthLine: Path, jaws: Jaws): string {
   const { lipWidth, lipColor, maxillaWidth, toothLengths } = jaws;
   const upperEdge = getJawEdge(mouthLine, jaws, UPPER);
   const lowerEdge = getJawEdge(mouthLine, jaws, LOWER);
-  const lipWidths = [0.55, 1, 1, 0.9, 0.7, 0.15].map(fraction => fraction * lipWidth);
+  const lipWidths = [0.9, 1, 1, 0.9, 0.7, 0.4].map(fraction => fraction * lipWidth);
   const upperWidths = maxillaWidth
-    ? [lipWidth * 0.6, lipWidth, ...[0.6, 0.75, 0.9, 1, 0.95, 0.35].map(f => f * maxillaWidth)]
+    ? [lipWidth, lipWidth, ...[0.6, 0.75, 0.9, 1, 1, 0.8].map(f => f * maxillaWidth)]
     : lipWidths;
   const opening = [...sampleEvenly(12, upperEdge), ...sampleEvenly(12, lowerEdge).reverse()];
   return [

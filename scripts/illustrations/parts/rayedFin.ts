@@ -1,8 +1,8 @@
-import { type Fin, traceFinOutline } from '../geometry/fins';
+import { type Fin, traceFinEdge, traceFinOutline } from '../geometry/fins';
 import { mixColors } from '../math/color';
 import { lerp, sampleEvenly } from '../math/interpolation';
 import { createRandom } from '../math/noise';
-import { getDistance } from '../math/point';
+import { getDistance, translatePoint } from '../math/point';
 import {
   blur,
   clipTo,
@@ -65,7 +65,7 @@ function drawSoftRay({ style, getPoint }: Fin, position: number, shadeOpacity: n
 
 function drawSpine({ style, getPoint }: Fin, position: number): string {
   const outline = traceRibbon(
-    reach => getPoint(position, reach * 1.05),
+    reach => getPoint(position, reach * (style.spines > 3 ? 1.05 : 1)),
     reach => lerp(0.55, 0.07, reach ** 1.5),
     8,
   );
@@ -80,13 +80,18 @@ function drawPattern({ name, style, getPoint }: Fin, random: () => number): stri
   const { spots, blotch, leadingEdge, rays } = style;
   const shapes: string[] = [];
   if (spots) {
-    const centers = sampleEvenly(spots.rows, (_, row) =>
-      sampleEvenly(rays, position =>
-        getPoint(position, (row + 0.65 + random() * 0.45) / (spots.rows + 0.4)),
-      ),
-    ).flat();
-    for (const center of centers.filter(() => random() < spots.density)) {
-      shapes.push(fillCircle(center, spots.radius * lerp(0.65, 1.2, random()), spots.color, 0.78));
+    const step = 1 / (rays - 1);
+    const cells = sampleEvenly(spots.rows, (_, row) =>
+      sampleEvenly(rays - 1, (__, ray) => ({ row, ray })),
+    )
+      .flat()
+      .filter(({ ray }) => ray * step >= spots.start && ray * step <= spots.end);
+    for (const { row, ray } of cells.filter(() => random() < spots.density)) {
+      const position = (ray + 0.3 + random() * 0.4) * step;
+      const reach = (row + 0.55 + random() * 0.6) / (spots.rows + 0.4);
+      const dash = [getPoint(position, reach - 0.025), getPoint(position, reach + 0.025)];
+      const width = spots.radius * lerp(1.1, 2.1, random());
+      shapes.push(strokeLine(dash, spots.color, width, lerp(0.55, 0.9, random())));
     }
   }
   if (blotch) shapes.push(fillCircle(getPoint(blotch.position, 0.5), blotch.radius, blotch.color));
@@ -94,13 +99,12 @@ function drawPattern({ name, style, getPoint }: Fin, random: () => number): stri
   shapes.push(
     ...leadingEdge.map((color, index) => strokeLine(edge, color, 1.5 + index * 1.1)).reverse(),
   );
-  return shapes.length > 0 ? blur(`${name}-pattern`, 0.11, ...shapes) : '';
+  return shapes.length > 0 ? blur(`${name}-pattern`, 0.14, ...shapes) : '';
 }
 
-/** The fin of the far side, or the shadow that the near fin casts on the flank. */
-export function drawFinSilhouette(fin: Fin, transform: string, opacity: number): string {
-  const color = mixColors(fin.style.colors[1], INK, 0.42);
-  return createElement('g', { transform }, fillPolygon(traceFinOutline(fin), color, opacity));
+export function drawFinShadow(fin: Fin): string {
+  const shadow = traceFinOutline(fin).map(point => translatePoint(point, 0.3, 0.8));
+  return blur(`${fin.name}-shadow`, 0.45, fillPolygon(shadow, INK, 0.22));
 }
 
 export function drawRayedFin(fin: Fin, seed: number): string {
@@ -132,7 +136,7 @@ export function drawRayedFin(fin: Fin, seed: number): string {
         drawPattern(fin, random),
       ),
     ),
-    strokeLine(outline.slice(0, -24), edgeColor, 0.11, 0.6),
+    strokeLine(traceFinEdge(fin), edgeColor, 0.11, 0.6),
     style.leadingEdge.length === 0 ? drawOuterRay(0) : '',
     name === 'caudal' ? drawOuterRay(1) : '',
     ...positions.slice(0, style.spines).map(position => drawSpine(fin, position)),

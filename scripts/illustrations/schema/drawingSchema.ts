@@ -46,6 +46,14 @@ const outlineSchema = z
     'Expected x to ascend from 0 to 100',
   );
 
+const eyeSchema = z.strictObject({
+  center: pairSchema,
+  radius: lengthSchema,
+  iris: colorSchema,
+  hasPointedPupil: z.boolean().default(false),
+  hasAdiposeLids: z.boolean().default(false),
+});
+
 const mouthSchema = z.discriminatedUnion('type', [
   z.strictObject({
     type: z.enum(['terminal', 'superior', 'inferior']),
@@ -118,9 +126,7 @@ export const drawingSchema = z.strictObject({
       isDouble: z.boolean().default(false),
     })
     .optional(),
-  eyes: z
-    .array(z.strictObject({ center: pairSchema, radius: lengthSchema, iris: colorSchema }))
-    .min(1),
+  eyes: z.array(eyeSchema).min(1),
   mouth: mouthSchema,
   gills: gillsSchema,
   fins: finsSchema,

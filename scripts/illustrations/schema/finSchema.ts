@@ -24,6 +24,8 @@ const finShape = {
       radius: lengthSchema,
       rows: countSchema,
       density: fractionSchema.default(1),
+      start: fractionSchema.default(0),
+      end: fractionSchema.default(1),
     })
     .optional(),
   blotch: z
@@ -54,7 +56,7 @@ export const finsSchema = z.strictObject({
   anal: medianFinSchema.optional(),
   caudal: z.strictObject({ base: pairSchema.default([97, 97]), ...finShape }),
   pectoral: pairedFinSchema.optional(),
-  pelvic: pairedFinSchema.optional(),
+  pelvic: pairedFinSchema.extend({ isFarSideVisible: z.boolean().default(false) }).optional(),
 });
 
 export type FinStyle = Omit<z.infer<typeof medianFinSchema>, 'base'>;

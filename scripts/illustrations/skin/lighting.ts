@@ -1,36 +1,49 @@
 import { blendInto, parseColor, type Rgb } from '../math/color';
-import { clamp, smoothstep } from '../math/interpolation';
+import { smoothstep, tabulate } from '../math/interpolation';
 import { sampleNoise } from '../math/noise';
 import type { SkinSample } from './layer';
 
 const HIGHLIGHT = parseColor('#fffef6');
-const SHADOW = parseColor('#22261f');
+const SHADOW = parseColor('#2b2818');
 const WARM_IRIDESCENCE = parseColor('#f4cdbf');
-const COOL_IRIDESCENCE = parseColor('#a9d8e0');
+const COOL_IRIDESCENCE = parseColor('#a9d0e0');
 
 function getBell(value: number, center: number, width: number): number {
   return smoothstep(width, 0, Math.abs(value - center));
 }
 
-/** Shades `color` as a wet, rounded body lit from above. `relief` is the local texture in -1..1. */
-export function applyLighting(color: Rgb, sample: SkinSample, sheen: number, relief: number): void {
-  const { x, y, level, warpX } = sample;
-  const shimmer = sampleNoise(x / 11 + 40, y / 4.5);
-  const iridescence = Math.abs(shimmer) * sheen * getBell(level, 0.55, 0.42) * 0.36;
-  blendInto(color, shimmer > 0 ? WARM_IRIDESCENCE : COOL_IRIDESCENCE, iridescence);
+const getLightByLevel = tabulate(level => ({
+  iridescence: getBell(level, 0.55, 0.42) * 0.36,
+  reliefGain: 0.46 - 0.24 * smoothstep(0.45, 0.95, level),
+  broadGloss: getBell(level, 0.37, 0.25),
+  sharpGloss: getBell(level, 0.24, 0.07),
+  shadow:
+    smoothstep(0.58, 1, level) * 0.3 -
+    getBell(level, 0.95, 0.08) * 0.07 +
+    smoothstep(0.13, 0, level) * 0.3,
+}));
 
-  const gain = 1.04 + relief * (0.44 - 0.27 * smoothstep(0.45, 0.95, level)) + warpX * 0.03;
-  color.red *= gain;
-  color.green *= gain;
-  color.blue *= gain;
+/**
+ * Returns a function that shades the pixel column at `x` as a wet, rounded body lit from above.
+ * `relief` is the local texture in -1..1.
+ */
+export function createLighting(x: number, sheen: number) {
+  const glossFade = smoothstep(0, 9, x) * (1 - 0.55 * smoothstep(45, 100, x));
+  return (color: Rgb, { y, level, warpX }: SkinSample, relief: number): void => {
+    const light = getLightByLevel(level);
+    const shimmer = sampleNoise(x / 11 + 40, y / 4.5);
+    const iridescence = Math.abs(shimmer) * sheen * light.iridescence;
+    blendInto(color, shimmer > 0 ? WARM_IRIDESCENCE : COOL_IRIDESCENCE, iridescence);
 
-  const glossLevel = level + shimmer * 0.015;
-  const lengthFade = smoothstep(0, 9, x) * (1 - 0.55 * smoothstep(45, 100, x));
-  const gloss =
-    getBell(glossLevel, 0.35, 0.24) * (0.07 + sheen * 0.22) +
-    getBell(glossLevel, 0.24, 0.06) * (0.15 + warpX * 0.09);
-  blendInto(color, HIGHLIGHT, clamp(gloss * lengthFade * (1 + relief * 1.6)));
+    const gain = 1.02 + relief * light.reliefGain + warpX * 0.03;
+    color.red *= gain;
+    color.green *= gain;
+    color.blue *= gain;
 
-  const coreShadow = smoothstep(0.58, 1, level) * 0.3 - getBell(level, 0.96, 0.07) * 0.07;
-  blendInto(color, SHADOW, coreShadow + smoothstep(0.13, 0, level) * 0.3);
+    const gloss =
+      light.broadGloss * (0.08 + sheen * 0.2) +
+      light.sharpGloss * (0.17 + warpX * 0.1 + shimmer * 0.08);
+    blendInto(color, HIGHLIGHT, Math.max(0, gloss * glossFade * (1 + relief * 1.6)));
+    blendInto(color, SHADOW, light.shadow);
+  };
 }

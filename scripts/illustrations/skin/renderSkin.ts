@@ -4,25 +4,19 @@ import { BODY_LENGTH } from '../geometry/body';
 import type { Fish } from '../geometry/fish';
 import { getBounds } from '../geometry/viewport';
 import { blendInto, parseColor, type Rgb } from '../math/color';
-import { clamp, createSpline, sampleEvenly, smoothstep } from '../math/interpolation';
+import { createSpline, smoothstep, tabulate } from '../math/interpolation';
 import { sampleFractalNoise } from '../math/noise';
 import { createElement } from '../parts/svg';
 import type { Drawing } from '../schema/drawingSchema';
 import type { SkinSample } from './layer';
-import { applyLighting } from './lighting';
+import { createLighting } from './lighting';
 import { createMarkingLayers } from './markings';
 import { createScaleRelief } from './scales';
 
 const CHANNEL_COUNT = 4;
-const LOOKUP_SIZE = 512;
+const SKIN_GRAIN = 0.13;
 /** Drawing units by which the skin may overlap the caudal fin. */
 const TAIL_OVERLAP = 5;
-
-/** Caches a function of the level, because a spline is too slow to evaluate per pixel. */
-function tabulate<T>(compute: (level: number) => T): (level: number) => T {
-  const table = sampleEvenly(LOOKUP_SIZE, compute);
-  return level => table[Math.round(level * (LOOKUP_SIZE - 1))] ?? compute(level);
-}
 
 function createGradient(stops: Drawing['colors']): (level: number) => Rgb {
   const createChannel = (channel: keyof Rgb) =>
@@ -53,20 +47,23 @@ function createColumnShader(fish: Fish) {
     const depth = body.getDepth(x);
     const columnLayers = layers.filter(layer => layer.left <= x && x <= layer.right);
     const getScaleRelief = scales && createScaleRelief(body, scales.count, x);
+    const applyLighting = createLighting(x, sheen);
+    const isNearTail = x > BODY_LENGTH - TAIL_OVERLAP;
     return (y: number) => {
-      const level = clamp((y - top) / depth);
+      const level = (y - top) / depth;
       const warpX = sampleFractalNoise(x * 0.9, y * 0.9);
       const warpY = sampleFractalNoise(x * 0.9 + 71, y * 0.9 + 23);
       const sample = { x, y, level, depth, warpX, warpY };
-      const color = { ...getBaseColor(clamp(level + warpY * 0.018)) };
+      const { red, green, blue } = getBaseColor(level + warpY * 0.018);
+      const color = { red, green, blue };
       for (const layer of columnLayers) {
         const coverage = layer.getCoverage(sample);
         if (coverage > 0) blendInto(color, layer.color, coverage * layer.opacity);
       }
-      const scaleCoverage = smoothstep(0, 1, x - getHeadEdge(level));
-      const relief = getScaleRelief ? getScaleRelief(level) * scales.contrast * scaleCoverage : 0;
-      applyLighting(color, sample, sheen, relief);
-      return { color, opacity: getTailOpacity(sample) };
+      const hasScales = getScaleRelief && x > getHeadEdge(level);
+      const relief = hasScales ? getScaleRelief(level) * scales.contrast : warpY * SKIN_GRAIN;
+      applyLighting(color, sample, relief);
+      return { color, opacity: isNearTail ? getTailOpacity(sample) : 1 };
     };
   };
 }
@@ -92,7 +89,7 @@ export async function renderSkin(fish: Fish, scale: number): Promise<string> {
       pixels[offset] = color.red;
       pixels[offset + 1] = color.green;
       pixels[offset + 2] = color.blue;
-      pixels[offset + 3] = 255 * opacity * clamp(row + 1 - topRow) * clamp(bottomRow - row);
+      pixels[offset + 3] = 255 * opacity * Math.min(1, row + 1 - topRow, bottomRow - row);
     }
   }
 
