@@ -3,11 +3,11 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { dependencies } from '../../package.json';
-import { BUNDLED_DIRECTORY, findMissingReferences, listFiles } from './projectReferences';
+import { BUILD_DIRECTORY, BUNDLED_DIRECTORY, PROJECT_DIRECTORY } from '../paths';
+import { findMissingReferences, listFiles } from './projectReferences';
 import { checkSize, findDevelopmentSources } from './releaseRules';
 
-const ROOT = process.cwd();
-const OUTPUT_DIRECTORY = 'build/native';
+const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'native');
 const PLATFORMS = ['ios', 'android'] as const;
 const BYTECODE_LIMIT_MB = 7;
 const BUNDLED_DATA_LIMIT_MB = 35;
@@ -32,7 +32,7 @@ function assertEmpty(items: string[], message: string): void {
 
 function checkReferences(): void {
   assertEmpty(
-    findMissingReferences(ROOT),
+    findMissingReferences(PROJECT_DIRECTORY),
     `The native projects reference missing files ("npm run build:assets" writes ${BUNDLED_DIRECTORY}):`,
   );
   const sizeBytes = listFiles(BUNDLED_DIRECTORY).reduce(
@@ -73,11 +73,12 @@ function checkReleaseBundle(platform: Platform): void {
     'bundle',
     ...['--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+    ...['--assets-dest', path.join(OUTPUT_DIRECTORY, platform)],
   );
 
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
   assertEmpty(
-    findDevelopmentSources(ROOT, sources),
+    findDevelopmentSources(PROJECT_DIRECTORY, sources),
     `The ${platform} release bundle contains development code:`,
   );
 

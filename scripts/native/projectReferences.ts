@@ -1,7 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-export const BUNDLED_DIRECTORY = 'build/assets/bundled';
+import { BUNDLED_DIRECTORY, PROJECT_DIRECTORY } from '../paths';
 
 const XCODE_PROJECT = 'ios/Uferbuch.xcodeproj/project.pbxproj';
 /** This package's podspec copies the font into the app bundle. */
@@ -66,7 +65,7 @@ export function findMissingReferences(root: string): string[] {
     ...resolveReferences(
       path.join(root, 'scripts/native/required-assets.txt'),
       /^(.+)$/gm,
-      path.join(root, BUNDLED_DIRECTORY),
+      path.join(root, path.relative(PROJECT_DIRECTORY, BUNDLED_DIRECTORY)),
     ),
   ]
     .filter(file => !existsSync(file))

@@ -9,7 +9,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { BUNDLED_DIRECTORY, findMissingReferences } from '../projectReferences';
+import { findMissingReferences } from '../projectReferences';
 
 const REQUIRED_ASSET_LIST = 'scripts/native/required-assets.txt';
 const PROJECT_PATHS = [
@@ -29,7 +29,7 @@ beforeEach(() => {
   PROJECT_PATHS.forEach(source => cpSync(source, path.join(root, source), { recursive: true }));
   symlinkSync(path.resolve('node_modules'), path.join(root, 'node_modules'));
   for (const asset of readFileSync(REQUIRED_ASSET_LIST, 'utf8').trim().split('\n')) {
-    const assetPath = path.join(root, BUNDLED_DIRECTORY, asset);
+    const assetPath = path.join(root, 'build/assets/bundled', asset);
     mkdirSync(path.dirname(assetPath), { recursive: true });
     writeFileSync(assetPath, '');
   }
