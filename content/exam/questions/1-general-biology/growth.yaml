@@ -54,8 +54,8 @@ questions:
     text: Welche Folge hat starkes Absinken des Wasserstands kurz nach der Laichzeit?
     answer: Laich im Flachwasser vertrocknet
     distractors:
-      - Die Eier reifen im Tiefen nach
-      - Die Rogner tragen die Eier fort
+      - Die Eier reifen im Trockenen schneller
+      - Die Fische laichen ein zweites Mal ab
     explanation: Viele Arten laichen dicht am Ufer. Ihre festgeklebten Eier können dem Wasser nicht folgen.
   - id: growth-09
     text: Wozu dienen die Klebedrüsen am Kopf von Hechtlarven?

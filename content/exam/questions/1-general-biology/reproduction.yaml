@@ -17,7 +17,7 @@ questions:
     explanation: Die Milch entsteht in den Hoden des Milchners und wird beim Laichen über die Eier abgegeben.
   - id: reproduction-03
     text: Wo werden die Eier der meisten heimischen Fische befruchtet?
-    answer: Im freien Wasser
+    answer: Außerhalb des Körpers
     distractors:
       - Im Eileiter des Rogners
       - Im Maul des Milchners

@@ -145,8 +145,8 @@ questions:
     text: Warum sieht der Zander in der Dämmerung so gut?
     answer: Eine Schicht im Auge spiegelt das Licht
     distractors:
-      - Seine Augen erzeugen schwaches Licht
-      - Seine Linsen färben sich nachts dunkel
+      - Seine Pupillen verengen sich bei Dunkelheit
+      - Seine Augen erfassen Wärmestrahlung
     explanation: Das Tapetum lucidum wirft Restlicht noch einmal auf die Sehzellen und lässt das Auge glasig schimmern.
   - id: senses-22
     text: Auf welche Entfernung ist das Auge vieler Fische in Ruhe eingestellt?

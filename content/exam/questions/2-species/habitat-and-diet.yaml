@@ -175,7 +175,7 @@ questions:
     distractors:
       - Bitterling, Giebel, Güster
       - Stint, Kaulbarsch, Zope
-    explanation: Sie brauchen oder vertragen kühles, strömendes Wasser mit steinigem Grund.
+    explanation: Wie die Bachforelle leben sie in kühlem, strömendem Wasser mit steinigem Grund.
   - id: habitat-and-diet-26
     text: Welchen Untergrund braucht der Steinbeißer?
     answer: Feinen Sand

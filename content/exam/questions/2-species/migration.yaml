@@ -147,7 +147,7 @@ questions:
     distractors:
       - Finte
       - Blaufelchen
-    explanation: Der Schnäpel hat eine nasenartig verlängerte Schnauze. Er war in Deutschland verschwunden und wird wieder angesiedelt.
+    explanation: Der Nordseeschnäpel hat eine nasenartig verlängerte Schnauze. Er war in Deutschland verschwunden und wird wieder angesiedelt.
   - id: migration-22
     text: Welcher nahe Verwandte des Maifischs trägt eine Reihe dunkler Flecken?
     answer: Finte

@@ -15,7 +15,7 @@ questions:
     distractors:
       - Nase
       - Zährte
-    explanation: Die Barbe hat einen gestreckten Körper, ein unterständiges Maul mit wulstigen Lippen und vier Barteln. Nase und Zährte fehlen Barteln.
+    explanation: Die Barbe hat einen gestreckten Körper, ein unterständiges Maul mit wulstigen Lippen und vier Barteln. Nase und Zährte haben keine Barteln.
     picture: barbel
   - id: pictures-carp-family-03
     text: Welcher hochrückige Kleinfisch ist abgebildet?

@@ -175,7 +175,7 @@ questions:
     distractors:
       - Karausche
       - Güster
-    explanation: Samen anderer Karpfenfische regt die Eier nur zur Entwicklung an. Bei dieser Gynogenese entstehen Kopien der Mutter.
+    explanation: Der Samen anderer Karpfenfische regt die Eier nur zur Entwicklung an. Bei dieser Gynogenese entstehen Kopien der Mutter.
   - id: spawning-26
     text: Wie heißen die Larven der Neunaugen?
     answer: Querder

@@ -92,13 +92,6 @@ questions:
       - Wasserläufer
       - Taumelkäfer
     explanation: Die oft roten Larven leben in großer Zahl im Schlamm und werden beim Gründeln aufgenommen.
-  - id: food-web-14
-    text: Welches Insekt läuft auf dem Oberflächenhäutchen stiller Gewässer?
-    answer: Wasserläufer
-    distractors:
-      - Rückenschwimmer
-      - Wasserskorpion
-    explanation: Die Oberflächenspannung trägt seine fein behaarten Beine. Er saugt Insekten aus, die aufs Wasser fallen.
   - id: food-web-15
     text: Was bezeichnet man in einem Bach als Drift?
     answer: Mit der Strömung treibende Kleintiere
@@ -133,7 +126,7 @@ questions:
     distractors:
       - Lidmückenlarve
       - Steinfliegenlarve
-    explanation: Wasserasseln und Rollegel ertragen wenig Sauerstoff. Die beiden Larven leben in sauberen, schnellen Bächen.
+    explanation: Wasserasseln kommen mit wenig Sauerstoff aus. Steinfliegen- und Lidmückenlarven leben in sauberen, schnellen Bächen.
   - id: food-web-20
     text: Wie sind viele Insektenlarven an starke Strömung angepasst?
     answer: Durch einen abgeflachten Körper
@@ -162,20 +155,13 @@ questions:
       - Es entsteht im Alter in ihrer Leber
       - Es haftet an ihren größeren Schuppen
     explanation: Schwer abbaubare Schadstoffe werden mit jeder Beute aufgenommen und kaum ausgeschieden.
-  - id: food-web-24
-    text: Welches Tier ist ein Außenparasit und kein typisches Fischnährtier?
-    answer: Karpfenlaus
-    distractors:
-      - Wasserfloh
-      - Bachflohkrebs
-    explanation: Die Karpfenlaus ist ein Kleinkrebs, der Blut saugt. Sie vermehrt sich wie der Fischegel in warmen, dicht besetzten Gewässern.
   - id: food-web-25
     text: Was versteht man unter biologischem Gleichgewicht?
-    answer: Ein ausgewogenes Verhältnis von Erzeugern, Verbrauchern und Zersetzern
+    answer: Ein ausgewogenes Gefüge der Lebensgemeinschaft
     distractors:
+      - Dieselbe Temperatur in allen Schichten eines Sees
       - Die gleiche Stückzahl von Raub- und Friedfischen
-      - Die gleiche Temperatur in allen Wasserschichten
-    explanation: Die Bestände schwanken, regulieren sich aber gegenseitig. Überdüngung oder falscher Besatz stören dieses Gefüge.
+    explanation: Erzeuger, Verbraucher und Zersetzer regulieren sich gegenseitig. Überdüngung oder falscher Besatz stören dieses Gefüge.
   - id: food-web-26
     text: Wie untersucht man die Nährtiere eines steinigen Baches?
     answer: Steine umdrehen und ein Netz dahinter halten

@@ -64,13 +64,6 @@ questions:
       - Etwa 3 bis 4 mg/l
       - Etwa 1 bis 2 mg/l
     explanation: Salmoniden brauchen kühles Wasser nahe der Sättigung. Karpfen kommen noch mit etwa 4 bis 5 mg/l zurecht.
-  - id: oxygen-and-temperature-10
-    text: Welche Fische ertragen sauerstoffarmes Wasser am besten?
-    answer: Karausche und Schleie
-    distractors:
-      - Äsche und Bachforelle
-      - Groppe und Elritze
-    explanation: Karausche, Schleie und Schlammpeitzger sind an warme, schlammige Gewässer angepasst. Bachfische leiden bei Sauerstoffmangel zuerst.
   - id: oxygen-and-temperature-11
     text: Warum gefährdet Schnee auf dem Eis die Fische eines flachen Weihers?
     answer: Ohne Licht bilden Pflanzen keinen Sauerstoff
@@ -133,7 +126,7 @@ questions:
     distractors:
       - Er steigt je 100 m um etwa 1 bar
       - Er bleibt unterhalb von 2 m gleich
-    explanation: In 10 m Tiefe herrscht bereits der doppelte Druck wie an der Oberfläche. Fische gleichen das über die Gasmenge der Schwimmblase aus.
+    explanation: In 10 m Tiefe ist der Druck bereits doppelt so hoch wie an der Oberfläche. Fische gleichen das über die Gasmenge der Schwimmblase aus.
   - id: oxygen-and-temperature-20
     text: Welche Wassertemperatur sagt Bachforellen im Sommer am meisten zu?
     answer: '10 bis 16 °C'

@@ -5,8 +5,8 @@ questions:
     text: Wen verständigt man bei einem Fischsterben sofort?
     answer: Die Polizei
     distractors:
+      - Das Gesundheitsamt
       - Das Forstamt
-      - Den Fischhändler
     explanation: Die Polizei ist immer erreichbar, sichert Beweise und alarmiert die Wasserbehörde. Auch der Fischereiberechtigte muss es erfahren.
   - id: pollution-02
     text: Wo nimmt man bei Verdacht auf eine schädliche Einleitung Wasserproben?
@@ -26,8 +26,8 @@ questions:
     text: Was gehört auf das Etikett einer Wasserprobe?
     answer: Ort, Datum, Uhrzeit und Probenehmer
     distractors:
-      - Pachtpreis, Vereinsname und Fangmenge
-      - Köder, Angelmethode und Zielfischart
+      - Fischart, Länge, Gewicht und Fundtiefe
+      - Wetter, Windrichtung und Luftdruck
     explanation: Nur eindeutig zugeordnete Proben taugen als Beweis. Zeugen und Fotos stützen sie zusätzlich.
   - id: pollution-05
     text: Warum müssen Proben bei einem Fischsterben im Fluss sofort genommen werden?
@@ -106,13 +106,6 @@ questions:
       - An gelbem Blütenstaub entlang des Ufers
       - An klarem, teebraun gefärbtem Wasser
     explanation: Öl behindert den Gasaustausch, verklebt Kiemen und Gefieder und macht Fische ungenießbar.
-  - id: pollution-16
-    text: Wie schadet abgeschwemmter Ackerboden den Kieslaichern?
-    answer: Er verstopft die Lücken im Kies
-    distractors:
-      - Er senkt die Wassertemperatur
-      - Er beschleunigt die Strömung
-    explanation: In verschlammtem Kies ersticken Eier und Larven. Fachleute nennen das Kolmation.
   - id: pollution-17
     text: Warum darf Wasser von frischem Beton nicht in einen Bach gelangen?
     answer: Es ist stark alkalisch

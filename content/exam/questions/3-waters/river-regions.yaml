@@ -90,7 +90,7 @@ questions:
     answer: Aus Gefälle und Breite
     distractors:
       - Aus Kalkgehalt und Farbe
-      - Aus Pachtpreis und Fangmenge
+      - Aus Sichttiefe und pH-Wert
     explanation: Beide bestimmen Strömung und Untergrund und hängen eng mit der Wassertemperatur zusammen.
   - id: river-regions-14
     text: In welchen Regionen des Donaugebiets lebt der Huchen vor allem?

@@ -113,13 +113,6 @@ questions:
       - Mit dem Grundschleppnetz
       - Mit ausgelegten Legangeln
     explanation: Gleichstrom zieht Fische zur Anode und betäubt sie kurz. Die Methode erfordert Ausbildung und behördliche Zulassung.
-  - id: stock-management-17
-    text: Worauf deuten viele magere Fische mit auffällig großen Köpfen hin?
-    answer: Auf Nahrungsmangel im Gewässer
-    distractors:
-      - Auf einen zu dünnen Bestand
-      - Auf einen hohen Kalkgehalt
-    explanation: Kümmerwuchs zeigt, dass zu viele Fische von der vorhandenen Nahrung leben müssen. Weiterer Besatz würde ihn verschlimmern.
   - id: stock-management-18
     text: Welche Laichhilfe eignet sich für Zander?
     answer: Versenkte Nester aus Reisig oder Wurzelwerk
@@ -134,13 +127,6 @@ questions:
       - Seerosenfelder im Bach anpflanzen
       - Flache Strecken dauerhaft aufstauen
     explanation: Kieslaicher brauchen sauberen, durchströmten Kies, damit ihre Eier Sauerstoff erhalten.
-  - id: stock-management-20
-    text: Welche Flächen sind für die Vermehrung des Hechts besonders wertvoll?
-    answer: Überschwemmte Wiesen
-    distractors:
-      - Tiefe Schlammmulden
-      - Überströmte Geröllbänke
-    explanation: Hechte heften ihre Eier im zeitigen Frühjahr an Pflanzen im Flachwasser. Der Wasserstand muss danach einige Wochen hoch bleiben.
   - id: stock-management-21
     text: Wozu werden Laichschonbezirke eingerichtet?
     answer: Zum Schutz von Laichplätzen und Brut
@@ -183,19 +169,12 @@ questions:
       - Er erhöht den Kalkgehalt des Wassers
       - Er hält Kormorane dauerhaft fern
     explanation: Wer nur Raubfische entnimmt, verschiebt das Gleichgewicht. Auch häufige Friedfische sollten gefangen und verwertet werden.
-  - id: stock-management-27
-    text: Was gehört außer Fischen ebenfalls in die Obhut der Fischereihege?
-    answer: Heimische Krebse, Muscheln und Neunaugen
-    distractors:
-      - Wasservögel und ihre Gelege
-      - Biber, Bisam und Fischotter
-    explanation: Die Hege gilt der ganzen fischereilich bedeutsamen Lebensgemeinschaft. Vögel und Säugetiere fallen unter Jagd- oder Naturschutzrecht.
   - id: stock-management-28
     text: Wozu werden Fische markiert?
     answer: Um Wanderungen und Wachstum zu verfolgen
     distractors:
       - Um sie vor Kormoranen zu schützen
-      - Um ihr Geschlecht festzulegen
+      - Um kranke Tiere vom Laichen abzuhalten
     explanation: Wer einen markierten Fisch fängt, meldet Nummer, Ort, Datum und Länge an die angegebene Stelle.
   - id: stock-management-29
     text: Wie fängt ein Stellnetz Fische?

@@ -21,7 +21,7 @@ questions:
     distractors:
       - Die Fische im Behälter kräftig füttern
       - Die Belüftung eine Stunde lang abstellen
-    explanation: Ein plötzlicher Temperatursprung kann einen Schock auslösen. Man mischt deshalb nach und nach Gewässerwasser zu.
+    explanation: Ein plötzlicher Temperatursprung kann einen Schock auslösen. Man mischt deshalb nach und nach Wasser aus dem Besatzgewässer zu.
   - id: stocking-04
     text: Wie wird Fischbrut am besten ausgesetzt?
     answer: Verteilt auf flache, geschützte Stellen
@@ -64,13 +64,6 @@ questions:
       - Elritze
       - Groppe
     explanation: Hechte würden den Forellenbestand stark dezimieren. Elritze und Groppe sind natürliche Begleiter der Bachforelle.
-  - id: stocking-10
-    text: Welches Gewässer eignet sich für einen Besatz mit Zandern?
-    answer: Ein sommertrüber See mit hartem Grund
-    distractors:
-      - Ein klarer, dicht verkrauteter Weiher
-      - Ein kalter, schnell fließender Bergbach
-    explanation: Zander jagen im Freiwasser und sehen auch bei Trübung gut. In klaren Krautseen ist der Hecht überlegen.
   - id: stocking-11
     text: Welche Arten passen in einen flachen, warmen und pflanzenreichen Weiher?
     answer: Schleie und Rotfeder

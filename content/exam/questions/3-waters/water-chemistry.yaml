@@ -42,7 +42,7 @@ questions:
     distractors:
       - Sauerstoffbedarfsverhältnis
       - Schwebstoffbelastungsvolumen
-    explanation: Das SBV ist ein Maß für den gelösten Kalk und damit für die Pufferung. Werte unter 0,5 kennzeichnen arme, zur Versauerung neigende Gewässer.
+    explanation: Das SBV ist ein Maß für den gelösten Kalk und damit für die Pufferung. Werte unter 0,5 mmol/l kennzeichnen Gewässer, die leicht versauern.
   - id: water-chemistry-07
     text: Welchen Vorteil hat kalkreiches Wasser für Fische?
     answer: Sein pH-Wert bleibt stabil

@@ -9,7 +9,7 @@ questions:
       - Hypolimnion
     explanation: Die Sprungschicht (Metalimnion) trennt das warme Oberflächenwasser (Epilimnion) vom kalten Tiefenwasser (Hypolimnion).
   - id: water-types-02
-    text: Wann werden die meisten tiefen Seen bei uns vollständig durchmischt?
+    text: Wann wird ein See, der im Sommer geschichtet ist und im Winter zufriert, vollständig durchmischt?
     answer: Im Frühjahr und im Herbst
     distractors:
       - Im Juli und im August

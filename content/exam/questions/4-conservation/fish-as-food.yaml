@@ -1,13 +1,6 @@
 area: 4
 topic: Fisch als Lebensmittel
 questions:
-  - id: fish-as-food-01
-    text: Wie sehen die Kiemen eines frischen Fisches aus?
-    answer: Leuchtend rot und feucht
-    distractors:
-      - Graubraun und verklebt
-      - Gelblich und trocken
-    explanation: Kiemen verderben zuerst. Blasse Farbe und strenger Geruch verraten zu lange Lagerung.
   - id: fish-as-food-02
     text: Welche Augen hat ein frischer Fisch?
     answer: Klare und gewölbte
@@ -47,23 +40,9 @@ questions:
     text: Warum verdirbt Fisch schneller als das Fleisch von Rind oder Schwein?
     answer: Er ist wasserreich und hat wenig Bindegewebe
     distractors:
-      - Er enthält besonders viel Zucker
-      - Er enthält kaum Eiweiß und dafür sehr viel Stärke
+      - Er enthält besonders viel Milchsäure
+      - Er hat besonders festes, fettarmes Bindegewebe
     explanation: Bakterien und Enzyme zersetzen das lockere Gewebe rasch. Baldiges Ausnehmen und Kühlen bremst das.
-  - id: fish-as-food-08
-    text: Das rohe Blut welches Fisches ist giftig und reizt Augen und Wunden?
-    answer: Aal
-    distractors:
-      - Hecht
-      - Karpfen
-    explanation: Das Gift ist ein Eiweiß und wird beim Garen oder Heißräuchern zerstört.
-  - id: fish-as-food-09
-    text: Der Rogen welcher Art kann Brechdurchfall auslösen?
-    answer: Barbe
-    distractors:
-      - Forelle
-      - Hering
-    explanation: Besonders zur Laichzeit ist Barbenrogen unverträglich. Man spricht von der Barbencholera.
   - id: fish-as-food-10
     text: Wie werden Parasitenlarven im Fischfleisch sicher abgetötet?
     answer: Durch Durchgaren
@@ -90,7 +69,7 @@ questions:
     answer: Wärme und Nässe lassen Keime rasch wachsen
     distractors:
       - Die Folie entzieht dem Fleisch zu viel Feuchtigkeit
-      - Die Schuppen wachsen an der Folie fest
+      - Die Totenstarre bleibt darin dauerhaft aus
     explanation: Besser ist eine Kühltasche mit Kühlakkus, notfalls ein luftiger Korb im Schatten.
   - id: fish-as-food-14
     text: In welche Richtung wird ein Fisch geschuppt?

@@ -167,7 +167,7 @@ questions:
     answer: Offener Boden wird vom Wasser abgetragen
     distractors:
       - Würmer aus dem Uferboden sind für Fische unverträglich
-      - Der Boden versauert durch die Luft
+      - Gelockerter Boden lässt das Schilf wuchern
     explanation: Die Grasnarbe hält Ufer und Deiche zusammen. Löcher sind Angriffsstellen für das nächste Hochwasser.
   - id: habitat-care-25
     text: Was geschieht mit fremdem Abfall, den man am Angelplatz vorfindet?

@@ -33,8 +33,8 @@ questions:
     text: Wie lange darf eine zulässige Hälterung dauern?
     answer: Nur so lange wie unbedingt nötig
     distractors:
-      - Bis der Behälter gefüllt ist
-      - Bis die Fische abgemagert sind
+      - Bis der Darm der Fische leer ist
+      - Bis das Fanglimit erreicht ist
     explanation: Mit der Dauer wachsen Stress und Verletzungsgefahr. Am schonendsten ist es, entnommene Fische sofort zu töten und zu kühlen.
   - id: holding-and-transport-06
     text: Welche Fische vertragen eine Hälterung besonders schlecht?
@@ -61,8 +61,8 @@ questions:
     text: Warum werden Fische vor einem längeren Transport nicht gefüttert?
     answer: Verdauung und Kot belasten das Wasser
     distractors:
+      - Hungrige Fische bilden eine dickere Schleimschicht
       - Satte Fische springen häufiger aus dem Behälter
-      - Hungrige Fische bilden dickere Schuppen
     explanation: Ausgenüchterte Fische scheiden weniger Ammonium aus und überstehen die Fahrt besser.
   - id: holding-and-transport-10
     text: Wie soll ein Transportbehälter für lebende Fische innen aussehen?

@@ -29,13 +29,6 @@ questions:
       - Frisch geschlüpfte Larven von Wassertieren
       - Neu unter Schutz gestellte heimische Tiere
     explanation: Gebietsfremde Pflanzen heißen Neophyten. Verdrängen solche Arten heimische, nennt man sie invasiv.
-  - id: species-protection-05
-    text: Welche Fischarten sind in Deutschland gebietsfremd?
-    answer: Sonnenbarsch und Blaubandbärbling
-    distractors:
-      - Bitterling und Moderlieschen
-      - Steinbeißer und Schlammpeitzger
-    explanation: Der Sonnenbarsch stammt aus Nordamerika, der Blaubandbärbling aus Ostasien. Beide gelten als invasiv.
   - id: species-protection-06
     text: Welche heimische Schildkröte ist streng geschützt und vom Aussterben bedroht?
     answer: Europäische Sumpfschildkröte
@@ -43,13 +36,6 @@ questions:
       - Rotwangen-Schmuckschildkröte
       - Nordamerikanische Schnappschildkröte
     explanation: Sie lebt in stillen, pflanzenreichen Gewässern. Die beiden anderen Arten stammen aus Amerika und wurden ausgesetzt.
-  - id: species-protection-07
-    text: Wie verhindert man, dass Erreger mit der Ausrüstung in ein anderes Gewässer gelangen?
-    answer: Stiefel und Kescher reinigen und durchtrocknen
-    distractors:
-      - Das Gerät feucht in einer Tüte aufbewahren
-      - Das Gerät erst im neuen Gewässer gründlich abspülen
-    explanation: Sporen, Larven und Pflanzenteile überleben in feuchtem Material tagelang. Trocknen oder Desinfizieren tötet sie ab.
   - id: species-protection-08
     text: Warum dürfen Goldfische aus dem Gartenteich nicht in einem See ausgesetzt werden?
     answer: Sie gefährden heimische Arten

@@ -40,8 +40,8 @@ questions:
     text: Warum genügt der Kopfschlag allein nicht?
     answer: Der Fisch kann wieder zu Bewusstsein kommen
     distractors:
-      - Der Fisch lässt sich sonst nicht schuppen
-      - Der Fisch verliert sonst seine Farbe
+      - Der Fisch fällt sonst sofort in die Totenstarre
+      - Die Gallenblase läuft sonst aus
     explanation: Der Schlag betäubt nur. Erst das Entbluten stellt den Tod sicher.
   - id: stunning-and-killing-07
     text: Woran erkennt man eine wirksame Betäubung?
@@ -82,8 +82,8 @@ questions:
     text: Warum darf man einen Fisch nicht an der Luft verenden lassen?
     answer: Er erstickt langsam und leidet dabei
     distractors:
-      - Er nimmt dabei zu viel Sauerstoff auf
-      - Er verliert dabei seine Gräten
+      - Sein Fleisch nimmt dabei zu viel Sauerstoff auf
+      - Seine Schwimmblase platzt dabei
     explanation: Das Ersticken kann viele Minuten bis Stunden dauern. Ein entnommener Fisch wird unverzüglich betäubt und getötet.
   - id: stunning-and-killing-13
     text: Wann darf ein Fisch geschuppt werden?

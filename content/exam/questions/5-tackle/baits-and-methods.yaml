@@ -5,7 +5,7 @@ questions:
     text: Was versteht man unter Spinnfischen?
     answer: Das Werfen und Einholen bewegter Köder
     distractors:
-      - Das Anbieten von Spinnen an der Oberfläche
+      - Das Treibenlassen eines Köders an der Pose
       - Das Auslegen eines Köders mit Grundblei
     explanation: Geführt werden Kunstköder oder tote Köderfische am System.
   - id: baits-and-methods-02
@@ -176,13 +176,6 @@ questions:
       - Rute bis 30 g, Nylon 0,22 mm, Haken 8
       - Rute bis 60 g, Nylon 0,28 mm, Haken 12
     explanation: Als Köder dienen Tauwurmbündel, tote Köderfische oder große Kunstköder. Die Rolle braucht eine starke Bremse.
-  - id: baits-and-methods-26
-    text: Welche Köderfische eignen sich für den Zander?
-    answer: Kleine, schlanke wie der Ukelei
-    distractors:
-      - Große, hochrückige wie die Brachse
-      - Pfundschwere wie der Satzkarpfen
-    explanation: Der Zander hat einen engeren Schlund als der Hecht. Auch Fischfetzen sind fängig.
   - id: baits-and-methods-27
     text: Wo bietet man den Köder für Rotfedern im Sommer an?
     answer: Nahe der Oberfläche am Pflanzenrand
@@ -223,7 +216,7 @@ questions:
     answer: Der Köder wird senkrecht unter dem Boot geführt
     distractors:
       - Die Rute wird senkrecht in einem Strandhalter abgestellt
-      - Der Köder wird steil in die Luft geworfen
+      - Der Köder hängt an einer Pose am Steilufer
     explanation: Meist wird ein Gummifisch mit kleinen Bewegungen knapp über dem Grund gehalten, vor allem für Zander.
   - id: baits-and-methods-33
     text: Was zeigt ein Echolot an?

@@ -90,7 +90,7 @@ questions:
     answer: Man ersetzt ihn
     distractors:
       - Man biegt ihn nach
-      - Man lackiert ihn
+      - Man ölt ihn nur ein
     explanation: Rost macht die Spitze stumpf und den Draht brüchig. Köder kommen deshalb nur trocken in die Box.
   - id: hooks-14
     text: Wofür nimmt man dünndrähtige Haken?

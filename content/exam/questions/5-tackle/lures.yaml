@@ -78,13 +78,6 @@ questions:
       - Wobbler
       - Gummifisch
     explanation: Das rotierende Blatt dreht die Achse mit. Ein leichtgängiger Wirbel ist deshalb unverzichtbar.
-  - id: lures-12
-    text: Mit welchem Sinn nimmt ein Raubfisch die Druckwellen eines Kunstköders wahr?
-    answer: Mit dem Seitenlinienorgan
-    distractors:
-      - Mit den Riechgruben
-      - Mit den Geschmacksknospen
-    explanation: Deshalb fangen stark arbeitende Köder auch in trübem Wasser.
   - id: lures-13
     text: Was macht ein Schwimmwobbler, wenn man aufhört zu kurbeln?
     answer: Er steigt auf

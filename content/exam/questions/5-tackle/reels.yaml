@@ -118,7 +118,7 @@ questions:
     answer: Sie fasst 150 m Schnur von 0,30 mm
     distractors:
       - Sie wiegt 150 g bei 0,30 m Einzug
-      - Sie bremst 150 kg in 0,30 Sekunden
+      - Sie fasst 30 m Schnur mit 150 N Tragkraft
     explanation: Die Schnurfassung muss für Wurfweite und Fluchten des Zielfisches reichen.
   - id: reels-18
     text: Wie gewinnt man beim Pumpen gegen einen schweren Fisch Schnur?

@@ -166,8 +166,8 @@ questions:
     text: Wie bringt man Schrotblei auf der Schnur an?
     answer: Mit sanftem Druck einer Zange
     distractors:
+      - Mit einem festen Knoten darum
       - Mit kräftigem Biss der Zähne
-      - Mit einem Schlag des Hammers
     explanation: Zu festes Klemmen quetscht die Schnur. Blei ist giftig und gehört nicht in den Mund.
   - id: rigs-25
     text: Wo sitzt das Gewicht bei der Drop-Shot-Montage?

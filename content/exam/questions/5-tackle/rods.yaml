@@ -40,8 +40,8 @@ questions:
     text: Warum sind Kohlefaserruten bei Gewitter und unter Freileitungen lebensgefährlich?
     answer: Sie leiten elektrischen Strom
     distractors:
-      - Sie entzünden sich bei Nässe
-      - Sie splittern bei Donner
+      - Sie laden sich beim Werfen elektrisch auf
+      - Sie werden bei Nässe brüchig
     explanation: Bei Hochspannung genügt schon die Annäherung für einen Überschlag. Bei Gewitter legt man die Rute ab und verlässt das Wasser.
   - id: rods-07
     text: Was kennzeichnet eine Teleskoprute?
@@ -68,8 +68,8 @@ questions:
     text: Welcher Ring einer Rute wird am stärksten durch Reibung beansprucht?
     answer: Der Spitzenring
     distractors:
+      - Der Leitring
       - Der mittlere Laufring
-      - Der Hakenhalter
     explanation: Dort wird die Schnur am schärfsten umgelenkt. Harte, glatte Einlagen, etwa aus Siliziumkarbid, verhindern Rillen.
   - id: rods-11
     text: Welche Rute wird ohne Ringe und Rolle gefischt?
