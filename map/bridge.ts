@@ -17,10 +17,7 @@ export function postToApp(message: MapPageMessage): void {
 }
 
 /** Passes each valid message to `handleMessage`, and reports `ready` after the load event. */
-export function connectToApp(
-  handleMessage: (message: MapAppMessage) => void,
-  handleReady: () => void,
-): void {
+export function connectToApp(handleMessage: (message: MapAppMessage) => void): void {
   function handleEvent(event: Event): void {
     const { data } = event as MessageEvent<unknown>;
     const message = typeof data === 'string' ? parseMapAppMessage(data) : null;
@@ -30,10 +27,5 @@ export function connectToApp(
   window.addEventListener('message', handleEvent);
   document.addEventListener('message', handleEvent);
   // A host may inject `ReactNativeWebView` in its own load handler, which runs after this one.
-  window.addEventListener('load', () =>
-    setTimeout(() => {
-      postToApp({ type: 'ready' });
-      handleReady();
-    }),
-  );
+  window.addEventListener('load', () => setTimeout(() => postToApp({ type: 'ready' })));
 }

@@ -66,6 +66,13 @@ function revealSelectedPin(): void {
   if (pin) viewport.reveal(pin);
 }
 
+/** Waits for the app's first view, so that no tile is loaded for a view that nobody sees. */
+function showTilePack(): void {
+  if (map.hasLayer(baseLayer)) return;
+  baseLayer.addTo(map);
+  loadTowns(towns => model.setTowns(towns));
+}
+
 function handleMessage(message: MapAppMessage): void {
   switch (message.type) {
     case 'setAppearance':
@@ -87,7 +94,8 @@ function handleMessage(message: MapAppMessage): void {
       model.setSelection(message.pin);
       return revealSelectedPin();
     case 'setView':
-      return viewport.setView(message.center, message.zoom);
+      viewport.setView(message.center, message.zoom);
+      return showTilePack();
     case 'zoomIn':
       return viewport.zoomBy(1);
     case 'zoomOut':
@@ -98,7 +106,7 @@ function handleMessage(message: MapAppMessage): void {
 let hadMissingTiles: boolean | undefined;
 
 function reportTileStatus(): void {
-  if (baseLayer.isLoading()) return;
+  if (!map.hasLayer(baseLayer) || baseLayer.isLoading()) return;
   const hasMissingTiles = baseLayer.hasMissingTilesInView(map);
   if (hasMissingTiles !== hadMissingTiles)
     postToApp({ type: 'tileStatusChanged', hasMissingTiles });
@@ -116,9 +124,6 @@ map.on('moveend', () =>
 listenForLongPress(map.getContainer(), event =>
   postToApp({ type: 'longPressed', position: convertToPosition(map.mouseEventToLatLng(event)) }),
 );
-// The tile pack loads after `ready`, because its scripts would delay the load event.
-connectToApp(handleMessage, () => {
-  baseLayer.on('load', reportTileStatus).addTo(map);
-  map.on('moveend', reportTileStatus);
-  loadTowns(towns => model.setTowns(towns));
-});
+baseLayer.on('load', reportTileStatus);
+map.on('moveend', reportTileStatus);
+connectToApp(handleMessage);

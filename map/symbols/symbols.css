@@ -189,8 +189,11 @@ button:active .head {
   overflow: hidden;
   overflow-wrap: anywhere;
   line-height: 14px;
-  paint-order: stroke;
-  -webkit-text-stroke: 3px var(--textHalo);
+  text-shadow:
+    1px 1px 1px var(--textHalo),
+    1px -1px 1px var(--textHalo),
+    -1px 1px 1px var(--textHalo),
+    -1px -1px 1px var(--textHalo);
 }
 
 .pin .name,

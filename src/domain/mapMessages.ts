@@ -37,7 +37,7 @@ const appMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('setSelectedPin'), pin: pinReferenceSchema.nullable() }),
   /** Marks a position that is not saved yet, such as the one in the spot editor. */
   z.object({ type: z.literal('setDraftPosition'), position: positionSchema.nullable() }),
-  /** Keeps the current zoom if `zoom` is omitted. */
+  /** Keeps the current zoom if `zoom` is omitted. Tiles appear after the first `setView`. */
   z.object({ type: z.literal('setView'), center: positionSchema, zoom: z.number().optional() }),
   z.object({ type: z.literal('zoomIn') }),
   z.object({ type: z.literal('zoomOut') }),
