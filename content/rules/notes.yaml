@@ -27,7 +27,7 @@
 - de: Gilt nur im Donaugebiet.
   en: Applies only in the Danube basin.
 - de: Die Bezirke können abweichende Regeln festlegen.
-  en: The districts may set different rules.
+  en: The regional districts (Bezirke) may set different rules.
 - de: Die Regel erfasst alle Renken (Gattung Coregonus).
   en: The rule covers all whitefish (genus Coregonus).
 - de: 'Kilche und Nordseeschnäpel sind ganzjährig geschützt. Bodensee: geschont vom 31.8. bis 1.5., kein Maß, 3 pro Tag.'
@@ -39,7 +39,7 @@
 - de: Gilt nur im Donau- und Rheingebiet.
   en: Applies only in the Danube and Rhine basins.
 - de: 'Die Bezirke können abweichende Regeln festlegen. Bodensee: geschont vom 1.4. bis 31.5., 40 cm.'
-  en: 'The districts may set different rules. Lake Constance: closed from 1 April to 31 May, 40 cm.'
+  en: 'The regional districts (Bezirke) may set different rules. Lake Constance: closed from 1 April to 31 May, 40 cm.'
 - de: Pro Tag insgesamt höchstens 3 Aale und Zander (Stand 2012).
   en: No more than 3 eels and zander in total per day (as of 2012).
 - de: 'Der Schutz gilt nur in Fließgewässern. Besetzte Fische: geschont vom 1.10. bis 31.12., 30 cm.'
@@ -55,13 +55,13 @@
 - de: Der Schutz umfasst alle Störarten.
   en: The protection covers all sturgeon species.
 - de: 'Entnahme nur, wo die Art nachweislich besetzt oder gefördert wurde: dann geschont vom 15.10. bis 15.3., 30 cm.'
-  en: 'Removal only where the species has demonstrably been stocked or supported: then closed from 15 October to 15 March, 30 cm.'
+  en: 'Taking it is prohibited except where the species has demonstrably been stocked or supported. In those waters: closed from 15 October to 15 March, 30 cm.'
 - de: In der Schonzeit sind auch Spinnfischen und Köderfische verboten.
-  en: During the closed season, spinning and bait fish are also prohibited.
+  en: During the closed season, lure fishing and the use of bait fish are also prohibited.
 - de: 'Entnahme nur, wo die Art nachweislich besetzt oder gefördert wurde: dann geschont vom 15.10. bis 15.3., 60 cm.'
-  en: 'Removal only where the species has demonstrably been stocked or supported: then closed from 15 October to 15 March, 60 cm.'
+  en: 'Taking it is prohibited except where the species has demonstrably been stocked or supported. In those waters: closed from 15 October to 15 March, 60 cm.'
 - de: 'Entnahme nur, wo die Art nachweislich besetzt oder gefördert wurde: dann geschont vom 15.10. bis 15.3., 50 cm.'
-  en: 'Removal only where the species has demonstrably been stocked or supported: then closed from 15 October to 15 March, 50 cm.'
+  en: 'Taking it is prohibited except where the species has demonstrably been stocked or supported. In those waters: closed from 15 October to 15 March, 50 cm.'
 - de: 'Quellen uneins: ab 40 cm frei oder ab 40 cm nur dort, wo die Art besetzt oder gefördert wurde.'
   en: 'Sources disagree: unrestricted from 40 cm, or from 40 cm only where the species has been stocked or supported.'
 - de: Geschützt ist der Schnäpel (auch Coregonus maraena). Die Renke ist nicht eigens genannt; ob sie frei ist, bleibt unklar.
@@ -89,7 +89,7 @@
 - de: Gilt nur für den Binnenstint.
   en: Applies only to landlocked smelt.
 - de: In acht küstennahen Landkreisen, Emden und Wilhelmshaven 28 cm. An der Küste und in den Flussmündungen ist das Aalangeln verboten (Stand 2025).
-  en: In eight districts near the coast, Emden and Wilhelmshaven 28 cm. Eel fishing is prohibited on the coast and in the estuaries (as of 2025).
+  en: In eight rural districts near the coast and in Emden and Wilhelmshaven, the minimum size is 28 cm. Eel fishing is prohibited on the coast and in the estuaries (as of 2025).
 - de: Die Unterläufe von Elbe, Weser, Ems, Oste, Hunte und Leda sind Küstengewässer mit anderen Regeln.
   en: The lower reaches of the Elbe, Weser, Ems, Oste, Hunte and Leda are coastal waters with different rules.
 - de: 'Ausnahme in Besatzgewässern: geschont vom 15.10. bis 15.3., 50 cm.'
@@ -99,9 +99,9 @@
 - de: 'Ausnahme in Besatzgewässern: geschont vom 15.10. bis 15.2., 40 cm.'
   en: 'Exception in stocked waters: closed from 15 October to 15 February, 40 cm.'
 - de: 'Ausnahme in Besatzgewässern: ab 25 cm.'
-  en: 'Exception in stocked waters: from 25 cm.'
+  en: 'Exception in stocked waters: minimum size 25 cm.'
 - de: 'Ausnahme in Besatzgewässern: ab 40 cm.'
-  en: 'Exception in stocked waters: from 40 cm.'
+  en: 'Exception in stocked waters: minimum size 40 cm.'
 - de: Die Landesverordnung kennt eine Ausnahme für Besatzgewässer (geschont vom 1.1. bis 31.7., 100 cm); der Artenschutz kann ihr entgegenstehen.
   en: The state regulation has an exception for stocked waters (closed from 1 January to 31 July, 100 cm); species protection law may override it.
 - de: Die Schonzeit gilt nur im Hauptstrom des Rheins, das Mindestmaß überall.

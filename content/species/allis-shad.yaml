@@ -1,11 +1,11 @@
 regionalNames: [Alse, Alose]
 usualLengthCm: [40, 60]
-maxLengthCm: 75
+maxLengthCm: 80
 maxWeightKg: 4
 isAnglingTarget: false
 description:
-  de: Der Maifisch ist ein großer Hering, der zum Laichen weit in die Flüsse zieht. Im Rhein war er einst ein Massenfisch und verschwand im 20. Jahrhundert. Seit 2008 wird er dort wieder angesiedelt.
-  en: The allis shad is a large herring that runs far up rivers to spawn. Once abundant in the Rhine, it vanished in the 20th century. It has been reintroduced there since 2008.
+  de: Der Maifisch ist ein großer Hering, der zum Laichen weit in die Flüsse zieht. Im Rhein war er einst ein Massenfisch und verschwand im 20. Jahrhundert. Seit 2008 wird er dort wieder angesiedelt. Die ähnliche Finte bleibt kleiner und trägt meist eine ganze Fleckenreihe.
+  en: The allis shad is a large herring that runs far up rivers to spawn. Once abundant in the Rhine, it vanished in the 20th century. It has been reintroduced there since 2008. The similar twaite shad stays smaller and usually has a whole row of spots.
 features:
   - anchor: flank
     de: Dunkler Fleck hinter dem Kopf, keine Seitenlinie

@@ -5,7 +5,7 @@ maxWeightKg: 6
 isAnglingTarget: true
 description:
   de: Der Seesaibling blieb nach der Eiszeit in den tiefen Alpenseen zurück. Je nach Nahrung wird er zum Zwerg wie der Schwarzreuter oder zum großen Räuber. Zur Laichzeit leuchtet sein Bauch orangerot.
-  en: The Arctic char was left behind in deep Alpine lakes after the ice age. Depending on its food, it stays dwarfed or grows into a large predator. Its belly glows orange-red at spawning time.
+  en: The Arctic char was left behind in deep Alpine lakes after the ice age. Depending on its food, it stays dwarfed, like the Schwarzreuter form, or grows into a large predator. Its belly glows orange-red at spawning time.
 features:
   - anchor: flank
     de: Helle Tupfen auf dunklem Grund, nicht marmoriert
@@ -36,8 +36,8 @@ baits:
   en: [Nymph rig, Spoon, Fish strip, Deadbait]
 techniques:
   de:
-    - Zupfe die Hegene vom Boot aus über tiefen Halden.
-    - Schleppe kleine Blinker langsam unterhalb der Sprungschicht.
+    - Wo die Hegene erlaubt ist, zupfst du sie vom Boot aus über tiefen Halden.
+    - Wo Schleppangeln erlaubt ist, führst du kleine Blinker langsam unterhalb der Sprungschicht.
   en:
-    - From a boat, twitch a nymph rig over deep slopes.
-    - Troll small spoons slowly below the thermocline.
+    - Where multi-hook nymph rigs are allowed, twitch one from a boat over deep slopes.
+    - Where trolling is allowed, tow small spoons slowly below the thermocline.

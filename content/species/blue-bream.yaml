@@ -1,11 +1,11 @@
 regionalNames: [Spitzpleinzen, Schwuppe, Pleinzen]
 usualLengthCm: [20, 35]
-maxLengthCm: 45
-maxWeightKg: 1
+maxLengthCm: 48
+maxWeightKg: 1.5
 isAnglingTarget: false
 description:
-  de: Die Zope sieht aus wie eine gestreckte, sehr dünne Brachse. Sie wühlt aber nicht im Grund, sondern frisst Plankton im freien Wasser.
-  en: The blue bream looks like an elongated, very thin bream. It does not root in the bottom, though, but feeds on plankton in open water.
+  de: Die Zope sieht aus wie eine gestreckte, sehr dünne Brachse. Ihr fehlt aber das Rüsselmaul, und sie frisst vor allem im freien Wasser.
+  en: The blue bream looks like an elongated, very thin bream. It lacks the tube-like mouth, though, and feeds mainly in open water.
 features:
   - anchor: analFin
     de: Sehr lange Afterflosse mit rund 40 Strahlen
@@ -20,21 +20,21 @@ features:
     de: Bläulich schimmernder Rücken
     en: Bluish sheen on the back
 habitat:
-  de: Unterläufe von Elbe und Oder mit ihren Seen und Altwassern, selten die Donau.
-  en: The lower Elbe and Oder with their lakes and backwaters, rarely the Danube.
+  de: Unterläufe von Elbe, Weser und Oder mit ihren Seen und Altwassern, selten die Donau.
+  en: The lower Elbe, Weser and Oder with their lakes and backwaters, rarely the Danube.
 spawning:
   de: April bis Mai an Pflanzen in überfluteten Auen.
   en: April to May on plants in flooded meadows.
 diet:
-  de: Vor allem Wasserflöhe und Hüpferlinge.
-  en: Mainly water fleas and copepods.
+  de: Wasserflöhe und Hüpferlinge, dazu Insektenlarven und Würmer.
+  en: Water fleas and copepods, as well as insect larvae and worms.
 baits:
   de: [Made, Zuckmückenlarve]
   en: [Maggot, Bloodworm]
 techniques:
   de:
     - Sie nimmt beim Stippen in Buhnenfeldern manchmal die absinkende Made.
-    - Achte bei schlanken „Brachsen“ auf die Afterflosse und setze sie mit nassen Händen zurück.
+    - Achte bei schlanken „Brachsen“ auf die Afterflosse, denn für die Zope gelten oft andere Regeln.
   en:
     - It sometimes takes a falling maggot fished between groynes.
-    - Check the anal fin of any slim “bream”, and release it with wet hands.
+    - Check the anal fin of any slim “bream”, as different rules often apply to the blue bream.

@@ -1,11 +1,11 @@
-regionalNames: [Kleines Neunauge, Zwergbricke, Querder]
+regionalNames: [Kleines Neunauge, Zwergbricke]
 usualLengthCm: [10, 17]
 maxLengthCm: 20
-maxWeightKg: 0.02
+maxWeightKg: 0.04
 isAnglingTarget: false
 description:
   de: Das Bachneunauge ist ein bleistiftdünnes, kieferloses Rundmaul. Es lebt mehrere Jahre als blinde Larve, Querder genannt, im Sand. Nach der Umwandlung frisst es nichts mehr und befällt keine Fische.
-  en: The brook lamprey is a pencil-thin, jawless animal. It spends several years in the sand as a blind larva. After metamorphosis it no longer feeds, and it never attacks fish.
+  en: The brook lamprey is a pencil-thin, jawless fish. It spends several years in the sand as a blind larva called an ammocoete. After metamorphosis it no longer feeds, and it never attacks fish.
 features:
   - anchor: gillOpenings
     de: Sieben runde Kiemenöffnungen je Seite
@@ -23,8 +23,8 @@ habitat:
   de: Klare Bäche und kleine Flüsse, in denen Kies und feiner Sand nebeneinander liegen.
   en: Clear streams and small rivers where gravel and fine sand lie side by side.
 spawning:
-  de: März bis Juni gruppenweise in kleinen Kiesgruben. Danach sterben die Tiere.
-  en: March to June, in groups in small gravel pits. The adults then die.
+  de: März bis Juni gruppenweise in kleinen Laichgruben im Kies. Danach sterben die Tiere.
+  en: March to June, in groups in small nests in the gravel. The adults then die.
 diet:
   de: Die Larven filtern Algen und Schwebstoffe aus dem Wasser.
   en: The larvae filter algae and organic particles from the water.

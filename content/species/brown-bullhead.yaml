@@ -35,8 +35,8 @@ techniques:
   de:
     - Er nimmt abends fast jeden Grundköder, oft beim Aalangeln.
     - Greife ihn hinter den Stacheln von Brust- und Rückenflosse, denn Stiche schmerzen stark.
-    - Sieh vor dem Zurücksetzen in die Regel deines Landes und bringe ihn nie in ein anderes Gewässer.
+    - In mehreren Ländern darf er nicht zurückgesetzt werden. Sieh in die Regel deines Landes und bringe ihn nie in ein anderes Gewässer.
   en:
     - In the evening it takes almost any bottom bait, often one meant for eel.
     - Hold it behind the pectoral and dorsal spines, as their sting is very painful.
-    - Check your state's rule before releasing it, and never move it to another water.
+    - In several states it must not be released. Check your state's rule, and never move it to another water.

@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Sie schnappt gelegentlich nach einem Wurm oder einer Nymphe dicht am Grund.
-    - Prüfe die Bauchflossen, bevor du sie für eine Grundel hältst, und setze sie zwischen Steine zurück.
+    - Prüfe die Bauchflossen, bevor du sie für eine Grundel hältst. In den meisten Ländern ist sie ganzjährig geschützt.
   en:
     - It occasionally grabs a worm or nymph close to the bottom.
-    - Check the pelvic fins before taking it for a goby, and release it among stones.
+    - Check the pelvic fins before taking it for a goby. It is protected all year in most states.

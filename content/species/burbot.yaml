@@ -4,7 +4,7 @@ maxLengthCm: 120
 maxWeightKg: 12
 isAnglingTarget: true
 description:
-  de: Die Quappe ist der einzige Dorsch, der sein ganzes Leben im Süßwasser verbringt. Im Sommer ruht sie fast, im kalten Wasser des Winters geht sie nachts auf Jagd.
+  de: Die Quappe ist der einzige Dorschfisch, der sein ganzes Leben im Süßwasser verbringt. Im Sommer ruht sie fast, im kalten Wasser des Winters geht sie nachts auf Jagd.
   en: The burbot is the only member of the cod family to spend its whole life in fresh water. It is nearly dormant in summer and hunts by night in the cold of winter.
 features:
   - anchor: barbels

@@ -4,7 +4,7 @@ maxLengthCm: 55
 maxWeightKg: 3
 isAnglingTarget: true
 description:
-  de: Die Karausche überlebt monatelang fast ohne Sauerstoff unter dem Eis kleiner Tümpel. Leben Hechte im Gewässer, wächst sie besonders hochrückig. Verlandete Auen und die Konkurrenz des Giebels haben sie selten gemacht.
+  de: Die Karausche überlebt monatelang fast ohne Sauerstoff unter dem Eis kleiner Tümpel. Leben Hechte im Gewässer, wächst sie besonders hochrückig. Der Verlust der Auen und die Konkurrenz des Giebels haben sie selten gemacht.
   en: The crucian carp survives for months with almost no oxygen under the ice of small pools. Where pike are present, it grows an especially deep body. The loss of floodplains and competition from Prussian carp have made it rare.
 features:
   - anchor: dorsalFin
@@ -36,8 +36,8 @@ baits:
   en: [Maggot, Redworm, Bread, Paste, Sweetcorn]
 techniques:
   de:
-    - Lote genau aus, sodass der Köder am Krautrand gerade den Grund berührt.
+    - In einigen Ländern ist sie ganzjährig geschützt. Wo sie beangelt werden darf, lotest du so genau aus, dass der Köder am Krautrand gerade den Grund berührt.
     - Nimm eine sehr feine Pose, denn ihre Bisse sind kaum zu sehen.
   en:
-    - Plumb carefully so that the bait just touches bottom beside the weed.
+    - It is protected all year in some states. Where it may be fished for, plumb carefully so that the bait just touches bottom beside the weed.
     - Use a very fine float, as its bites barely show.

@@ -23,8 +23,8 @@ habitat:
   de: Tiefe, strömende Abschnitte der Donau und von Zuflüssen wie Isar und Inn.
   en: Deep, flowing stretches of the Danube and of tributaries such as the Isar and Inn.
 spawning:
-  de: März bis Mai auf überströmtem Kies und an Steinen.
-  en: March to May on gravel and stones in the current.
+  de: April bis Mai im Flachwasser an Steinen und Pflanzen.
+  en: April to May on stones and plants in the shallows.
 diet:
   de: Insektenlarven, Schnecken, Würmer und Kleinkrebse vom Grund.
   en: Insect larvae, snails, worms and small crustaceans from the bottom.

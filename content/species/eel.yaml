@@ -4,8 +4,8 @@ maxLengthCm: 133
 maxWeightKg: 6
 isAnglingTarget: true
 description:
-  de: Der Aal schlüpft im Atlantik, wächst viele Jahre in unseren Gewässern heran und kehrt nur einmal zum Laichen zurück. Heute erreicht bloß noch ein Bruchteil der früheren Glasaale Europas Küsten. Sein Blut reizt Augen und Wunden.
-  en: The eel hatches in the Atlantic, grows for many years in our waters and returns just once to spawn. Only a fraction of the former numbers of glass eels now reach Europe's coasts. Its blood irritates eyes and cuts.
+  de: Der Aal schlüpft im Atlantik, wächst viele Jahre in unseren Gewässern heran und kehrt nur einmal zum Laichen zurück. Heute erreichen weit weniger Glasaale Europas Küsten als früher. Sein Blut reizt Augen und Wunden.
+  en: The eel hatches in the Atlantic, grows for many years in our waters and returns just once to spawn. Far fewer glass eels now reach Europe's coasts than in the past. Its blood irritates eyes and cuts.
 features:
   - anchor: dorsalFin
     de: Rücken-, Schwanz- und Afterflosse bilden einen Saum

@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Er beißt beim Stippen, sobald ein kleiner Köder auf Sandgrund aufliegt.
-    - Drücke den Widerhaken an und lass ihn aus der nassen Hand ins Flache gleiten.
+    - Drücke den Widerhaken an und fasse ihn nur mit nassen Händen an.
   en:
     - It takes small float-fished baits as soon as they rest on sand.
-    - Pinch down the barb and let it slip from a wet hand into the shallows.
+    - Pinch down the barb and handle it only with wet hands.

@@ -1,7 +1,7 @@
 regionalNames: [Donaulachs, Rotfisch, Donausalm]
 usualLengthCm: [70, 110]
 maxLengthCm: 150
-maxWeightKg: 40
+maxWeightKg: 52
 isAnglingTarget: true
 description:
   de: Der Huchen ist der größte Lachsfisch des Donaugebiets und bleibt sein Leben lang im Fluss. Große Tiere besetzen feste Standplätze. Stauwerke und fehlende Kiesbänke haben ihn selten gemacht.
@@ -23,7 +23,7 @@ habitat:
   de: Kühle, schnelle Flüsse mit tiefen Gumpen, etwa Isar, Lech, Iller und Inn.
   en: Cool, fast rivers with deep pools, such as the Isar, Lech, Iller and Inn.
 spawning:
-  de: März bis Mai in Kiesgruben, nach einer kurzen Wanderung stromauf.
+  de: März bis Mai in Laichgruben im Kies, nach einer kurzen Wanderung stromauf.
   en: March to May in redds, after a short migration upstream.
 diet:
   de: Nasen, Döbel, Äschen und andere Fische, selten Mäuse oder Frösche.
@@ -33,7 +33,7 @@ baits:
   en: [Soft plastic, Plug, Streamer, Deadbait]
 techniques:
   de:
-    - Führe große Köder in der Dämmerung langsam durch tiefe Gumpen.
+    - Führe große Köder in der Morgen- und Abenddämmerung langsam durch tiefe Gumpen.
     - Nähere dich leise und nimm kräftiges Gerät, damit der Drill kurz bleibt.
   en:
     - Work large lures slowly through deep pools at dawn and dusk.

@@ -26,8 +26,8 @@ habitat:
   de: Mittel- und Unterläufe großer Flüsse, angebundene Seen und Brackwasser.
   en: Middle and lower reaches of large rivers, connected lakes and brackish water.
 spawning:
-  de: März bis Mai an Kies, Steinen und überfluteten Pflanzen.
-  en: March to May on gravel, stones and flooded plants.
+  de: März bis Juni auf Kies, an Steinen und überfluteten Pflanzen.
+  en: March to June on gravel, stones and flooded plants.
 diet:
   de: Insekten, Schnecken, Muscheln und Würmer, bei großen Tieren auch Fischbrut.
   en: Insects, snails, mussels and worms, with large ide also taking fry.

@@ -5,7 +5,7 @@ maxWeightKg: 25
 isAnglingTarget: true
 description:
   de: Die Seeforelle ist die großwüchsige Form der Forelle in tiefen Seen. Sie jagt im Freiwasser und braucht zum Laichen frei passierbare Zuflüsse.
-  en: This is the large lake-dwelling form of the European trout. It hunts in open water and needs unobstructed tributaries in which to spawn.
+  en: The lake trout is the large form of the brown trout found in deep lakes. It hunts in open water and needs unobstructed tributaries in which to spawn.
 features:
   - anchor: flank
     de: Silbern mit schwarzen, oft x-förmigen Flecken
@@ -33,8 +33,8 @@ baits:
   en: [Spoon, Plug, Deadbait]
 techniques:
   de:
-    - Schleppe im Frühjahr leichte Blinker dicht unter der Oberfläche, im Sommer tiefer.
+    - Wo Schleppangeln erlaubt ist, führst du im Frühjahr leichte Blinker dicht unter der Oberfläche, im Sommer tiefer.
     - Wirf vom Ufer in den frühen Morgenstunden steile Halden ab.
   en:
-    - Troll light spoons just below the surface in spring, and deeper in summer.
+    - Where trolling is allowed, tow light spoons just below the surface in spring, and deeper in summer.
     - From the shore, cover steep drop-offs early in the morning.

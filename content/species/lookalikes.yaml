@@ -23,8 +23,8 @@
     de: Maul endständig; kleine Schuppen, 55 bis 63 entlang der Seitenlinie.
     en: Mouth faces forward; small scales, 55 to 63 along the lateral line.
   danube-roach:
-    de: Maul halb unterständig; große Schuppen, 44 bis 49 entlang der Seitenlinie.
-    en: Mouth slightly underslung; large scales, 44 to 49 along the lateral line.
+    de: Maul halb unterständig; große Schuppen, 43 bis 49 entlang der Seitenlinie.
+    en: Mouth slightly underslung; large scales, 43 to 49 along the lateral line.
 
 - rudd:
     de: Maul oberständig; kurze, leuchtend rote Afterflosse.

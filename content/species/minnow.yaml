@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Sie knabbert am Forellenbach an Würmern und bleibt an sehr kleinen Haken hängen.
-    - Hake sie in der nassen Hand ab und setze sie am ruhigen Rand zurück.
+    - Hake sie in der nassen Hand ab. In den meisten Ländern ist sie ganzjährig geschützt.
   en:
     - On trout streams it nibbles at worms and gets caught on very small hooks.
-    - Unhook it in a wet hand and release it in the slack margin.
+    - Unhook it in a wet hand. It is protected all year in most states.

@@ -33,8 +33,8 @@ baits:
   en: [Maggot, Silkweed, Bread, Paste]
 techniques:
   de:
-    - Lass einen kleinen Köder an der Pose gebremst über den Grund schleifen.
+    - In vielen Ländern ist sie ganzjährig geschützt. Wo sie beangelt werden darf, lässt du einen kleinen Köder an der Pose gebremst über den Grund schleifen.
     - Nimm kleine Haken und schlage schon beim ersten Zupfer an.
   en:
-    - Trot a small bait along the bottom, holding the float back.
+    - It is protected all year in many states. Where it may be fished for, trot a small bait along the bottom, holding the float back.
     - Use small hooks and strike at the first touch.

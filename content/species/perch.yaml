@@ -5,7 +5,7 @@ maxWeightKg: 3.5
 isAnglingTarget: true
 description:
   de: 'Junge Flussbarsche jagen im Schwarm und treiben Kleinfische an die Oberfläche, alte ziehen in kleinen Trupps oder allein. Die Art wächst langsam: Ein Fisch von 40 Zentimetern ist oft über zehn Jahre alt.'
-  en: Young perch hunt in shoals and drive fry to the surface, while old ones roam in small groups or alone. They grow slowly, and a fish of 40 centimetres is often more than ten years old.
+  en: Young perch hunt in shoals and drive small fish to the surface, while old ones roam in small groups or alone. They grow slowly, and a fish of 40 centimetres is often more than ten years old.
 features:
   - anchor: dorsalFin
     de: Schwarzer Fleck am Ende der Stachelflosse

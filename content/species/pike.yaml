@@ -1,4 +1,4 @@
-regionalNames: [Esox, Schnabel, Grashecht, Schnöck]
+regionalNames: [Schnabel, Grashecht, Schnöck]
 usualLengthCm: [50, 90]
 maxLengthCm: 150
 maxWeightKg: 28
@@ -26,7 +26,7 @@ spawning:
   de: Februar bis Mai im Flachen und auf überschwemmten Wiesen. Die Eier kleben an Pflanzen.
   en: February to May in the shallows and on flooded meadows. The eggs stick to plants.
 diet:
-  de: Fische, auch kleinere Hechte, dazu Frösche, Krebse und gelegentlich Küken.
+  de: Fische, auch kleinere Hechte, dazu Frösche, Krebse und gelegentlich Entenküken.
   en: Fish, including smaller pike, as well as frogs, crayfish and the odd duckling.
 baits:
   de: [Gummifisch, Wobbler, Blinker, Spinner, Toter Köderfisch, Streamer]

@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Er beißt im Sommer beim Stippen dicht am Ufer.
-    - Sieh vor dem Zurücksetzen in die Regel deines Landes und bringe ihn nie in einen Teich oder ein anderes Gewässer.
+    - In mehreren Ländern darf er nicht zurückgesetzt werden. Sieh in die Regel deines Landes und bringe ihn nie in einen Teich oder ein anderes Gewässer.
   en:
     - In summer it takes float-fished baits close to the bank.
-    - Check your state's rule before releasing it, and never move it to a pond or another water.
+    - In several states it must not be released. Check your state's rule, and never move it to a pond or another water.

@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Führe einen leichten Blinker langsam und probiere verschiedene Tiefen aus.
-    - Schleppe im Teich Teig oder Bienenmaden so, dass sie sich drehen.
+    - Hole im Teich Teig oder Bienenmaden so ein, dass sie sich drehen.
   en:
     - Retrieve a light spoon slowly and try different depths.
     - On ponds, retrieve paste or waxworms so that they spin.

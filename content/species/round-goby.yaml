@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Sie nimmt Maden und Würmer am Grund oft binnen Sekunden, ein höher angebotener Köder hilft dagegen.
-    - Sieh vor dem Zurücksetzen in die Regel deines Landes und bringe sie nie in ein anderes Gewässer.
+    - In mehreren Ländern darf sie nicht zurückgesetzt werden. Sieh in die Regel deines Landes und bringe sie nie in ein anderes Gewässer.
   en:
     - It often takes maggots and worms on the bottom within seconds, so fish higher to avoid it.
-    - Check your state's rule before releasing it, and never move it to another water.
+    - In several states it must not be released. Check your state's rule, and never move it to another water.

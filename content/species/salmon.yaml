@@ -26,7 +26,7 @@ habitat:
   de: Nordatlantik und Ostsee. Laich- und Jungfische leben in schnellen, kiesigen Zuflüssen von Rhein, Weser und Elbe.
   en: The North Atlantic and the Baltic. Spawners and young live in fast, gravelly tributaries of the Rhine, Weser and Elbe.
 spawning:
-  de: Oktober bis Januar in großen Kiesgruben. Nur wenige Fische laichen ein zweites Mal.
+  de: Oktober bis Januar in großen Laichgruben im Kies. Nur wenige Fische laichen ein zweites Mal.
   en: October to January in large redds. Only a few fish spawn a second time.
 diet:
   de: Im Meer Heringe, Sprotten und Krebstiere. Beim Aufstieg frisst er nicht mehr.
@@ -36,8 +36,8 @@ baits:
   en: [Wet fly, Streamer, Spoon, Plug]
 techniques:
   de:
-    - Lass Fliege oder Blinker schräg stromab durch tiefe Pools schwingen.
+    - In den meisten Ländern ist er ganzjährig geschützt. Wo er beangelt werden darf, lässt du Fliege oder Blinker schräg stromab durch tiefe Gumpen schwingen.
     - Hängt er beim Spinnfischen als Beifang, drille zügig und löse den Haken im Wasser.
   en:
-    - Swing a fly or spoon down and across through deep pools.
+    - It is protected all year in most states. Where it may be fished for, swing a fly or spoon down and across through deep pools.
     - If you hook one while spinning for other fish, play it quickly and unhook it in the water.

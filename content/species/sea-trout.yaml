@@ -26,7 +26,7 @@ habitat:
   de: Küstennahes Meer und die kiesigen Zuflüsse von Nord- und Ostsee, in denen die Jungfische ein bis drei Jahre bleiben.
   en: Coastal seas and the gravelly rivers that feed them, where the young stay for one to three years.
 spawning:
-  de: Oktober bis Januar in Kiesgruben des Geburtsflusses. Viele Fische laichen mehrmals im Leben.
+  de: Oktober bis Januar in Laichgruben im Kies des Geburtsflusses. Viele Fische laichen mehrmals im Leben.
   en: October to January in redds in its home river. Many fish spawn several times in their lives.
 diet:
   de: Im Meer Sandaale, Heringe, Garnelen und Borstenwürmer, als Jungfisch Insekten.
@@ -36,8 +36,8 @@ baits:
   en: [Spoon, Plug, Streamer, Spinner]
 techniques:
   de:
-    - Fische im Fluss in der Dämmerung tiefe Außenkurven und Rinnen ab.
+    - In den meisten Ländern ist sie ganzjährig geschützt. Wo sie beangelt werden darf, fischst du im Fluss in der Dämmerung tiefe Außenkurven und Rinnen ab.
     - Wirf an der Küste schlanke Blinker über Grund aus Sand, Steinen und Tang.
   en:
-    - On rivers, fish deep outer bends and runs at dusk.
+    - It is protected all year in most states. Where it may be fished for, cover deep outer bends and runs of the river at dusk.
     - On the coast, cast slim spoons over mixed sand, stones and weed.

@@ -33,8 +33,8 @@ baits:
   en: [Redworm, Maggot, Fish strip]
 techniques:
   de:
-    - Biete in Häfen ein Wurmstück am leichten Paternoster knapp über dem Grund an.
+    - Biete in Häfen ein Wurmstück an einem leichten Seitenarm knapp über dem Grund an.
     - Bewege den Köder leicht und wechsle die Tiefe, bis du den Schwarm findest.
   en:
-    - In harbours, fish a piece of worm just off the bottom on a light paternoster.
+    - In harbours, fish a piece of worm just off the bottom on a light single-hook paternoster.
     - Move the bait gently and change depth until you find the shoal.

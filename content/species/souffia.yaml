@@ -1,4 +1,4 @@
-regionalNames: [Riesling]
+regionalNames: [Rißling, Lauge, Grieslaugele]
 usualLengthCm: [12, 18]
 maxLengthCm: 25
 maxWeightKg: 0.15

@@ -4,8 +4,8 @@ maxLengthCm: 14
 maxWeightKg: 0.015
 isAnglingTarget: false
 description:
-  de: Der Steinbeißer kaut Sand durch und stößt ihn durch die Kiemen wieder aus. Tagsüber gräbt er sich bis zum Kopf ein. Mit dem gleichnamigen Meeresfisch aus der Fischtheke hat er nichts zu tun.
-  en: The spined loach chews through sand and expels it through its gills. By day it buries itself up to its head. It is named after the folding spine beneath each eye.
+  de: Der Steinbeißer kaut Sand durch und stößt ihn durch die Kiemen wieder aus. Tagsüber gräbt er sich bis zum Kopf ein. Mit dem Seewolf, der an der Fischtheke ebenfalls Steinbeißer heißt, hat er nichts zu tun.
+  en: The spined loach chews through sand and expels it through its gills. By day it buries itself up to its head. It has nothing to do with the wolffish, which German fishmongers also call Steinbeißer.
 features:
   - anchor: flank
     de: Regelmäßige Reihe dunkler Flecken

@@ -37,7 +37,7 @@ baits:
 techniques:
   de:
     - Er geht vereinzelt beim Grundangeln auf Barben an den Haken.
-    - Achte auf die scharfen Schilde und halte ihn waagerecht in die Strömung, bis er wegschwimmt.
+    - Achte auf die scharfen Schilde und halte ihn waagerecht. Außerhalb des Donaugebiets kann das Zurücksetzen verboten sein.
   en:
     - It is occasionally hooked by anglers legering for barbel.
-    - Mind the sharp plates and hold it level in the current until it swims off.
+    - Mind the sharp plates and hold it level. Outside the Danube basin, releasing it may be prohibited.

@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Sie beißt in der Dämmerung gelegentlich auf ein Wurmstück am Grund.
-    - Löse den Haken mit nassen Fingern und lass sie bei Steinen im Flachen frei.
+    - Löse den Haken mit nassen Fingern. In den meisten Ländern ist sie ganzjährig geschützt.
   en:
     - At dusk it occasionally takes a piece of worm on the bottom.
-    - Unhook it with wet fingers and release it by stones in the shallows.
+    - Unhook it with wet fingers. It is protected all year in most states.

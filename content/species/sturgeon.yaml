@@ -4,8 +4,8 @@ maxLengthCm: 500
 maxWeightKg: 400
 isAnglingTarget: false
 description:
-  de: Der Stör zog früher in großer Zahl in Elbe, Eider und Rhein, heute stammen alle Tiere aus einem letzten Bestand der französischen Gironde. Seit 2008 werden Jungfische im Elbegebiet ausgesetzt. Störe in Angelteichen gehören zu anderen Arten.
-  en: The sturgeon once ran up the Elbe, Eider and Rhine in great numbers, but all today's fish stem from one last population in the French Gironde. Young fish have been released in the Elbe basin since 2008. The sturgeons in fishing ponds belong to other species.
+  de: Der Stör zog früher in großer Zahl in Elbe, Eider und Rhein, heute stammen alle Tiere aus einem letzten Bestand der französischen Gironde. Seit 2008 werden Jungfische im Elbegebiet ausgesetzt. Der Baltische Stör in Oder und Ostsee und die Störe in Angelteichen gehören zu anderen Arten.
+  en: The sturgeon once ran up the Elbe, Eider and Rhine in great numbers, but all today's fish stem from one last population in the French Gironde. Young fish have been released in the Elbe basin since 2008. The Atlantic sturgeon of the Oder and the Baltic and the sturgeons in fishing ponds belong to other species.
 features:
   - anchor: flank
     de: 24 bis 40 große Knochenschilde an der Seite

@@ -34,7 +34,7 @@ baits:
 techniques:
   de:
     - Es zupft an sehr kleinen Ködern und gerät in Senken, wo es wie Fischbrut aussieht.
-    - Lass es ohne Anfassen zurück ins Wasser gleiten, denn die Schuppen lösen sich sofort.
+    - Fasse es möglichst nicht an, denn die Schuppen lösen sich sofort. In vielen Ländern ist es ganzjährig geschützt.
   en:
     - It nibbles at very small baits and turns up in lift nets, where it looks like fry.
-    - Let it slide back without touching it, as its scales come off at once.
+    - Avoid touching it, as its scales come off at once. It is protected all year in many states.

@@ -5,7 +5,7 @@ maxWeightKg: 1.4
 isAnglingTarget: true
 description:
   de: Die Zährte ist ein wandernder Karpfenfisch mit dunkler, fleischiger Nase. Zur Laichzeit färbt sich ihr Rücken schwarz und der Bauch orange. In Süddeutschland heißt sie Rußnase.
-  en: The vimba is a migratory member of the carp family with a dark, fleshy nose. At spawning time its back turns black and its belly orange.
+  en: The vimba is a migratory member of the carp family with a dark, fleshy nose. At spawning time its back turns black and its belly orange. In southern Germany it is called Rußnase, or “soot nose”.
 features:
   - anchor: head
     de: Dunkle, nasenartig vorstehende Schnauze
@@ -33,8 +33,8 @@ baits:
   en: [Maggot, Redworm, Caster]
 techniques:
   de:
-    - Fische mit dem Futterkorb an der Strömungskante über festem Grund.
+    - In vielen Ländern ist sie ganzjährig geschützt. Wo sie beangelt werden darf, legst du einen Futterkorb an der Strömungskante auf festen Grund.
     - Lass Maden an der Pose verzögert über den Kies treiben.
   en:
-    - Fish a swimfeeder on the crease of the current over a firm bottom.
+    - It is protected all year in many states. Where it may be fished for, place a swimfeeder on the crease of the current over a firm bottom.
     - Trot maggots over the gravel, holding the float back.

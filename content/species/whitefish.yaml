@@ -33,8 +33,8 @@ baits:
   en: [Nymph rig, Nymph]
 techniques:
   de:
-    - Hebe die Hegene vom verankerten Boot in Zeitlupe vom Grund an.
+    - Wo die Hegene erlaubt ist, hebst du sie vom verankerten Boot in Zeitlupe vom Grund an.
     - Drille mit weicher Rute, denn der Haken schlitzt im zarten Maul leicht aus.
   en:
-    - From an anchored boat, lift a nymph rig off the bottom in slow motion.
+    - Where multi-hook nymph rigs are allowed, lift one off the bottom in slow motion from an anchored boat.
     - Play it on a soft rod, as the hook pulls easily from its delicate mouth.

@@ -1,11 +1,11 @@
 regionalNames: [Zindel, Zink]
 usualLengthCm: [15, 30]
 maxLengthCm: 48
-maxWeightKg: 1
+maxWeightKg: 1.5
 isAnglingTarget: false
 description:
-  de: Der Zingel ist ein spindelförmiger Barsch des Donaugebiets. Seine Schwimmblase ist zurückgebildet, deshalb liegt er auf dem Grund und bewegt sich ruckweise fort.
-  en: The zingel is a spindle-shaped perch of the Danube basin. Its swim bladder is reduced, so it rests on the bottom and moves in short darts.
+  de: Der Zingel ist ein spindelförmiger Barsch des Donaugebiets. Seine Schwimmblase ist zurückgebildet, deshalb liegt er auf dem Grund und bewegt sich ruckweise fort. Der ähnliche Streber bleibt kleiner und hat weniger Stacheln in der Rückenflosse.
+  en: The zingel is a spindle-shaped perch of the Danube basin. Its swim bladder is reduced, so it rests on the bottom and moves in short darts. The similar streber stays smaller and has fewer dorsal spines.
 features:
   - anchor: head
     de: Flacher, spitzer Kopf mit unterständigem Maul
