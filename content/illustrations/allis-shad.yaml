@@ -34,7 +34,7 @@ gills: { type: cover, x: 25, hasStriae: true }
 fins:
   dorsal:
     base: [43, 57]
-    lengths: [12, 11.2, 8.4, 6.4, 5.3, 5]
+    lengths: [12, 10.1, 8, 6.5, 5.5, 5.3]
     angles: [60, 28]
     rays: 18
     colors: ['#6c7c82', '#66727a']
@@ -53,8 +53,8 @@ fins:
     x: 24
     level: 0.8
     width: 2.4
-    lengths: [13, 12.4, 10.4, 8.3, 6.5, 4.7]
-    angles: [12, 52]
+    lengths: [13, 12.2, 10.4, 8.1, 5.7, 3.9]
+    angles: [13, 44]
     rays: 13
     colors: ['#c0c2b6', '#9aa29e']
   pelvic:

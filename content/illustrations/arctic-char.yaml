@@ -36,7 +36,7 @@ gills: { type: cover, x: 22 }
 fins:
   dorsal:
     base: [43, 56]
-    lengths: [12.2, 13, 11.2, 9.4, 7.5, 5.9]
+    lengths: [13, 12.2, 10.4, 8.7, 7.3, 6]
     angles: [60, 28]
     rays: 12
     colors: ['#485a5a', '#566260']
@@ -46,13 +46,13 @@ fins:
     colors: ['#405456', '#566260']
   anal:
     base: [73, 82.5]
-    lengths: [11.3, 12, 10.3, 8.6, 7, 5.4]
+    lengths: [12, 11.3, 9.6, 8, 6.7, 5.5]
     angles: [56, 20]
     rays: 10
     colors: ['#e06a34', '#d44422']
     leadingEdge: ['#fbf8ee']
   caudal:
-    lengths: [21, 19.4, 15.6, 12.4, 10.6, 12.4, 15.6, 19.4, 21]
+    lengths: [21, 19, 15.2, 12, 10, 12, 15.2, 19, 21]
     angles: [-30, 30]
     rays: 19
     colors: ['#485858', '#74584a']
@@ -60,8 +60,8 @@ fins:
     x: 22
     level: 0.78
     width: 2.4
-    lengths: [13.5, 12.8, 10.8, 8.6, 6.8, 4.9]
-    angles: [12, 52]
+    lengths: [13.5, 12.7, 10.8, 8.4, 5.9, 4.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#d8703c', '#cc4c28']
     leadingEdge: ['#fbf8ee']
@@ -90,3 +90,5 @@ markings:
     radii: [13, 4]
     softness: 1
     opacity: 0.85
+anchors:
+  pelvicFin: [57, 14.6]

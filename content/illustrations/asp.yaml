@@ -36,7 +36,7 @@ gills: { type: cover, x: 26 }
 fins:
   dorsal:
     base: [51, 62]
-    lengths: [19, 16.5, 11.8, 8.6, 7, 6.8]
+    lengths: [19, 15, 11.2, 8.6, 7.2, 6.8]
     angles: [60, 28]
     rays: 11
     colors: ['#5c696a', '#535d62']
@@ -55,8 +55,8 @@ fins:
     x: 26
     level: 0.77
     width: 2.4
-    lengths: [17, 16.2, 13.6, 10.9, 8.5, 6.1]
-    angles: [12, 52]
+    lengths: [17, 16, 13.6, 10.5, 7.5, 5.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#b4aa9c', '#98807a']
   pelvic:

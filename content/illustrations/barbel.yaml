@@ -34,14 +34,14 @@ gills: { type: cover, x: 25 }
 fins:
   dorsal:
     base: [46, 57.5]
-    lengths: [19, 16.7, 11.8, 8.7, 7.2, 7]
+    lengths: [19, 15.2, 11.4, 8.7, 7.4, 7]
     angles: [66, 28]
     rays: 11
     colors: ['#6c6440', '#7a6448']
     spines: 1
   anal:
     base: [73, 80.5]
-    lengths: [14.1, 15, 12.9, 10.8, 8.7, 6.8]
+    lengths: [15, 14.1, 12, 10.1, 8.4, 6.9]
     angles: [56, 20]
     rays: 8
     colors: ['#cc9c64', '#c4602e']
@@ -54,8 +54,8 @@ fins:
     x: 25
     level: 0.84
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#c8a066', '#c46c38']
   pelvic:
@@ -92,3 +92,4 @@ markings:
     opacity: 0.35
 anchors:
   mouth: [3.2, 5.4]
+  dorsalFin: [49.4, -21]

@@ -54,8 +54,8 @@ fins:
     x: 23
     level: 0.77
     width: 2.4
-    lengths: [14, 13.3, 11.2, 9, 7, 5]
-    angles: [12, 52]
+    lengths: [14, 13.2, 11.2, 8.7, 6.2, 4.2]
+    angles: [13, 44]
     rays: 13
     colors: ['#dccab4', '#d8c2aa']
   pelvic:

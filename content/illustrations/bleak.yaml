@@ -16,18 +16,18 @@ colors:
   - [0.68, '#e6e9e6']
   - [1, '#faf9f4']
 sheen: 1
-scales: { count: 49, contrast: 0.32 }
+scales: { count: 49, contrast: 0.36 }
 lateralLine:
   levels: [0.4, 0.63, 0.7, 0.66, 0.56, 0.5]
-  opacity: 0.35
+  opacity: 0.5
 eyes:
   - center: [7, -0.6]
     radius: 2.5
     iris: '#e6e4d2'
 mouth:
   type: superior
-  setback: 0.6
-  corner: [3.4, 1.7]
+  setback: 0.7
+  corner: [3.5, 1.1]
   lipWidth: 0.65
   lipColor: '#c7ccc2'
   arch: -0.2
@@ -35,7 +35,7 @@ gills: { type: cover, x: 21 }
 fins:
   dorsal:
     base: [56, 65.5]
-    lengths: [15, 14, 10.5, 8, 6.6, 6.3]
+    lengths: [15, 12.6, 10.1, 8.1, 6.9, 6.6]
     angles: [60, 28]
     rays: 10
     colors: ['#9aa49a', '#b2b8ac']
@@ -54,8 +54,8 @@ fins:
     x: 21
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#dcdccf', '#cfd0c4']
   pelvic:

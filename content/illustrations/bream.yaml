@@ -25,15 +25,17 @@ eyes:
     iris: '#d6c78c'
 mouth:
   type: inferior
-  setback: 0.5
-  corner: [4.6, 4.7]
-  lipWidth: 1.1
+  setback: 0.4
+  corner: [4.8, 4.6]
+  lipWidth: 1.3
   lipColor: '#bba977'
+  gape: 0.7
+  arch: 0.5
 gills: { type: cover, x: 23 }
 fins:
   dorsal:
     base: [54, 66]
-    lengths: [23, 20.2, 13.8, 9.7, 7.4, 6.2]
+    lengths: [23, 18.4, 13.3, 9.7, 7.4, 6.2]
     angles: [60, 28]
     rays: 11
     colors: ['#55564a', '#484b48']
@@ -50,10 +52,10 @@ fins:
     colors: ['#5b5b4c', '#45494a']
   pectoral:
     x: 23
-    level: 0.77
+    level: 0.79
     width: 2.4
-    lengths: [22, 20.9, 17.6, 14.1, 11, 7.9]
-    angles: [16, 48]
+    lengths: [23.5, 22.1, 18.8, 14.6, 10.3, 7.1]
+    angles: [18, 44]
     rays: 13
     colors: ['#8b8569', '#5d5f58']
   pelvic:

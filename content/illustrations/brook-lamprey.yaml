@@ -50,3 +50,4 @@ fins:
 markings: []
 anchors:
   secondDorsalFin: [67, -1.6]
+  mouth: [1.9, 2.9]

@@ -36,7 +36,7 @@ gills: { type: cover, x: 25 }
 fins:
   dorsal:
     base: [43, 56]
-    lengths: [12.2, 13, 11.2, 9.4, 7.5, 5.9]
+    lengths: [13, 12.2, 10.4, 8.7, 7.3, 6]
     angles: [60, 28]
     rays: 12
     colors: ['#606c3c', '#8c9050']
@@ -47,7 +47,7 @@ fins:
     colors: ['#44502c', '#606838']
   anal:
     base: [73, 82.5]
-    lengths: [11.3, 12, 10.3, 8.6, 7, 5.4]
+    lengths: [12, 11.3, 9.6, 8, 6.7, 5.5]
     angles: [56, 20]
     rays: 10
     colors: ['#d4602c', '#c83c20']
@@ -63,7 +63,7 @@ fins:
     level: 0.78
     width: 2.4
     lengths: [10.1, 13.9, 14.5, 13.1, 10.1, 6.5]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#cc6430', '#c84422']
     leadingEdge: ['#fbf8ee', '#17150f']
@@ -119,3 +119,4 @@ markings:
 anchors:
   back: [36, -9.6]
   mouth: [14.6, 4.5]
+  pelvicFin: [57.8, 16.2]

@@ -34,7 +34,7 @@ gills: { type: cover, x: 25 }
 fins:
   dorsal:
     base: [34, 42]
-    lengths: [12, 15, 14.9, 13.5, 11.1, 7.5]
+    lengths: [13.2, 15, 14.3, 12.8, 10.5, 7.5]
     angles: [68, 30]
     rays: 7
     colors: ['#4c422c', '#5a5038']
@@ -58,7 +58,7 @@ fins:
     x: 24.5
     level: 0.74
     width: 2.4
-    lengths: [14, 13.3, 11.2, 9, 7, 5]
+    lengths: [14, 13.2, 11.2, 8.7, 6.2, 4.2]
     angles: [16, 60]
     rays: 9
     colors: ['#74643e', '#544830']
@@ -111,3 +111,5 @@ markings:
     roughness: 1.4
     x: [18, 104]
     softness: 0.5
+anchors:
+  pectoralFin: [33, 6.6]

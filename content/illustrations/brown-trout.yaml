@@ -36,7 +36,7 @@ gills: { type: cover, x: 23.5 }
 fins:
   dorsal:
     base: [43, 57]
-    lengths: [13.2, 14, 12, 10.1, 8.1, 6.3]
+    lengths: [14, 13.2, 11.2, 9.4, 7.8, 6.4]
     angles: [60, 28]
     rays: 12
     colors: ['#7d6c38', '#9d8a4c']
@@ -47,7 +47,7 @@ fins:
     colors: ['#7a6630', '#cf4a26']
   anal:
     base: [73, 83]
-    lengths: [12.2, 13, 11.2, 9.4, 7.5, 5.9]
+    lengths: [13, 12.2, 10.4, 8.7, 7.3, 6]
     angles: [56, 20]
     rays: 10
     colors: ['#b89a48', '#a5873f']
@@ -62,7 +62,7 @@ fins:
     level: 0.78
     width: 2.4
     lengths: [10.1, 13.9, 14.5, 13.1, 10.1, 6.5]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#c2a248', '#b89238']
   pelvic:
@@ -101,3 +101,6 @@ markings:
     x: [14, 22]
     level: [0.25, 0.62]
     roughness: 0.28
+anchors:
+  flank: [60, 3.2]
+  mouth: [11.6, 3.9]

@@ -54,8 +54,8 @@ fins:
     colors: ['#bcae84', '#c8bc98']
     spots: { color: '#483c28', radius: 0.4, rows: 2, density: 0.6 }
   caudal:
-    lengths: [11.8, 17.5, 19, 18.6, 18.1, 18.6, 19, 17.5, 11.8]
-    angles: [-36, 36]
+    lengths: [12.9, 17.1, 18.6, 18.6, 18.4, 18.6, 18.6, 17.1, 12.9]
+    angles: [-33, 33]
     rays: 13
     colors: ['#94845c', '#b8aa80']
     spots: { color: '#30281a', radius: 0.52, rows: 4, density: 0.9 }

@@ -34,7 +34,7 @@ mouth:
 gills: { type: cover, x: 20.5 }
 fins:
   dorsal:
-    base: [36, 45]
+    base: [34.5, 43.5]
     lengths: [3.5, 5.8, 6.4, 6.3, 5.2, 3.2]
     angles: [60, 28]
     rays: 11
@@ -55,7 +55,7 @@ fins:
     colors: ['#b4a468', '#948450']
     spots: { color: '#2c2412', radius: 0.42, rows: 2, density: 0.25 }
   caudal:
-    lengths: [7.4, 11, 12, 11.8, 11.4, 11.8, 12, 11, 7.4]
+    lengths: [8.2, 10.8, 11.8, 11.8, 11.6, 11.8, 11.8, 10.8, 8.2]
     angles: [-42, 42]
     rays: 22
     colors: ['#7c6c38', '#84743e']

@@ -41,7 +41,7 @@ fins:
     spines: 1
   anal:
     base: [75, 84]
-    lengths: [14.1, 15, 12.9, 10.8, 8.7, 6.8]
+    lengths: [15, 14.1, 12, 10.1, 8.4, 6.9]
     angles: [56, 20]
     rays: 7
     colors: ['#b08a44', '#b8622e']
@@ -56,7 +56,7 @@ fins:
     level: 0.8
     width: 3
     lengths: [11.9, 16.3, 17, 15.3, 11.9, 7.7]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#b39348', '#a87438']
   pelvic:
@@ -82,3 +82,5 @@ barbels:
     width: 0.6
     color: '#d2ab62'
     isFarSide: true
+anchors:
+  mouth: [2.9, 2.4]

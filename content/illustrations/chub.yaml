@@ -33,13 +33,13 @@ gills: { type: cover, x: 26 }
 fins:
   dorsal:
     base: [53, 63.5]
-    lengths: [12.8, 16, 15.8, 14.4, 11.8, 8]
+    lengths: [14.1, 16, 15.2, 13.6, 11.2, 8]
     angles: [60, 28]
     rays: 11
     colors: ['#55584a', '#4d5048']
   anal:
     base: [72, 82.5]
-    lengths: [10.8, 13.5, 13.4, 12.2, 10, 6.8]
+    lengths: [11.9, 13.5, 12.8, 11.5, 9.5, 6.8]
     angles: [56, 20]
     rays: 11
     colors: ['#dba478', '#d4572c']
@@ -53,7 +53,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [10.5, 14.4, 15, 13.5, 10.5, 6.8]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#b9a87e', '#a98d62']
   pelvic:

@@ -12,8 +12,8 @@ outline:
 colors:
   - [0, '#3c3619']
   - [0.2, '#756226']
-  - [0.42, '#b8922f']
-  - [0.68, '#dcb348']
+  - [0.42, '#b08e3a']
+  - [0.68, '#d4b058']
   - [1, '#eed488']
 sheen: 0.25
 scales: { count: 33, contrast: 0.7 }
@@ -54,7 +54,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [8.8, 13.8, 16, 16, 14.1, 10.9, 7.2]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#bc8c3c', '#ac602c']
   pelvic:

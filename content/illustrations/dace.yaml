@@ -33,13 +33,13 @@ gills: { type: cover, x: 22 }
 fins:
   dorsal:
     base: [48, 58.5]
-    lengths: [17, 15.8, 11.9, 9, 7.5, 7.1]
+    lengths: [17, 14.3, 11.4, 9.2, 7.8, 7.5]
     angles: [60, 28]
     rays: 10
     colors: ['#777e70', '#8d917e']
   anal:
     base: [69, 79.5]
-    lengths: [13, 12.1, 9.1, 6.9, 5.7, 5.5]
+    lengths: [13, 10.9, 8.7, 7, 6, 5.7]
     angles: [56, 20]
     rays: 11
     colors: ['#ddd6b4', '#d6c898']
@@ -52,8 +52,8 @@ fins:
     x: 22
     level: 0.77
     width: 2.4
-    lengths: [15, 14.3, 12, 9.6, 7.5, 5.4]
-    angles: [12, 52]
+    lengths: [15, 14.1, 12, 9.3, 6.6, 4.5]
+    angles: [13, 44]
     rays: 13
     colors: ['#d8d0ac', '#d5c290']
   pelvic:

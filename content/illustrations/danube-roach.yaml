@@ -33,13 +33,13 @@ gills: { type: cover, x: 20 }
 fins:
   dorsal:
     base: [47, 62]
-    lengths: [19, 17.7, 13.3, 10.1, 8.4, 8]
+    lengths: [19, 16, 12.7, 10.3, 8.7, 8.4]
     angles: [60, 28]
     rays: 13
     colors: ['#66706a', '#7d6f62']
   anal:
     base: [70, 85]
-    lengths: [15, 14, 10.5, 8, 6.6, 6.3]
+    lengths: [15, 12.6, 10.1, 8.1, 6.9, 6.6]
     angles: [56, 20]
     rays: 14
     colors: ['#eaa860', '#e2561c']
@@ -52,8 +52,8 @@ fins:
     x: 20
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#d5c0a0', '#d9a070']
   pelvic:

@@ -51,7 +51,7 @@ fins:
     colors: ['#70623e', '#8c7c54']
     spots: { color: '#8a4c24', radius: 0.7, rows: 1, density: 0.15 }
   caudal:
-    lengths: [12.4, 18.4, 20, 19.6, 19, 19.6, 20, 18.4, 12.4]
+    lengths: [13.6, 18, 19.6, 19.6, 19.4, 19.6, 19.6, 18, 13.6]
     angles: [-25, 25]
     rays: 19
     colors: ['#6c5e3c', '#84744c']

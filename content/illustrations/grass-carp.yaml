@@ -32,13 +32,13 @@ gills: { type: cover, x: 22.5, hasStriae: true }
 fins:
   dorsal:
     base: [49, 59]
-    lengths: [12.4, 15.5, 15.3, 14, 11.5, 7.8]
+    lengths: [13.6, 15.5, 14.7, 13.2, 10.9, 7.8]
     angles: [60, 28]
     rays: 9
     colors: ['#585a46', '#55584c']
   anal:
     base: [76, 84.5]
-    lengths: [10, 12.5, 12.4, 11.3, 9.3, 6.3]
+    lengths: [11, 12.5, 11.9, 10.6, 8.8, 6.3]
     angles: [56, 20]
     rays: 10
     colors: ['#8e8c74', '#6c6e60']
@@ -52,7 +52,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [10.5, 14.4, 15, 13.5, 10.5, 6.8]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#9a9678', '#727260']
   pelvic:

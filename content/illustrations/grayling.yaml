@@ -39,16 +39,16 @@ fins:
     lengths: [11.8, 16.3, 18.1, 19, 19.4, 19, 11.8]
     angles: [68, 48, 16]
     rays: 22
-    colors: ['#66687a', '#7c5486']
+    colors: ['#6c7078', '#85708e']
     margin: '#b83a40'
-    spots: { color: '#2a1c30', radius: 0.6, rows: 5, density: 0.9 }
+    spots: { color: '#3a2038', radius: 0.5, rows: 5, density: 0.9 }
   adipose:
     base: [81, 85]
     height: 3.3
     colors: ['#5c6466', '#74687a']
   anal:
     base: [73, 83]
-    lengths: [10.3, 11, 9.5, 7.9, 6.4, 5]
+    lengths: [11, 10.3, 8.8, 7.4, 6.2, 5.1]
     angles: [56, 20]
     rays: 12
     colors: ['#b0a490', '#94787c']
@@ -61,8 +61,8 @@ fins:
     x: 20
     level: 0.78
     width: 2.4
-    lengths: [13.5, 12.8, 10.8, 8.6, 6.8, 4.9]
-    angles: [12, 52]
+    lengths: [13.5, 12.7, 10.8, 8.4, 5.9, 4.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#bcb08c', '#b09c74']
   pelvic:

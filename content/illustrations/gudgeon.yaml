@@ -34,14 +34,14 @@ gills: { type: cover, x: 25 }
 fins:
   dorsal:
     base: [44, 56.5]
-    lengths: [18, 16.7, 12.6, 9.5, 7.9, 7.6]
+    lengths: [18, 15.1, 12.1, 9.7, 8.3, 7.9]
     angles: [60, 28]
     rays: 10
     colors: ['#b0a47c', '#c4ba98']
     spots: { color: '#3a3020', radius: 0.4, rows: 4, density: 0.9 }
   anal:
     base: [69, 77]
-    lengths: [12.7, 13.5, 11.6, 9.7, 7.8, 6.1]
+    lengths: [13.5, 12.7, 10.8, 9, 7.6, 6.2]
     angles: [56, 20]
     rays: 8
     colors: ['#d8cca8', '#d4caac']
@@ -56,7 +56,7 @@ fins:
     level: 0.83
     width: 2.4
     lengths: [11.2, 15.4, 16, 14.4, 11.2, 7.2]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#ccbc8c', '#cfc198']
     spots: { color: '#5a4c30', radius: 0.25, rows: 3, density: 0.4 }
@@ -86,7 +86,7 @@ markings:
     roughness: 0.21
     opacity: 0.6
   - type: spots
-    color: '#303850'
+    color: '#343846'
     count: 9
     radius: 1.75
     x: [30, 96]

@@ -36,7 +36,7 @@ gills: { type: cover, x: 24 }
 fins:
   dorsal:
     base: [48, 59]
-    lengths: [10.8, 11.5, 9.9, 8.3, 6.7, 5.2]
+    lengths: [11.5, 10.8, 9.2, 7.7, 6.4, 5.3]
     angles: [60, 28]
     rays: 12
     colors: ['#70604c', '#86705a']
@@ -46,7 +46,7 @@ fins:
     colors: ['#6a5642', '#96684a']
   anal:
     base: [74, 82.5]
-    lengths: [10.3, 11, 9.5, 7.9, 6.4, 5]
+    lengths: [11, 10.3, 8.8, 7.4, 6.2, 5.1]
     angles: [56, 20]
     rays: 10
     colors: ['#c0a080', '#b08464']
@@ -60,7 +60,7 @@ fins:
     level: 0.78
     width: 2.4
     lengths: [8.4, 11.5, 12, 10.8, 8.4, 5.4]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#b49878', '#a8805e']
   pelvic:

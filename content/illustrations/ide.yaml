@@ -32,13 +32,13 @@ gills: { type: cover, x: 23.5 }
 fins:
   dorsal:
     base: [51, 62]
-    lengths: [16, 17, 14.6, 12.2, 9.9, 7.7]
+    lengths: [17, 16, 13.6, 11.4, 9.5, 7.8]
     angles: [60, 28]
     rays: 11
     colors: ['#555b55', '#5b5658']
   anal:
     base: [71, 84]
-    lengths: [14, 13.3, 10.6, 8.4, 7, 6.2]
+    lengths: [14, 12.5, 10.4, 8.5, 7.1, 6.3]
     angles: [56, 20]
     rays: 13
     colors: ['#c89a86', '#b5483a']
@@ -51,8 +51,8 @@ fins:
     x: 23.5
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#c4a48c', '#b9705a']
   pelvic:

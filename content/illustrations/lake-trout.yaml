@@ -36,7 +36,7 @@ gills: { type: cover, x: 24 }
 fins:
   dorsal:
     base: [43, 56]
-    lengths: [12.2, 13, 11.2, 9.4, 7.5, 5.9]
+    lengths: [13, 12.2, 10.4, 8.7, 7.3, 6]
     angles: [60, 28]
     rays: 12
     colors: ['#5e6c5a', '#727a66']
@@ -47,7 +47,7 @@ fins:
     colors: ['#5e6c5a', '#727a66']
   anal:
     base: [73, 82.5]
-    lengths: [11.3, 12, 10.3, 8.6, 7, 5.4]
+    lengths: [12, 11.3, 9.6, 8, 6.7, 5.5]
     angles: [56, 20]
     rays: 10
     colors: ['#b4b298', '#94947c']
@@ -60,8 +60,8 @@ fins:
     x: 24
     level: 0.78
     width: 2.4
-    lengths: [13.5, 12.8, 10.8, 8.6, 6.8, 4.9]
-    angles: [12, 52]
+    lengths: [13.5, 12.7, 10.8, 8.4, 5.9, 4.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#989c80', '#747a64']
   pelvic:

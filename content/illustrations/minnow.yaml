@@ -35,13 +35,13 @@ gills: { type: cover, x: 23 }
 fins:
   dorsal:
     base: [53, 63]
-    lengths: [12.8, 16, 15.8, 14.4, 11.8, 8]
+    lengths: [14.1, 16, 15.2, 13.6, 11.2, 8]
     angles: [60, 28]
     rays: 9
     colors: ['#a8a074', '#c0b894']
   anal:
     base: [65, 75]
-    lengths: [11.6, 14.5, 14.4, 13.1, 10.7, 7.3]
+    lengths: [12.8, 14.5, 13.8, 12.3, 10.1, 7.3]
     angles: [56, 20]
     rays: 9
     colors: ['#dcc8a0', '#d6c8a6']
@@ -55,7 +55,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [9.8, 13.4, 14, 12.6, 9.8, 6.3]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#dcb080', '#d6c49c']
   pelvic:

@@ -34,13 +34,13 @@ gills: { type: cover, x: 20.5 }
 fins:
   dorsal:
     base: [48, 60]
-    lengths: [18, 16.7, 12.6, 9.5, 7.9, 7.6]
+    lengths: [18, 15.1, 12.1, 9.7, 8.3, 7.9]
     angles: [60, 28]
     rays: 12
     colors: ['#5a605a', '#5d5a56']
   anal:
     base: [71, 82]
-    lengths: [13.5, 12.6, 9.5, 7.2, 5.9, 5.7]
+    lengths: [13.5, 11.3, 9, 7.3, 6.2, 5.9]
     angles: [56, 20]
     rays: 12
     colors: ['#dc9a70', '#cc4a26']
@@ -53,8 +53,8 @@ fins:
     x: 20.5
     level: 0.77
     width: 2.4
-    lengths: [15, 14.3, 12, 9.6, 7.5, 5.4]
-    angles: [12, 52]
+    lengths: [15, 14.1, 12, 9.3, 6.6, 4.5]
+    angles: [13, 44]
     rays: 13
     colors: ['#d8a078', '#cf5a30']
   pelvic:

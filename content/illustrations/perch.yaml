@@ -10,9 +10,9 @@ outline:
   - [89, -4.3, 4.2]
   - [100, -4.3, 4.3]
 colors:
-  - [0, '#2d381f']
-  - [0.2, '#566832']
-  - [0.42, '#99a04e']
+  - [0, '#30381f']
+  - [0.2, '#5c6636']
+  - [0.42, '#9c9e54']
   - [0.68, '#d2c985']
   - [1, '#f6f1dc']
 sheen: 0.35
@@ -42,14 +42,14 @@ fins:
     blotch: { color: '#14140f', position: 0.85, radius: 2.7 }
   secondDorsal:
     base: [63, 81]
-    lengths: [9.6, 12, 11.9, 10.8, 8.9, 6]
+    lengths: [10.6, 12, 11.4, 10.2, 8.4, 6]
     angles: [60, 28]
     rays: 15
     colors: ['#66743a', '#a5a55e']
     spines: 1
   anal:
     base: [68, 79]
-    lengths: [10.8, 13.5, 13.4, 12.2, 10, 6.8]
+    lengths: [11.9, 13.5, 12.8, 11.5, 9.5, 6.8]
     angles: [56, 20]
     rays: 10
     colors: ['#e2a04a', '#dc4520']
@@ -91,4 +91,7 @@ markings:
     level: 0.5
     radii: [7, 5]
     softness: 1
-    opacity: 0.3
+    opacity: 0.18
+anchors:
+  dorsalFin: [59.6, -18.4]
+  gillCover: [31.6, -3.4]

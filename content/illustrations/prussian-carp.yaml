@@ -39,7 +39,7 @@ fins:
     spines: 1
   anal:
     base: [73, 83]
-    lengths: [14.1, 15, 12.9, 10.8, 8.7, 6.8]
+    lengths: [15, 14.1, 12, 10.1, 8.4, 6.9]
     angles: [56, 20]
     rays: 8
     colors: ['#9c9a84', '#7c7a6a']
@@ -54,7 +54,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [11.9, 16.3, 17, 15.3, 11.9, 7.7]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#a8a48c', '#868270']
   pelvic:

@@ -30,7 +30,7 @@ mouth:
   corner: [5.4, 3]
   lipWidth: 1.1
   lipColor: '#8caa8c'
-gills: { type: cover, x: 31 }
+gills: { type: cover, x: 33 }
 fins:
   dorsal:
     base: [35, 85]
@@ -54,10 +54,10 @@ fins:
     colors: ['#5c7048', '#84885c']
     spots: { color: '#6a4820', radius: 0.42, rows: 3, density: 0.45 }
   pectoral:
-    x: 32
+    x: 33.5
     level: 0.62
     width: 3.4
-    lengths: [25, 23.8, 20, 16, 12.5, 9]
+    lengths: [25, 23.5, 20, 15.5, 11, 7.5]
     angles: [-10, 40]
     rays: 13
     colors: ['#d0bc64', '#d4c484']
@@ -106,33 +106,33 @@ markings:
     color: '#48d4dc'
     levels: [0.42, 0.42, 0.4, 0.4]
     width: 1.45
-    x: [5, 27]
+    x: [5, 23]
     roughness: 1.1
     opacity: 0.95
   - type: stripe
     color: '#48d4dc'
     levels: [0.56, 0.57, 0.52, 0.53]
     width: 1.45
-    x: [6, 26.3]
+    x: [6, 24.6]
     roughness: 1.1
     opacity: 0.95
   - type: stripe
     color: '#48d4dc'
     levels: [0.68, 0.7, 0.65, 0.66]
     width: 1.45
-    x: [7, 25.6]
+    x: [7, 26.2]
     roughness: 1.1
     opacity: 0.95
   - type: stripe
     color: '#48d4dc'
     levels: [0.82, 0.82, 0.78, 0.77]
     width: 1.45
-    x: [8, 24.9]
+    x: [8, 27.8]
     roughness: 1.1
     opacity: 0.95
   - type: patch
     color: '#f4ecd8'
-    x: 31
+    x: 28.6
     level: 0.41
     radii: [4.6, 3.8]
     softness: 0.08
@@ -140,7 +140,7 @@ markings:
     opacity: 0.9
   - type: patch
     color: '#dc2c18'
-    x: 33
+    x: 30.4
     level: 0.415
     radii: [3, 2.9]
     softness: 0.08
@@ -148,12 +148,12 @@ markings:
     opacity: 1
   - type: patch
     color: '#0c0c0e'
-    x: 30.4
+    x: 28
     level: 0.41
     radii: [3.6, 3.3]
     softness: 0.08
     roughness: 0.1
     opacity: 1
 anchors:
-  gillCover: [32, -8.2]
+  gillCover: [29, -7.6]
   head: [17, 5]

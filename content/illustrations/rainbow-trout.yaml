@@ -36,7 +36,7 @@ gills: { type: cover, x: 22 }
 fins:
   dorsal:
     base: [43, 56]
-    lengths: [12.2, 13, 11.2, 9.4, 7.5, 5.9]
+    lengths: [13, 12.2, 10.4, 8.7, 7.3, 6]
     angles: [60, 28]
     rays: 12
     colors: ['#6c7a54', '#8a9270']
@@ -48,7 +48,7 @@ fins:
     spotColor: '#14170f'
   anal:
     base: [73, 82.5]
-    lengths: [11.3, 12, 10.3, 8.6, 7, 5.4]
+    lengths: [12, 11.3, 9.6, 8, 6.7, 5.5]
     angles: [56, 20]
     rays: 10
     colors: ['#c8b4a4', '#b49488']
@@ -63,7 +63,7 @@ fins:
     level: 0.78
     width: 2.4
     lengths: [9.5, 13, 13.5, 12.2, 9.5, 6.1]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#bca890', '#b49080']
   pelvic:
@@ -80,8 +80,8 @@ markings:
     levels: [0.48, 0.47, 0.49, 0.5]
     width: 6.2
     x: [22, 98]
-    softness: 0.9
-    opacity: 0.72
+    softness: 1
+    opacity: 0.62
   - type: patch
     color: '#dc5c70'
     x: 18

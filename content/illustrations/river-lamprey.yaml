@@ -48,3 +48,6 @@ fins:
     colors: ['#7c8078', '#a4a498']
     base: [90, 87]
 markings: []
+anchors:
+  secondDorsalFin: [66.5, -3.2]
+  mouth: [1.8, 3.3]

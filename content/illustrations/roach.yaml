@@ -32,13 +32,13 @@ gills: { type: cover, x: 22.5 }
 fins:
   dorsal:
     base: [48, 62]
-    lengths: [19, 17.7, 13.3, 10.1, 8.4, 8]
+    lengths: [19, 16, 12.7, 10.3, 8.7, 8.4]
     angles: [60, 28]
     rays: 12
     colors: ['#66706a', '#87705f']
   anal:
     base: [71, 84]
-    lengths: [14, 13, 9.8, 7.4, 6.2, 5.9]
+    lengths: [14, 11.8, 9.4, 7.6, 6.4, 6.2]
     angles: [56, 20]
     rays: 12
     colors: ['#dfb08a', '#dc5e2c']
@@ -51,8 +51,8 @@ fins:
     x: 22.5
     level: 0.76
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#d3bb9c', '#d2865a']
   pelvic:
@@ -63,3 +63,5 @@ fins:
     angles: [44, 10]
     rays: 9
     colors: ['#e5b48a', '#e05e28']
+anchors:
+  belly: [63, 12.4]

@@ -10,16 +10,16 @@ outline:
   - [90, -4.7, 4.5]
   - [100, -4.8, 4.8]
 colors:
-  - [0, '#4c483a']
-  - [0.2, '#787260']
-  - [0.42, '#a49c84']
-  - [0.68, '#c6bea6']
+  - [0, '#4c4534']
+  - [0.2, '#7a7058']
+  - [0.42, '#a89c7c']
+  - [0.68, '#c8bd9e']
   - [1, '#e8e3d0']
 sheen: 0.2
 scales: { count: 50, contrast: 0.5 }
 eyes:
-  - center: [10, -5.7]
-    radius: 2.5
+  - center: [10.4, -5.1]
+    radius: 2.4
     iris: '#b8a068'
 mouth:
   type: terminal
@@ -29,14 +29,14 @@ mouth:
 gills: { type: cover, x: 28 }
 fins:
   dorsal:
-    base: [32, 48]
-    lengths: [10, 12.5, 12.4, 11.3, 9.3, 6.3]
+    base: [31, 47]
+    lengths: [10, 12.5, 12.3, 11.3, 9.5, 6.9]
     angles: [70, 26]
     rays: 7
     colors: ['#8c846c', '#b0a88c']
-    blotch: { color: '#0e0e0e', position: 0.8, radius: 2.5 }
+    blotch: { color: '#0e0e0e', position: 0.74, radius: 2.3 }
   secondDorsal:
-    base: [50, 90]
+    base: [52, 90]
     lengths: [9.4, 11, 11, 10.6, 10.1, 9.4, 6.6]
     angles: [60, 28]
     rays: 16
@@ -49,8 +49,8 @@ fins:
     rays: 13
     colors: ['#b4ac94', '#b0a890']
   caudal:
-    lengths: [12.4, 18.4, 20, 19.6, 19, 19.6, 20, 18.4, 12.4]
-    angles: [-36, 36]
+    lengths: [13.6, 18, 19.6, 19.6, 19.4, 19.6, 19.6, 18, 13.6]
+    angles: [-33, 33]
     rays: 15
     colors: ['#8c846c', '#aca488']
   pectoral:
@@ -95,4 +95,4 @@ markings:
     roughness: 0.18
     opacity: 0.45
 anchors:
-  dorsalFin: [51.4, -14.4]
+  dorsalFin: [48.6, -15.6]

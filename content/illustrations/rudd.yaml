@@ -10,13 +10,13 @@ outline:
   - [91, -5.2, 5.1]
   - [100, -5.2, 5.2]
 colors:
-  - [0, '#3a4226']
-  - [0.2, '#6f7440']
-  - [0.42, '#bcae62']
-  - [0.68, '#e0d08e']
+  - [0, '#3a4028']
+  - [0.2, '#6f7048']
+  - [0.42, '#b8aa70']
+  - [0.68, '#ddd09c']
   - [1, '#f6efd2']
 sheen: 0.6
-scales: { count: 40, contrast: 0.62 }
+scales: { count: 40, contrast: 0.66 }
 lateralLine:
   levels: [0.4, 0.63, 0.7, 0.66, 0.56, 0.5]
 eyes:
@@ -25,22 +25,22 @@ eyes:
     iris: '#e8bf30'
 mouth:
   type: superior
-  setback: 0.6
-  corner: [3.7, 1.9]
-  lipWidth: 0.85
+  setback: 0.7
+  corner: [3.7, 1.1]
+  lipWidth: 0.8
   lipColor: '#c2b276'
   arch: -0.2
 gills: { type: cover, x: 23 }
 fins:
   dorsal:
     base: [58, 70]
-    lengths: [17, 15.8, 11.9, 9, 7.5, 7.1]
+    lengths: [17, 14.3, 11.4, 9.2, 7.8, 7.5]
     angles: [60, 28]
     rays: 11
     colors: ['#6f6844', '#a85236']
   anal:
     base: [72, 86]
-    lengths: [15.5, 14.4, 10.9, 8.2, 6.8, 6.5]
+    lengths: [15.5, 13, 10.4, 8.4, 7.1, 6.8]
     angles: [56, 20]
     rays: 13
     colors: ['#e2703c', '#d21f18']
@@ -53,8 +53,8 @@ fins:
     x: 23
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#d0a066', '#d4522c']
   pelvic:
@@ -65,5 +65,11 @@ fins:
     angles: [44, 10]
     rays: 9
     colors: ['#e2703c', '#d21f18']
+scutes:
+  - x: [56, 70.5]
+    levels: [0.99]
+    count: 9
+    heights: [1.3]
+    color: '#ded2a4'
 anchors:
-  belly: [65, 14.6]
+  belly: [65, 15.6]

@@ -42,7 +42,7 @@ fins:
     spots: { color: '#2c2616', radius: 0.46, rows: 4, density: 0.75 }
   anal:
     base: [66, 76]
-    lengths: [10.4, 13, 12.9, 11.7, 9.6, 6.5]
+    lengths: [11.4, 13, 12.4, 11, 9.1, 6.5]
     angles: [56, 20]
     rays: 8
     colors: ['#ccc090', '#cfc49c']
@@ -101,3 +101,6 @@ markings:
     roughness: 0.35
     layout: row
     opacity: 0.4
+anchors:
+  dorsalFin: [67, -16.6]
+  gillCover: [31.6, -2.8]

@@ -36,7 +36,7 @@ gills: { type: cover, x: 20.5 }
 fins:
   dorsal:
     base: [42, 54]
-    lengths: [12, 11.2, 8.4, 6.4, 5.3, 5]
+    lengths: [12, 10.1, 8, 6.5, 5.5, 5.3]
     angles: [60, 28]
     rays: 12
     colors: ['#566670', '#5a666e']
@@ -46,12 +46,12 @@ fins:
     colors: ['#566670', '#6c787e']
   anal:
     base: [72, 80.5]
-    lengths: [10.5, 9.8, 7.4, 5.6, 4.6, 4.4]
+    lengths: [10.5, 8.8, 7, 5.7, 4.8, 4.6]
     angles: [56, 20]
     rays: 10
     colors: ['#b4b8b4', '#8c9496']
   caudal:
-    lengths: [20, 18.2, 14.6, 12, 11.2, 12, 14.6, 18.2, 20]
+    lengths: [20.5, 17.6, 13.8, 11.8, 11.2, 11.8, 13.8, 17.6, 20.5]
     angles: [-30, 30]
     rays: 19
     colors: ['#52626c', '#46525a']
@@ -59,8 +59,8 @@ fins:
     x: 20.5
     level: 0.78
     width: 2.4
-    lengths: [13.5, 12.8, 10.8, 8.6, 6.8, 4.9]
-    angles: [12, 52]
+    lengths: [13.5, 12.7, 10.8, 8.4, 5.9, 4.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#808c90', '#4f5a62']
   pelvic:
@@ -75,7 +75,7 @@ markings:
   - type: spots
     color: '#14181c'
     count: 30
-    radius: 0.85
+    radius: 0.8
     x: [24, 84]
     level: [0.12, 0.4]
     roughness: 0.2

@@ -63,3 +63,5 @@ markings:
     level: [0, 0.2]
     opacity: 0.8
     x: [2, 26]
+anchors:
+  mouth: [1.6, 4.2]

@@ -39,7 +39,7 @@ gills: { type: cover, x: 22 }
 fins:
   dorsal:
     base: [50, 58.5]
-    lengths: [13.2, 14, 12, 10.1, 8.1, 6.3]
+    lengths: [14, 13.2, 11.2, 9.4, 7.8, 6.4]
     angles: [60, 28]
     rays: 10
     colors: ['#b4b8a0', '#c8cab6']
@@ -49,7 +49,7 @@ fins:
     colors: ['#a0ac8c', '#bcc2a8']
   anal:
     base: [72, 86]
-    lengths: [9, 8.4, 6.3, 4.8, 4, 3.8]
+    lengths: [9, 7.6, 6, 4.9, 4.1, 4]
     angles: [56, 20]
     rays: 15
     colors: ['#dedcc8', '#d8d8c6']
@@ -62,8 +62,8 @@ fins:
     x: 22
     level: 0.78
     width: 2.4
-    lengths: [13, 12.4, 10.4, 8.3, 6.5, 4.7]
-    angles: [12, 52]
+    lengths: [13, 12.2, 10.4, 8.1, 5.7, 3.9]
+    angles: [13, 44]
     rays: 13
     colors: ['#dedcc8', '#d8d8c6']
   pelvic:

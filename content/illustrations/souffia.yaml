@@ -34,13 +34,13 @@ gills: { type: cover, x: 22.5 }
 fins:
   dorsal:
     base: [49, 59.5]
-    lengths: [15, 16, 13.8, 11.5, 9.3, 7.2]
+    lengths: [16, 15, 12.8, 10.7, 9, 7.4]
     angles: [60, 28]
     rays: 10
     colors: ['#94906e', '#9c9e8a']
   anal:
     base: [69, 80]
-    lengths: [12.2, 13, 11.2, 9.4, 7.5, 5.9]
+    lengths: [13, 12.2, 10.4, 8.7, 7.3, 6]
     angles: [56, 20]
     rays: 11
     colors: ['#ec9638', '#d4ccb0']
@@ -53,8 +53,8 @@ fins:
     x: 22.5
     level: 0.77
     width: 2.4
-    lengths: [15, 14.3, 12, 9.6, 7.5, 5.4]
-    angles: [12, 52]
+    lengths: [15, 14.1, 12, 9.3, 6.6, 4.5]
+    angles: [13, 44]
     rays: 13
     colors: ['#f08a28', '#d8cca8']
   pelvic:

@@ -30,20 +30,20 @@ gills: { type: cover, x: 17 }
 fins:
   dorsal:
     base: [49, 58.5]
-    lengths: [10, 12.5, 12.4, 11.3, 9.3, 6.3]
+    lengths: [11, 12.5, 11.9, 10.6, 8.8, 6.3]
     angles: [60, 28]
     rays: 9
     colors: ['#c4b688', '#d4c8a0']
     spots: { color: '#403420', radius: 0.38, rows: 4, density: 0.85 }
   anal:
     base: [75, 82]
-    lengths: [7.6, 9.5, 9.4, 8.6, 7, 4.8]
+    lengths: [8.4, 9.5, 9, 8.1, 6.7, 4.8]
     angles: [56, 20]
     rays: 7
     colors: ['#dcd0a8', '#dcd2b0']
   caudal:
-    lengths: [9.3, 13.8, 15, 14.7, 14.3, 14.7, 15, 13.8, 9.3]
-    angles: [-36, 36]
+    lengths: [10.2, 13.5, 14.7, 14.7, 14.6, 14.7, 14.7, 13.5, 10.2]
+    angles: [-33, 33]
     rays: 19
     colors: ['#c4b688', '#d4c8a0']
     spots: { color: '#403420', radius: 0.4, rows: 4, density: 0.9 }
@@ -52,7 +52,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [7.4, 10.1, 10.5, 9.5, 7.4, 4.7]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#d4c698', '#d8cca4']
   pelvic:

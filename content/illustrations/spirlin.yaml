@@ -35,7 +35,7 @@ gills: { type: cover, x: 23 }
 fins:
   dorsal:
     base: [51, 63]
-    lengths: [19, 17.7, 13.3, 10.1, 8.4, 8]
+    lengths: [19, 16, 12.7, 10.3, 8.7, 8.4]
     angles: [60, 28]
     rays: 11
     colors: ['#8c9078', '#a4a690']
@@ -54,8 +54,8 @@ fins:
     x: 23
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#ec8630', '#d6ccb0']
   pelvic:

@@ -41,24 +41,24 @@ fins:
     leadingEdge: ['#f6f2e4']
   anal:
     base: [71, 76.5]
-    lengths: [7.5, 7, 5.3, 4, 3.3, 3.2]
+    lengths: [7.5, 6.3, 5, 4.1, 3.5, 3.3]
     angles: [56, 20]
     rays: 16
     colors: ['#5c5242', '#6c6250']
     margin: '#f6f2e4'
     leadingEdge: ['#f6f2e4']
   caudal:
-    lengths: [3.2, 3, 3.2, 4, 5, 7.5, 11]
-    angles: [-30, -10, 15, 30, 42]
+    lengths: [3.4, 3, 2.7, 2.5, 2.4, 2.8, 3.8, 6.6, 10.5]
+    angles: [-38, -34, -28, -20, -8, 12, 26, 34, 42]
     rays: 40
     colors: ['#5c5242', '#6c6250']
-    base: [99, 83]
+    base: [99.5, 83]
     margin: '#f6f2e4'
   pectoral:
     x: 22.5
     level: 0.84
     width: 2
-    lengths: [12.5, 11.9, 10, 8, 6.3, 4.5]
+    lengths: [12.5, 11.8, 10, 7.8, 5.5, 3.8]
     angles: [24, 62]
     rays: 20
     colors: ['#5c5242', '#6c6250']
@@ -75,19 +75,19 @@ fins:
     margin: '#f6f2e4'
     leadingEdge: ['#f6f2e4']
 barbels:
-  - points: [[8.2, 1.2], [8.5, 3.8], [9.6, 6]]
+  - points: [[8.6, 1.3], [9, 4], [10.4, 6.2]]
     width: 0.36
     color: '#e0d4b4'
     isFringed: true
-  - points: [[8.95, 1.4], [9.55, 3.9], [10.95, 5.9]]
+  - points: [[9.4, 1.52], [10.15, 3.95], [12, 5.75]]
     width: 0.36
     color: '#e0d4b4'
     isFringed: true
-  - points: [[9.7, 1.6], [10.6, 4], [12.3, 5.8]]
+  - points: [[10.2, 1.74], [11.3, 3.9], [13.600000000000001, 5.3]]
     width: 0.36
     color: '#e0d4b4'
     isFringed: true
-  - points: [[10.45, 1.8], [11.65, 4.1], [13.65, 5.7]]
+  - points: [[11, 1.96], [12.45, 3.85], [15.200000000000001, 4.85]]
     width: 0.36
     color: '#e0d4b4'
     isFringed: true
@@ -95,8 +95,8 @@ scutes:
   - x: [24, 64]
     levels: [0]
     count: 13
-    heights: [3, 3.4, 2.2]
-    color: '#cfc4a0'
+    heights: [2.3, 2.6, 1.8]
+    color: '#c4b894'
   - x: [24, 84]
     levels: [0.4, 0.44, 0.46, 0.5]
     count: 60
@@ -111,3 +111,4 @@ anchors:
   head: [3.5, -1.4]
   flank: [52, -0.6]
   caudalFin: [97, -7.6]
+  pectoralFin: [31.4, 7.6]

@@ -33,14 +33,14 @@ gills: { type: cover, x: 20 }
 fins:
   dorsal:
     base: [48, 59]
-    lengths: [10.8, 13.5, 13.4, 12.2, 10, 6.8]
+    lengths: [11.9, 13.5, 12.8, 11.5, 9.5, 6.8]
     angles: [60, 28]
     rays: 9
     colors: ['#ac9c6c', '#c4b68c']
     spots: { color: '#403420', radius: 0.42, rows: 4, density: 0.85 }
   anal:
     base: [73, 80]
-    lengths: [8.8, 11, 10.9, 9.9, 8.1, 5.5]
+    lengths: [9.7, 11, 10.5, 9.4, 7.7, 5.5]
     angles: [56, 20]
     rays: 7
     colors: ['#ccbc90', '#d0c49c']
@@ -55,7 +55,7 @@ fins:
     level: 0.77
     width: 2.4
     lengths: [9.1, 12.5, 13, 11.7, 9.1, 5.9]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#c0ac78', '#c8b888']
     spots: { color: '#504028', radius: 0.3, rows: 3, density: 0.5 }

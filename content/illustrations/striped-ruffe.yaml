@@ -42,7 +42,7 @@ fins:
     spots: { color: '#1c1a10', radius: 0.55, rows: 3, density: 0.95, end: 0.6 }
   anal:
     base: [69, 79]
-    lengths: [9.2, 11.5, 11.4, 10.4, 8.5, 5.8]
+    lengths: [10.1, 11.5, 10.9, 9.8, 8, 5.8]
     angles: [56, 20]
     rays: 8
     colors: ['#dcd098', '#d8d0a4']
@@ -102,3 +102,4 @@ markings:
     stretch: 4.5
 anchors:
   head: [5, -1.2]
+  gillCover: [31.6, -2]

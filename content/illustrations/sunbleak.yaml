@@ -27,8 +27,8 @@ eyes:
     iris: '#e6e2cc'
 mouth:
   type: superior
-  setback: 0.6
-  corner: [3, 2]
+  setback: 0.7
+  corner: [3.2, 1.2]
   lipWidth: 0.7
   lipColor: '#c9c9b4'
   arch: -0.3
@@ -36,13 +36,13 @@ gills: { type: cover, x: 24 }
 fins:
   dorsal:
     base: [55, 65]
-    lengths: [15, 16, 13.8, 11.5, 9.3, 7.2]
+    lengths: [16, 15, 12.8, 10.7, 9, 7.4]
     angles: [60, 28]
     rays: 10
     colors: ['#bdbd9f', '#cfcfb8']
   anal:
     base: [65, 81]
-    lengths: [13, 12.1, 9.1, 6.9, 5.7, 5.5]
+    lengths: [13, 10.9, 8.7, 7, 6, 5.7]
     angles: [56, 20]
     rays: 14
     colors: ['#dedcc8', '#d6d5c4']
@@ -55,8 +55,8 @@ fins:
     x: 24
     level: 0.77
     width: 2.4
-    lengths: [13.5, 12.8, 10.8, 8.6, 6.8, 4.9]
-    angles: [12, 52]
+    lengths: [13.5, 12.7, 10.8, 8.4, 5.9, 4.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#dedcc8', '#d6d5c4']
   pelvic:

@@ -64,9 +64,13 @@ fins:
     rays: 9
     colors: ['#77752e', '#45482a']
 barbels:
-  - points: [[3.9, 2.3], [4.3, 4.4], [5.2, 6.4]]
+  - points: [[3.9, 2.3], [4.3, 4.8], [5.2, 7.4]]
+    width: 0.65
+    color: '#bfa94e'
+  - points: [[3, 2.6], [2.4, 4.8], [2.6, 7.2]]
     width: 0.6
     color: '#bfa94e'
+    isFarSide: true
 markings:
   - type: patch
     color: '#c9a736'

@@ -21,8 +21,8 @@ lateralLine:
   levels: [0.38, 0.45, 0.48, 0.5]
   opacity: 0.4
 eyes:
-  - center: [7.2, -0.6]
-    radius: 2.45
+  - center: [7.4, -0.4]
+    radius: 2.25
     iris: '#e4e2d0'
 mouth:
   type: superior
@@ -36,7 +36,7 @@ gills: { type: cover, x: 21 }
 fins:
   dorsal:
     base: [45, 55]
-    lengths: [15, 14, 10.5, 8, 6.6, 6.3]
+    lengths: [15, 12.6, 10.1, 8.1, 6.9, 6.6]
     angles: [60, 28]
     rays: 11
     colors: ['#94a09e', '#808c8e']
@@ -46,7 +46,7 @@ fins:
     colors: ['#6c8a8c', '#94a4a2']
   anal:
     base: [72, 84]
-    lengths: [10, 9.3, 7, 5.3, 4.4, 4.2]
+    lengths: [10, 8.4, 6.7, 5.4, 4.6, 4.4]
     angles: [56, 20]
     rays: 14
     colors: ['#dcddd2', '#cbcdc4']
@@ -59,8 +59,8 @@ fins:
     x: 21
     level: 0.78
     width: 2.4
-    lengths: [13.5, 12.8, 10.8, 8.6, 6.8, 4.9]
-    angles: [12, 52]
+    lengths: [13.5, 12.7, 10.8, 8.4, 5.9, 4.1]
+    angles: [13, 44]
     rays: 13
     colors: ['#dcddd2', '#c4c8c0']
   pelvic:

@@ -34,7 +34,7 @@ gills: { type: cover, x: 24 }
 fins:
   dorsal:
     base: [50, 60.5]
-    lengths: [21, 18.9, 13.4, 9.7, 7.6, 6.7]
+    lengths: [21, 17, 12.8, 9.7, 7.6, 6.7]
     angles: [60, 28]
     rays: 11
     colors: ['#5c666c', '#596168']
@@ -53,8 +53,8 @@ fins:
     x: 24
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#dfb27a', '#cf9a66']
   pelvic:

@@ -44,8 +44,8 @@ fins:
     rays: 7
     colors: ['#b8944c', '#ac8c50']
   caudal:
-    lengths: [8.4, 12.4, 13.5, 13.2, 12.8, 13.2, 13.5, 12.4, 8.4]
-    angles: [-36, 36]
+    lengths: [9.2, 12.2, 13.2, 13.2, 13.1, 13.2, 13.2, 12.2, 9.2]
+    angles: [-33, 33]
     rays: 19
     colors: ['#80642e', '#947a44']
     spots: { color: '#302410', radius: 0.32, rows: 5, density: 0.7 }
@@ -54,7 +54,7 @@ fins:
     level: 0.77
     width: 1.6
     lengths: [5.9, 8.2, 8.5, 7.7, 5.9, 3.8]
-    angles: [12, 52]
+    angles: [12, 50]
     rays: 13
     colors: ['#b8944c', '#ac8c50']
   pelvic:

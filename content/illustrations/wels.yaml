@@ -19,7 +19,7 @@ colors:
 sheen: 0.15
 lateralLine:
   levels: [0.38, 0.45, 0.48, 0.5]
-  opacity: 0.2
+  opacity: 0.12
 eyes:
   - center: [6.8, -1.5]
     radius: 0.68
@@ -36,7 +36,7 @@ gills: { type: cover, x: 20 }
 fins:
   dorsal:
     base: [28, 30.6]
-    lengths: [5.6, 7, 6.9, 6.3, 5.2, 3.5]
+    lengths: [6.2, 7, 6.7, 6, 4.9, 3.5]
     angles: [60, 28]
     rays: 5
     colors: ['#353e39', '#454b44']
@@ -47,8 +47,8 @@ fins:
     rays: 76
     colors: ['#6b7060', '#41463f']
   caudal:
-    lengths: [5.9, 8.7, 9.5, 9.3, 9, 9.3, 9.5, 8.7, 5.9]
-    angles: [-36, 36]
+    lengths: [6.5, 8.6, 9.3, 9.3, 9.2, 9.3, 9.3, 8.6, 6.5]
+    angles: [-33, 33]
     rays: 16
     colors: ['#3a423b', '#41463f']
   pectoral:
@@ -71,7 +71,7 @@ barbels:
   - points: [[4.8, 0.1], [8, 3.5], [12, 11], [19, 15.5], [29, 16]]
     width: 0.75
     color: '#555c4e'
-  - points: [[3, -1], [1, -5], [4, -9.5], [12, -12], [22, -11.5]]
+  - points: [[3, -1], [0.6, -4.5], [2, -9.5], [8, -13.5], [17, -15.5]]
     width: 0.65
     color: '#555c4e'
     isFarSide: true

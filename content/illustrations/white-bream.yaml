@@ -33,7 +33,7 @@ gills: { type: cover, x: 23 }
 fins:
   dorsal:
     base: [54, 66]
-    lengths: [23, 20.2, 13.8, 9.7, 7.6, 6.9]
+    lengths: [23, 18.4, 13.3, 9.9, 7.8, 6.9]
     angles: [60, 28]
     rays: 11
     colors: ['#6c7472', '#5c6466']
@@ -52,8 +52,8 @@ fins:
     x: 23
     level: 0.77
     width: 2.4
-    lengths: [16, 15.2, 12.8, 10.2, 8, 5.8]
-    angles: [12, 52]
+    lengths: [16, 15, 12.8, 9.9, 7, 4.8]
+    angles: [13, 44]
     rays: 13
     colors: ['#e0783c', '#a09488']
   pelvic:

@@ -35,7 +35,7 @@ gills: { type: cover, x: 20 }
 fins:
   dorsal:
     base: [43, 55]
-    lengths: [17, 15.8, 11.9, 9, 7.5, 7.1]
+    lengths: [17, 14.3, 11.4, 9.2, 7.8, 7.5]
     angles: [60, 28]
     rays: 13
     colors: ['#7c8886', '#525c60']
@@ -45,7 +45,7 @@ fins:
     colors: ['#6c7e7c', '#849090']
   anal:
     base: [74, 85]
-    lengths: [11, 10.2, 7.7, 5.8, 4.8, 4.6]
+    lengths: [11, 9.2, 7.4, 5.9, 5.1, 4.8]
     angles: [56, 20]
     rays: 13
     colors: ['#c4c6bc', '#80888a']
@@ -58,8 +58,8 @@ fins:
     x: 20
     level: 0.78
     width: 2.4
-    lengths: [14.5, 13.8, 11.6, 9.3, 7.3, 5.2]
-    angles: [12, 52]
+    lengths: [14.5, 13.6, 11.6, 9, 6.4, 4.4]
+    angles: [13, 44]
     rays: 13
     colors: ['#c4c6bc', '#848c8c']
   pelvic:

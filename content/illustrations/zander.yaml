@@ -43,7 +43,7 @@ fins:
     spots: { color: '#23261c', radius: 0.55, rows: 4, density: 0.9 }
   secondDorsal:
     base: [59, 84]
-    lengths: [8.4, 10.5, 10.4, 9.5, 7.8, 5.3]
+    lengths: [9.2, 10.5, 10, 8.9, 7.4, 5.3]
     angles: [60, 28]
     rays: 21
     colors: ['#838b6c', '#b5b596']
@@ -51,7 +51,7 @@ fins:
     spots: { color: '#23261c', radius: 0.36, rows: 4, density: 0.85 }
   anal:
     base: [67, 80]
-    lengths: [8.8, 11, 10.9, 9.9, 8.1, 5.5]
+    lengths: [9.7, 11, 10.5, 9.4, 7.7, 5.5]
     angles: [56, 20]
     rays: 13
     colors: ['#c4c2a2', '#c9bf9c']

@@ -41,14 +41,14 @@ fins:
     spines: 14
   secondDorsal:
     base: [56, 82]
-    lengths: [7.2, 9, 8.9, 8.1, 6.7, 4.5]
+    lengths: [7.9, 9, 8.5, 7.7, 6.3, 4.5]
     angles: [60, 28]
     rays: 19
     colors: ['#9c8854', '#bcac7c']
     spots: { color: '#4a3a20', radius: 0.28, rows: 3, density: 0.5 }
   anal:
     base: [62, 79]
-    lengths: [6.8, 8.5, 8.4, 7.7, 6.3, 4.3]
+    lengths: [7.5, 8.5, 8.1, 7.2, 5.9, 4.3]
     angles: [56, 20]
     rays: 13
     colors: ['#ccb884', '#ccbc90']

@@ -23,7 +23,14 @@ function drawBody(fish: Fish, skin: string): string {
     'gape',
     UNBOUNDED_AREA + (gape.length > 0 ? toPathData(gape) : ''),
     skin,
-    clipTo('body', toPathData(contour), drawLateralLine(fish), drawGills(fish), ...finShadows),
+    clipTo(
+      'body',
+      toPathData(contour),
+      drawLateralLine(fish),
+      drawGills(fish),
+      drawEyes(fish),
+      ...finShadows,
+    ),
     strokeLine(contour, INK, 0.16, 0.72),
   );
 }
@@ -51,7 +58,6 @@ export async function renderFish(fish: Fish, viewport: Viewport): Promise<Buffer
     ...pairedFins.map((fin, index) => drawRayedFin(fin, fish.seed + index)),
     ...fish.spines.map(drawFreeSpine),
     drawMouth(fish),
-    drawEyes(fish),
     drawAppendages(fish, 'near'),
   );
   return sharp(Buffer.from(createDocument(IMAGE_WIDTH, IMAGE_HEIGHT, scene)))

@@ -35,8 +35,8 @@ function drawGillCover({ body, drawing }: Fish, gills: GillsOf<'cover'>): string
     locatePoint(0.34, 0.88),
   ]);
   const subopercle = createPath([locatePoint(0.69, 0.77), locatePoint(0.83, 0.73), rim(0.48)]);
-  const throatFolds = [0.89, 0.94].map(level =>
-    createPath([locatePoint(0.36, level + 0.04), locatePoint(0.62, level), rim(level - 0.1)]),
+  const throatFolds = [0.91, 0.95].map(level =>
+    createPath([locatePoint(0.36, level + 0.04), locatePoint(0.62, level), rim(level * 2 - 1.03)]),
   );
   const striae = sampleEvenly(8, fraction =>
     createPath([
@@ -46,7 +46,7 @@ function drawGillCover({ body, drawing }: Fish, gills: GillsOf<'cover'>): string
   );
   const depth = body.getDepth(gills.x * 0.8);
   const unit = gills.x / 24;
-  const gloss = 0.16 + drawing.sheen * 0.42;
+  const gloss = 0.12 + drawing.sheen * 0.28;
   const spineBase = rim(0.3);
   const spine = [
     translatePoint(spineBase, -1.2, -0.8),
@@ -72,7 +72,7 @@ function drawGillCover({ body, drawing }: Fish, gills: GillsOf<'cover'>): string
     strokeTapered(subopercle, INK, 0.14, 0.32),
     ...throatFolds.map(fold => strokeTapered(fold, INK, 0.14, 0.32)),
     ...striae.map(line => strokeTapered(line, INK, 0.14, gills.hasStriae ? 0.42 : 0.08)),
-    gills.hasSpine ? fillPolygon(spine, '#cfc79c', 0.85) + strokeLine(spine, INK, 0.14, 0.7) : '',
+    gills.hasSpine ? fillPolygon(spine, '#cfc79c', 0.6) + strokeLine(spine, INK, 0.14, 0.7) : '',
   ].join('');
 }
 

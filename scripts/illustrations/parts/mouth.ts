@@ -19,7 +19,6 @@ import {
   INK,
   strokeLine,
   strokeTapered,
-  toPathData,
   traceRibbon,
   WHITE,
 } from './svg';
@@ -52,16 +51,9 @@ function drawLip(edge: Path, side: number, color: string, widths: number[]): str
   const axis = offsetPath(edge, fraction => (side * getWidth(fraction)) / 2);
   const outline = traceRibbon(axis, getWidth, 60);
   return [
-    strokeLine(outline, INK, 0.7, 0.08),
     fillPolygon(outline, color),
     strokeTapered(axis, WHITE, getWidth(0.5) * 0.35, 0.26),
-    createElement('path', {
-      d: `${toPathData(outline)}Z`,
-      fill: 'none',
-      stroke: INK,
-      'stroke-width': 0.12,
-      'stroke-opacity': 0.5,
-    }),
+    strokeLine(outline, INK, 0.12, 0.55),
   ].join('');
 }
 

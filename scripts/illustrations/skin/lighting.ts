@@ -32,7 +32,9 @@ export function createLighting(x: number, sheen: number) {
   return (color: Rgb, { y, level, warpX }: SkinSample, relief: number): void => {
     const light = getLightByLevel(level);
     const shimmer = sampleNoise(x / 11 + 40, y / 4.5);
-    const iridescence = Math.abs(shimmer) * sheen * light.iridescence;
+    // Dark pigment covers the reflective layer, so markings stay dark under the gloss.
+    const reflectance = Math.min(1, 0.15 + color.green / 130);
+    const iridescence = Math.abs(shimmer) * sheen * light.iridescence * reflectance;
     blendInto(color, shimmer > 0 ? WARM_IRIDESCENCE : COOL_IRIDESCENCE, iridescence);
 
     const gain = 1.02 + relief * light.reliefGain + warpX * 0.03;
@@ -43,7 +45,7 @@ export function createLighting(x: number, sheen: number) {
     const gloss =
       light.broadGloss * (0.08 + sheen * 0.2) +
       light.sharpGloss * (0.17 + warpX * 0.1 + shimmer * 0.08);
-    blendInto(color, HIGHLIGHT, Math.max(0, gloss * glossFade * (1 + relief * 1.6)));
+    blendInto(color, HIGHLIGHT, Math.max(0, gloss * glossFade * reflectance * (1 + relief * 1.6)));
     blendInto(color, SHADOW, light.shadow);
   };
 }

@@ -79,12 +79,12 @@ function createMottleLayer(mottle: MarkingOf<'mottle'>, random: () => number): L
         getRangeCoverage(mottle.level, 0.15, level) * getRangeCoverage(mottle.x, fade, x);
       if (region === 0) return 0;
       const noise = sampleFractalNoise(
-        (x + warpX * roughness) / size + noiseOffset,
+        (x + warpX * roughness) / (size * 1.2) + noiseOffset,
         (y + warpY * roughness) / size,
       );
       return mottle.pattern === 'worms'
         ? region * getBandCoverage(noise, coverage, softness)
-        : region * smoothstep(threshold - softness / 3, threshold + softness / 3, noise);
+        : region * smoothstep(threshold - softness, threshold + softness, noise + warpX * 0.22);
     },
   };
 }

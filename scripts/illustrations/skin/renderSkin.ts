@@ -40,6 +40,7 @@ function createColumnShader(fish: Fish) {
   const { scales, sheen } = drawing;
   const getBaseColor = createGradient(drawing.colors);
   const getHeadEdge = tabulate(body.getHeadEdge);
+  const tailColor = parseColor(drawing.fins.caudal.colors[0]);
   const layers = createMarkingLayers(fish);
 
   return (x: number) => {
@@ -48,6 +49,7 @@ function createColumnShader(fish: Fish) {
     const columnLayers = layers.filter(layer => layer.left <= x && x <= layer.right);
     const getScaleRelief = scales && createScaleRelief(body, scales.count, x);
     const applyLighting = createLighting(x, sheen);
+    const tailTint = smoothstep(BODY_LENGTH - 7, BODY_LENGTH + 4, x) * 0.8;
     const isNearTail = x > BODY_LENGTH - TAIL_OVERLAP;
     return (y: number) => {
       const level = (y - top) / depth;
@@ -56,6 +58,7 @@ function createColumnShader(fish: Fish) {
       const sample = { x, y, level, depth, warpX, warpY };
       const { red, green, blue } = getBaseColor(level + warpY * 0.018);
       const color = { red, green, blue };
+      blendInto(color, tailColor, tailTint);
       for (const layer of columnLayers) {
         const coverage = layer.getCoverage(sample);
         if (coverage > 0) blendInto(color, layer.color, coverage * layer.opacity);

@@ -51,7 +51,7 @@ export function createEllipseLayer(
       const v = (y + warpY * roughness - centerY) / radiusY;
       if (Math.abs(v) > extent) return 0;
       const u = (x + warpX * roughness - centerX) / radiusX;
-      const notch = isCross ? Math.abs(Math.abs(u) - Math.abs(v)) * 1.3 : 0;
+      const notch = isCross ? Math.abs(Math.abs(u) - Math.abs(v)) * 0.9 : 0;
       return smoothstep(extent, 1 - softness, Math.sqrt(u * u + v * v) + notch);
     },
   };
