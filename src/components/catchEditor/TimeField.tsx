@@ -1,0 +1,40 @@
+import { parseISO } from 'date-fns';
+import { useController } from 'react-hook-form';
+import { getDatePart, getTimePart, toLocalDateTime, toZonedTime } from '../../domain/localTime';
+import type { CatchFormControl } from '../../hooks/useCatchForm';
+import { useLocale } from '../../hooks/useLocale';
+import { DateRow, TimeRow } from '../common/DateRow';
+import { ListCard } from '../common/ListRow';
+import { Column } from '../common/Stack';
+import { FieldError } from '../common/TextField';
+import { useFieldError } from './useFieldError';
+
+export function TimeField({ control }: { control: CatchFormControl }) {
+  const { t } = useLocale();
+  const { field, fieldState } = useController({ control, name: 'time' });
+  const dateTime = toLocalDateTime(field.value);
+  const [date, time] = [getDatePart(dateTime), getTimePart(dateTime)];
+
+  function selectDateTime(selectedDate: string, selectedTime: string) {
+    field.onChange(toZonedTime(parseISO(`${selectedDate}T${selectedTime}`)));
+    field.onBlur();
+  }
+
+  return (
+    <Column gap="xs">
+      <ListCard>
+        <DateRow
+          label={t('catches.fields.date')}
+          value={date}
+          onChange={value => selectDateTime(value, time)}
+        />
+        <TimeRow
+          label={t('catches.fields.time')}
+          value={time}
+          onChange={value => selectDateTime(date, value)}
+        />
+      </ListCard>
+      <FieldError message={useFieldError(fieldState)} />
+    </Column>
+  );
+}

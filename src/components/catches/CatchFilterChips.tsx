@@ -1,0 +1,74 @@
+import type { CatchFilter } from '../../domain/catch';
+import { useCaughtSpeciesIds } from '../../hooks/useCatches';
+import { useLocale } from '../../hooks/useLocale';
+import { useModal } from '../../hooks/useModal';
+import { useSpeciesNames } from '../../hooks/useSpecies';
+import { useSpot } from '../../hooks/useSpots';
+import { Chip, ChipRow } from '../common/Chip';
+import { ListRow } from '../common/ListRow';
+import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
+import { SpotPickerSheet } from './SpotPickerSheet';
+
+interface CatchFilterChipsProps {
+  filter: CatchFilter;
+  onChange(filter: CatchFilter): void;
+}
+
+export function CatchFilterChips({ filter, onChange }: CatchFilterChipsProps) {
+  const { t } = useLocale();
+  const { speciesId, spotId } = filter;
+  const getSpeciesName = useSpeciesNames();
+  const spot = useSpot(spotId).data;
+  const speciesSheet = useModal();
+  const spotSheet = useModal();
+  const caughtSpeciesIds = useCaughtSpeciesIds({
+    isEnabled: speciesSheet.modalProps.isVisible,
+  }).data;
+
+  function selectSpecies(selectedId?: string) {
+    speciesSheet.close();
+    onChange({ ...filter, speciesId: selectedId });
+  }
+
+  function selectSpot(selectedId?: string) {
+    spotSheet.close();
+    onChange({ ...filter, spotId: selectedId });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={t('common.all')}
+          isSelected={!speciesId && !spotId}
+          onPress={() => onChange({})}
+        />
+        <Chip
+          hasMenu
+          label={speciesId ? getSpeciesName(speciesId) : t('catches.fields.species')}
+          isSelected={Boolean(speciesId)}
+          onPress={speciesSheet.open}
+        />
+        <Chip
+          hasMenu
+          label={spot?.name ?? t('catches.fields.spot')}
+          isSelected={Boolean(spotId)}
+          onPress={spotSheet.open}
+        />
+      </ChipRow>
+      <SpeciesPickerSheet
+        {...speciesSheet.modalProps}
+        speciesIds={caughtSpeciesIds}
+        selectedId={speciesId}
+        onSelect={selectSpecies}
+        header={<ListRow title={t('common.all')} isSelected={!speciesId} onPress={selectSpecies} />}
+      />
+      <SpotPickerSheet
+        {...spotSheet.modalProps}
+        selectedId={spotId}
+        onSelect={selectedSpot => selectSpot(selectedSpot.id)}
+        header={<ListRow title={t('common.all')} isSelected={!spotId} onPress={selectSpot} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { getCatchDateTime, type Catch, type LoggedCatch } from '../../domain/catch';
+import { getDatePart, type LocalDate } from '../../domain/localTime';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLocale } from '../../hooks/useLocale';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSpeciesNames } from '../../hooks/useSpecies';
+import { formatRelativeDate, joinParts } from '../../i18n/phrases';
+import { getStoredPhotoPaths } from '../../services/photoFiles';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Stack';
+import { SpeciesPicture, THUMBNAIL_SIZE } from '../species/SpeciesPicture';
+
+function CatchThumbnail({ record }: { record: Catch }) {
+  const { files } = useRuntime();
+  if (record.photoFileName === null) {
+    return <SpeciesPicture speciesId={record.speciesId} style={styles.thumbnail} />;
+  }
+  const uri = files.getImageUri(getStoredPhotoPaths(files, record.photoFileName).thumbnailPath);
+  return <Image source={{ uri }} fadeDuration={0} style={styles.thumbnail} />;
+}
+
+interface CatchRowProps {
+  record: LoggedCatch;
+  today: LocalDate;
+  /** Defaults to opening the catch. */
+  onPress?(): void;
+}
+
+export const CatchRow = memo(function CatchRow({ record, today, onPress }: CatchRowProps) {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const name = useSpeciesNames()(record.speciesId);
+  const date = formatRelativeDate(locale, getDatePart(getCatchDateTime(record)), today);
+  const [mainFigure, secondFigure] = [
+    record.lengthCm !== null && locale.formatLength(record.lengthCm),
+    record.weightG !== null && locale.formatWeight(record.weightG),
+  ].filter(figure => figure !== false);
+  const bestLabel = record.isPersonalBest && locale.t('catches.personalBest');
+  return (
+    <Card
+      accessibilityLabel={[name, mainFigure, secondFigure, date, record.spotName, bestLabel]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress ?? (() => navigation.navigate('CatchDetail', { catchId: record.id }))}
+      style={styles.card}
+    >
+      <CatchThumbnail record={record} />
+      <Column isFlexible>
+        <Row style={styles.line}>
+          <Row gap="xs" style={styles.shrinking}>
+            <AppText variant="bodyStrong" style={styles.shrinking}>
+              {name}
+            </AppText>
+            {record.isPersonalBest && <Icon name="trophy" size={16} color="primaryText" />}
+          </Row>
+          {mainFigure && <AppText variant="figure">{mainFigure}</AppText>}
+        </Row>
+        <Row style={styles.line}>
+          <AppText variant="secondary" numberOfLines={1} style={styles.shrinking}>
+            {joinParts([date, record.spotName])}
+          </AppText>
+          {secondFigure && <AppText variant="secondary">{secondFigure}</AppText>}
+        </Row>
+      </Column>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
+  thumbnail: { ...THUMBNAIL_SIZE, maxWidth: '26%', borderRadius: RADIUS.thumbnail },
+  line: { flexWrap: 'wrap', rowGap: 0, justifyContent: 'space-between' },
+  shrinking: { flexShrink: 1 },
+});

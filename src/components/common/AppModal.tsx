@@ -1,0 +1,79 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { createThemedStyles } from '../../theme/themeContext';
+
+export interface ModalProps {
+  isVisible: boolean;
+  /** The user asks to close: by the backdrop, Android's back button or a close button. */
+  onClose(): void;
+  /** On iOS another modal, a picker or a screen may open only from here. */
+  onHidden?(): void;
+}
+
+interface AppModalProps extends ModalProps {
+  label: string;
+  entrance: 'slide' | 'fade';
+  children: ReactNode;
+}
+
+const TRANSITION_MS = 180;
+
+/** The only user of react-native-modal. Its children fill the window. */
+export function AppModal({
+  isVisible,
+  onClose,
+  onHidden,
+  label,
+  entrance,
+  children,
+}: AppModalProps) {
+  const styles = useStyles();
+  const isReducedMotion = useReducedMotion();
+  // A screen has several modals, and most are never opened: mount each on first use.
+  const [wasOpened, setWasOpened] = useState(isVisible);
+  if (isVisible && !wasOpened) {
+    setWasOpened(true);
+  }
+  if (!wasOpened) {
+    return null;
+  }
+  const isSliding = entrance === 'slide' && !isReducedMotion;
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={label}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={TRANSITION_MS}
+      animationOutTiming={TRANSITION_MS}
+      backdropTransitionInTiming={TRANSITION_MS}
+      backdropTransitionOutTiming={TRANSITION_MS}
+      backdropOpacity={0.6}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
+      useNativeDriver
+      useNativeDriverForBackdrop
+      statusBarTranslucent
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      style={styles.modal}
+    >
+      <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  modal: { margin: 0 },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+}));

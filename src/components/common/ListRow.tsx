@@ -1,0 +1,97 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BUTTON_HEIGHT, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Card, Divider } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  /** Shown in place of `icon`. */
+  leading?: ReactNode;
+  /** Shown in place of the chevron. */
+  trailing?: ReactNode;
+  accessibilityLabel?: string;
+  onPress?(): void;
+  /** Makes the row one option of a choice. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  onPress,
+  isSelected,
+  ...props
+}: ListRowProps) {
+  const isOption = isSelected !== undefined;
+  const content = (
+    <>
+      {props.leading ?? (icon && <Icon name={icon} size={22} color="onSurfaceMuted" />)}
+      <Column style={styles.text}>
+        <AppText variant="bodyStrong" color={isSelected ? 'primaryText' : 'onSurface'}>
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+      </Column>
+      {value ? (
+        <AppText color="onSurfaceVariant" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {isSelected && <Icon name="check" size={22} color="primaryText" />}
+      {props.trailing ??
+        (onPress && !isOption && <Icon name="chevron-right" size={22} color="onSurfaceMuted" />)}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      role={isOption ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      aria-label={props.accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
+      disabled={props.isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+/** A card with a divider between its rows. */
+export function ListCard({ children }: { children: ReactNode }) {
+  return (
+    <Card style={styles.card}>
+      {Children.map(Children.toArray(children), (row, index) => (
+        <Fragment>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  card: { gap: 0, paddingVertical: 0 },
+});

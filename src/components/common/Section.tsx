@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+interface SectionProps {
+  title: string;
+  action?: { label: string; accessibilityLabel?: string; onPress(): void };
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <Column gap="sm" style={styles.section}>
+      <Row>
+        <AppText role="heading" variant="overline" style={styles.title}>
+          {title}
+        </AppText>
+        {action && (
+          <Touchable
+            aria-label={action.accessibilityLabel}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            <AppText variant="overline" color="primaryText">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: SPACING.sm },
+  title: { flex: 1 },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    marginVertical: -SPACING.lg,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SPACING } from '../../theme/tokens';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the remaining space of its parent. */
+  isFlexible?: boolean;
+}
+
+export function Column({ gap, isFlexible, style, ...props }: StackProps) {
+  return (
+    <View style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />
+  );
+}
+
+/** Centres its children vertically. */
+export function Row({
+  gap = 'sm',
+  isWrapping,
+  style,
+  ...props
+}: StackProps & { isWrapping?: boolean }) {
+  return <Column gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});

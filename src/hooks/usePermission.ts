@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { PermissionKind, PermissionStatus } from '../platform/system';
+import { useDataQuery } from './useData';
+import { useRuntime } from './useRuntime';
+
+interface Permission {
+  /** Undefined until it has been read. */
+  status: PermissionStatus | undefined;
+  /** Shows the system prompt if it still can. */
+  request(): Promise<PermissionStatus>;
+}
+
+/** Never prompts by itself. Notices a change that the user makes in the system settings. */
+export function usePermission(kind: PermissionKind): Permission {
+  const { permissions } = useRuntime();
+  const queryClient = useQueryClient();
+  const { data: status, refetch } = useDataQuery(['device', kind], async () => {
+    const checkedStatus = await permissions.check(kind);
+    // Android reports `blocked` only in reply to a request, so a check must not reset it.
+    const wasBlocked = queryClient.getQueryData(['device', kind]) === 'blocked';
+    return wasBlocked && checkedStatus === 'requestable' ? 'blocked' : checkedStatus;
+  });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        void refetch();
+      }
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+
+  const request = useCallback(async () => {
+    const requestedStatus = await permissions.request(kind);
+    await queryClient.cancelQueries({ queryKey: ['device', kind] });
+    queryClient.setQueryData(['device', kind], requestedStatus);
+    return requestedStatus;
+  }, [permissions, queryClient, kind]);
+
+  return { status, request };
+}

@@ -1,0 +1,24 @@
+import { findSpot, listSpots } from '../db/spotRepository';
+import { useDataQuery } from './useData';
+import { useLocale } from './useLocale';
+
+/** Sorted by name. */
+export function useSpots({ isEnabled = true } = {}) {
+  const { language } = useLocale();
+  return useDataQuery(
+    ['spots', 'list', language],
+    async ({ userDatabase }) => {
+      const collator = new Intl.Collator(language, { numeric: true });
+      const spots = await listSpots(userDatabase);
+      return spots.sort((first, second) => collator.compare(first.name, second.name));
+    },
+    { isEnabled },
+  );
+}
+
+/** The data is null when `spotId` is absent or its spot was deleted. */
+export function useSpot(spotId: string | null | undefined) {
+  return useDataQuery(['spots', 'record', spotId], async ({ userDatabase }) =>
+    spotId ? findSpot(userDatabase, spotId) : null,
+  );
+}

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/common/AppText';
+import { Icon } from '../components/common/Icon';
+import { useLocale } from '../hooks/useLocale';
+import type { TabRoutes } from './routes';
+import { ExamStack, HomeStack, LogStack, MapStack, SpeciesStack } from './tabStacks';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 62;
+
+const TABS = [
+  { name: 'LogTab', component: LogStack, labelKey: 'log', icon: 'notebook-outline' },
+  { name: 'SpeciesTab', component: SpeciesStack, labelKey: 'species', icon: 'fish' },
+  { name: 'MapTab', component: MapStack, labelKey: 'map', icon: 'map-outline' },
+  { name: 'ExamTab', component: ExamStack, labelKey: 'exam', icon: 'school-outline' },
+  { name: 'HomeTab', component: HomeStack, labelKey: 'home', icon: 'home-variant-outline' },
+] as const;
+
+function getTabColor(isFocused: boolean) {
+  return isFocused ? 'primaryText' : 'onSurfaceVariant';
+}
+
+export function TabNavigator() {
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      initialRouteName="HomeTab"
+      backBehavior="initialRoute"
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, component, labelKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={26} color={getTabColor(focused)} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <AppText
+                variant="captionStrong"
+                color={getTabColor(focused)}
+                maxFontSizeMultiplier={1.3}
+                isCentered
+                style={styles.label}
+              >
+                {t(`common.tabs.${labelKey}`)}
+              </AppText>
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+// Wider than the tab's padded content, so that large text stays on one line.
+const styles = StyleSheet.create({ label: { width: 80 } });

@@ -1,0 +1,76 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PreparedPhoto } from '../domain/catchForm';
+import type { StateCode } from '../domain/region';
+
+/** Registered in every stack, so that they open on top of whatever links to them. */
+type DetailRoutes = {
+  CatchDetail: { catchId: string };
+  SpeciesDetail: { speciesId: string; stateCode?: StateCode };
+  SpeciesCompare: { speciesId: string; otherSpeciesId: string; stateCode?: StateCode };
+};
+
+type LogRoutes = { CatchList: { speciesId?: string; spotId?: string } | undefined };
+type SpeciesRoutes = { SpeciesList: { stateCode?: StateCode } | undefined };
+type MapRoutes = { Map: { spotId?: string } | undefined };
+
+export type TabRoutes = {
+  LogTab: NavigatorScreenParams<LogRoutes> | undefined;
+  SpeciesTab: NavigatorScreenParams<SpeciesRoutes> | undefined;
+  MapTab: NavigatorScreenParams<MapRoutes> | undefined;
+  ExamTab: undefined;
+  HomeTab: undefined;
+};
+
+export interface CatchEditorParams {
+  /** Edits this catch. Without it, the other parameters prefill a new one. */
+  catchId?: string;
+  speciesId?: string;
+  spotId?: string;
+  /** The editor takes over these files and deletes them when it closes. */
+  photo?: PreparedPhoto;
+  scannerConfidence?: number;
+  shouldPickSpecies?: boolean;
+  /** Set by the spot editor when it returns. */
+  createdSpotId?: string;
+}
+
+export interface SpotEditorParams {
+  /** Edits this spot. Without it, the other parameters prefill a new one. */
+  spotId?: string;
+  lat?: number;
+  lon?: number;
+  waterId?: string;
+  /** Saving returns to the catch editor with `createdSpotId`. */
+  isForCatch?: boolean;
+}
+
+/** These cover the tab bar. */
+type FullScreenRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CatchEditor: CatchEditorParams | undefined;
+  Export: undefined;
+  Scanner: undefined;
+  SpotEditor: SpotEditorParams;
+  ImageViewer: { uri: string; label: string; isIllustration?: boolean };
+  Flashcards: { areaKey?: string; isMistakesOnly?: boolean } | undefined;
+  FishQuiz: undefined;
+  SimulationIntro: undefined;
+  Simulation: { attemptId: string };
+  SimulationResult: { attemptId: string };
+  QuestionCatalog: undefined;
+  Settings: undefined;
+  Backup: undefined;
+  Notices: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+};
+
+export type Routes = DetailRoutes &
+  FullScreenRoutes &
+  LogRoutes &
+  SpeciesRoutes &
+  MapRoutes & { Statistics: undefined; SpotList: undefined; ExamHome: undefined; Home: undefined };
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,3 @@
+export function FishQuizScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FlashcardsScreen() {
+  return null;
+}

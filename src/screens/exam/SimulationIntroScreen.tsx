@@ -1,0 +1,3 @@
+export function SimulationIntroScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SimulationResultScreen() {
+  return null;
+}

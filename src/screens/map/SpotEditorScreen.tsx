@@ -1,0 +1,3 @@
+export function SpotEditorScreen() {
+  return null;
+}

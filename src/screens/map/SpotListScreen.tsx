@@ -1,0 +1,3 @@
+export function SpotListScreen() {
+  return null;
+}

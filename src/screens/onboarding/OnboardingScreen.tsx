@@ -1,0 +1,104 @@
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chip';
+import { ListCard, ListRow } from '../../components/common/ListRow';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/ScreenHeader';
+import { Section } from '../../components/common/Section';
+import { Column, Row } from '../../components/common/Stack';
+import { NoticeCards } from '../../components/settings/NoticeCards';
+import { SpeciesPicture } from '../../components/species/SpeciesPicture';
+import { STATE_CODES, type RegionCode } from '../../domain/region';
+import { useLocale } from '../../hooks/useLocale';
+import { useUpdateSettings } from '../../hooks/useSettings';
+import { SPACING } from '../../theme/tokens';
+
+function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
+  const { t } = useLocale();
+  const renderChips = (codes: readonly RegionCode[]) => (
+    <Row isWrapping style={styles.chips}>
+      {codes.map(code => (
+        <Chip key={code} label={t(`regions.names.${code}`)} onPress={() => onSelect(code)} />
+      ))}
+    </Row>
+  );
+  return (
+    <Screen>
+      <ScrollContent>
+        <SpeciesPicture speciesId="pike" variant="detail" style={styles.hero} />
+        <Column gap="xs">
+          <AppText role="heading" variant="display" color="primaryText">
+            {t('common.appName')}
+          </AppText>
+          <AppText color="onSurfaceVariant">{t('settings.onboarding.tagline')}</AppText>
+        </Column>
+        <Column gap="xs" style={styles.question}>
+          <AppText role="heading" variant="heading">
+            {t('settings.onboarding.regionTitle')}
+          </AppText>
+          <AppText variant="secondary">{t('settings.onboarding.regionMessage')}</AppText>
+          {renderChips(STATE_CODES)}
+        </Column>
+        <Section title={t('settings.onboarding.mapOnly')}>{renderChips(['AT', 'CH'])}</Section>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function NoticeStep({ homeState, onBack }: { homeState: RegionCode; onBack(): void }) {
+  const { t } = useLocale();
+  const updateSettings = useUpdateSettings();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('settings.onboarding.noticesTitle')} onExit={onBack} />}
+      footer={
+        <Button
+          variant="primary"
+          label={t('settings.onboarding.accept')}
+          onPress={() => updateSettings({ homeState, noticesAccepted: true })}
+        />
+      }
+    >
+      <ScrollContent>
+        <NoticeCards />
+        <ListCard>
+          <ListRow
+            icon="home-map-marker"
+            title={t('settings.homeState')}
+            value={t(`regions.names.${homeState}`)}
+            onPress={onBack}
+          />
+        </ListCard>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function OnboardingScreen() {
+  const [homeState, setHomeState] = useState<RegionCode>();
+  return homeState ? (
+    <NoticeStep homeState={homeState} onBack={() => setHomeState(undefined)} />
+  ) : (
+    <RegionStep onSelect={setHomeState} />
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { aspectRatio: 2.6, marginTop: SPACING.md },
+  question: { marginTop: SPACING.sm },
+  chips: { rowGap: 0 },
+});

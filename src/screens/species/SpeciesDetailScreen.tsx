@@ -1,0 +1,3 @@
+export function SpeciesDetailScreen() {
+  return null;
+}

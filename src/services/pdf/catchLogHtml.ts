@@ -1,0 +1,87 @@
+import { getCatchDateTime, type Catch } from '../../domain/catch';
+import { getDatePart, getTimePart } from '../../domain/localTime';
+import type { Locale } from '../../i18n/locale';
+import { escapeHtml, renderPrintDocument, renderTotals, splitIntoPages } from './printDocument';
+
+export interface CatchLogRow {
+  record: Catch;
+  speciesName: string;
+  thumbnailBase64: string | null;
+}
+
+/** Leaves room for the totals, and for names that wrap to four lines. */
+const ROWS_PER_PAGE = 12;
+
+const STYLES = `
+  td { height: 18mm; }
+  td:first-child, th:first-child { padding-left: 0; }
+  .text { font-size: 8.5pt; }
+  img { display: block; width: 21mm; height: 15mm; object-fit: cover; border-radius: 1.5mm; }`;
+
+const COLUMNS = [
+  { field: 'photo', widthMm: 24 },
+  { field: 'date', widthMm: 22 },
+  { field: 'species', widthMm: 36 },
+  { field: 'length', widthMm: 17, className: 'number' },
+  { field: 'weight', widthMm: 21, className: 'number' },
+  { field: 'bait', widthMm: 31 },
+  { field: 'spot', widthMm: 31 },
+] as const;
+
+function renderRow(locale: Locale, { record, speciesName, thumbnailBase64 }: CatchLogRow): string {
+  const { lengthCm, weightG, isKept } = record;
+  const dateTime = getCatchDateTime(record);
+  const outcome = isKept === null ? '' : locale.t(isKept ? 'catches.kept' : 'catches.released');
+  return `<tr>
+    <td>${thumbnailBase64 === null ? '' : `<img alt="" src="data:image/jpeg;base64,${thumbnailBase64}">`}</td>
+    <td>${locale.formatDate(getDatePart(dateTime), 'numeric')}<div class="muted">${getTimePart(dateTime)}</div></td>
+    <td><b>${escapeHtml(speciesName)}</b><div class="muted">${outcome}</div></td>
+    <td class="number">${lengthCm === null ? '' : locale.formatLength(lengthCm)}</td>
+    <td class="number">${weightG === null ? '' : locale.formatWeight(weightG)}</td>
+    <td class="text">${escapeHtml(record.bait ?? '')}</td>
+    <td class="text">${escapeHtml(record.spotName ?? '')}</td></tr>`;
+}
+
+function renderTable(locale: Locale, rows: CatchLogRow[]): string {
+  const headings = COLUMNS.map(
+    column =>
+      `<th class="${'className' in column ? column.className : ''}" style="width:${column.widthMm}mm">${locale.t(`catches.fields.${column.field}`)}</th>`,
+  );
+  return `<table><thead><tr>${headings.join('')}</tr></thead>
+    <tbody>${rows.map(row => renderRow(locale, row)).join('')}</tbody></table>`;
+}
+
+/** Catches without a weight count as catches, but not towards the mean weight. */
+function renderCatchTotals({ t, formatNumber, formatWeight }: Locale, catches: Catch[]): string {
+  const weights = catches.flatMap(record => record.weightG ?? []);
+  const totalWeightG = weights.reduce((sum, weightG) => sum + weightG, 0);
+  const hasWeights = weights.length > 0;
+  return renderTotals([
+    [t('catches.summary.catches'), formatNumber(catches.length)],
+    [
+      t('catches.summary.species'),
+      formatNumber(new Set(catches.map(record => record.speciesId)).size),
+    ],
+    [t('exports.pdf.totalWeight'), hasWeights ? formatWeight(totalWeightG) : '–'],
+    [t('exports.pdf.meanWeight'), hasWeights ? formatWeight(totalWeightG / weights.length) : '–'],
+  ]);
+}
+
+export function renderCatchLogHtml(locale: Locale, subtitle: string, rows: CatchLogRow[]): string {
+  const tables = splitIntoPages(rows, ROWS_PER_PAGE).map(pageRows => renderTable(locale, pageRows));
+  const totals = renderCatchTotals(
+    locale,
+    rows.map(row => row.record),
+  );
+  return renderPrintDocument({
+    language: locale.language,
+    title: locale.t('catches.title'),
+    subtitle,
+    pages: tables.map((table, pageIndex) =>
+      pageIndex === tables.length - 1 ? table + totals : table,
+    ),
+    formatPageLabel: (pageNumber, pageCount) =>
+      locale.t('exports.pdf.page', { pageNumber, pageCount }),
+    extraStyles: STYLES,
+  });
+}
