@@ -93,5 +93,6 @@ markings:
     softness: 1
     opacity: 0.18
 anchors:
+  flank: [56, 1]
   dorsalFin: [59.6, -18.4]
   gillCover: [31.6, -3.4]

@@ -30,10 +30,16 @@ function readYamlFile<T>(filePath: string, schema: z.ZodType<T>): T {
   throw new Error(messages.join('\n'));
 }
 
+export function getInputPaths(contentDirectory: string, speciesId: string) {
+  return {
+    drawingPath: path.join(contentDirectory, 'illustrations', `${speciesId}.yaml`),
+    speciesPath: path.join(contentDirectory, 'species', `${speciesId}.yaml`),
+  };
+}
+
 export function readInput(contentDirectory: string, speciesId: string): IllustrationInput {
-  const getFilePath = (directory: string) =>
-    path.join(contentDirectory, directory, `${speciesId}.yaml`);
-  const drawing = readYamlFile(getFilePath('illustrations'), drawingSchema);
-  const { features } = readYamlFile(getFilePath('species'), speciesSchema);
+  const { drawingPath, speciesPath } = getInputPaths(contentDirectory, speciesId);
+  const drawing = readYamlFile(drawingPath, drawingSchema);
+  const { features } = readYamlFile(speciesPath, speciesSchema);
   return { speciesId, drawing, anchors: features.map(feature => feature.anchor) };
 }

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { type IllustrationInput, readInput } from './readInput';
+import { getInputPaths, readInput } from './readInput';
 import { IMAGE_VARIANTS, renderImages } from './renderImages';
 
 export interface BuildDirectories {
@@ -16,51 +16,57 @@ export interface BuildDirectories {
 /** Lets sharp encode on its thread pool while the main thread shades the next species. */
 const CONCURRENCY = 4;
 
+function hashFiles(salt: string, filePaths: string[]): string {
+  const hash = createHash('sha256').update(salt);
+  for (const filePath of filePaths) hash.update(readFileSync(filePath));
+  return hash.digest('hex');
+}
+
 function hashRenderer(): string {
-  const hash = createHash('sha256').update(JSON.stringify(sharp.versions));
   const sourcePaths = readdirSync(__dirname, { recursive: true, encoding: 'utf8' })
     .filter(sourcePath => sourcePath.endsWith('.ts') && !sourcePath.startsWith('__tests__'))
-    .sort();
-  for (const sourcePath of sourcePaths) hash.update(readFileSync(path.join(__dirname, sourcePath)));
-  return hash.digest('hex');
+    .sort()
+    .map(sourcePath => path.join(__dirname, sourcePath));
+  return hashFiles(JSON.stringify(sharp.versions), sourcePaths);
 }
 
 function getImageName(speciesId: string, variant: string): string {
   return `${speciesId}-${variant}.webp`;
 }
 
-function listImageNames({ speciesId }: IllustrationInput): string[] {
+function listImageNames(speciesId: string): string[] {
   return IMAGE_VARIANTS.map(variant => getImageName(speciesId, variant));
 }
 
 /** Renders the species whose inputs changed, removes orphaned images, and returns the rendered IDs. */
 export async function updateImages(directories: BuildDirectories): Promise<string[]> {
   const { contentDirectory, outputDirectory, cacheDirectory } = directories;
-  const inputs = readdirSync(path.join(contentDirectory, 'illustrations'))
+  const speciesIds = readdirSync(path.join(contentDirectory, 'illustrations'))
     .filter(fileName => fileName.endsWith('.yaml'))
-    .map(fileName => readInput(contentDirectory, path.basename(fileName, '.yaml')));
+    .map(fileName => path.basename(fileName, '.yaml'));
   mkdirSync(outputDirectory, { recursive: true });
   mkdirSync(cacheDirectory, { recursive: true });
 
-  const expectedNames = new Set(inputs.flatMap(listImageNames));
+  const expectedNames = new Set(speciesIds.flatMap(listImageNames));
   const existingNames = new Set(readdirSync(outputDirectory));
   for (const name of existingNames) {
     if (!expectedNames.has(name)) rmSync(path.join(outputDirectory, name));
   }
 
   const rendererHash = hashRenderer();
-  const staleJobs = inputs
-    .map(input => ({
-      input,
-      hash: createHash('sha256').update(rendererHash).update(JSON.stringify(input)).digest('hex'),
-      hashPath: path.join(cacheDirectory, `${input.speciesId}.sha256`),
+  const staleJobs = speciesIds
+    .map(speciesId => ({
+      speciesId,
+      hash: hashFiles(rendererHash, Object.values(getInputPaths(contentDirectory, speciesId))),
+      hashPath: path.join(cacheDirectory, `${speciesId}.sha256`),
     }))
     .filter(
-      ({ input, hash, hashPath }) =>
+      ({ speciesId, hash, hashPath }) =>
         !existsSync(hashPath) ||
         readFileSync(hashPath, 'utf8') !== hash ||
-        listImageNames(input).some(name => !existingNames.has(name)),
-    );
+        listImageNames(speciesId).some(name => !existingNames.has(name)),
+    )
+    .map(job => ({ ...job, input: readInput(contentDirectory, job.speciesId) }));
 
   const queue = staleJobs.values();
   const drainQueue = async () => {
@@ -72,5 +78,5 @@ export async function updateImages(directories: BuildDirectories): Promise<strin
     }
   };
   await Promise.all(Array.from({ length: CONCURRENCY }, drainQueue));
-  return staleJobs.map(job => job.input.speciesId);
+  return staleJobs.map(job => job.speciesId);
 }
