@@ -8,9 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...props }: StackProps) {
-  return (
-    <View style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />
-  );
+  return <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
 }
 
 /** Centres its children vertically. */
@@ -27,4 +25,13 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
+});
+
+const gapStyles = StyleSheet.create({
+  xs: { gap: SPACING.xs },
+  sm: { gap: SPACING.sm },
+  md: { gap: SPACING.md },
+  lg: { gap: SPACING.lg },
+  xl: { gap: SPACING.xl },
+  xxl: { gap: SPACING.xxl },
 });
