@@ -50,14 +50,6 @@ questions:
       - Jedes Mitglied eines Wassersportvereins
     explanation: Ohne Fischereischein darf keine Angelkarte ausgegeben werden.
     source: § 14 Abs. 2 LFischG Berlin (undatierte Fassung)
-  - id: be-07
-    text: Was muss mit Angelkarten geschehen, die ein Berliner Fischereipächter ausgibt?
-    answer: Die Fischereibehörde muss sie prüfen und registrieren
-    distractors:
-      - Ein Notar muss sie einzeln beglaubigen
-      - Die Polizei muss sie vor jedem Angeltag abstempeln
-    explanation: Geprüft werden die Rechtmäßigkeit der Ausgabe sowie Form und Inhalt.
-    source: § 14 Abs. 3 LFischG Berlin (undatierte Fassung)
   - id: be-08
     text: Welche Höchstlaufzeit hat eine Berliner Angelkarte?
     answer: Ein Jahr
@@ -154,14 +146,6 @@ questions:
       - Der erste Antragsteller
     explanation: Ohne ältere Rechte folgt das Fischereirecht dem Eigentum.
     source: § 6 Abs. 4 LFischG Berlin (undatierte Fassung)
-  - id: be-20
-    text: Was braucht, wer in Berlin nicht heimische Fische aussetzen will?
-    answer: Eine Genehmigung der Fischereibehörde
-    distractors:
-      - Nur das Einverständnis des Pächters
-      - Nur ein Gesundheitszeugnis des Züchters
-    explanation: Sie wird nur erteilt, wenn keine Beeinträchtigung des Gewässers und seiner Lebewesen zu erwarten ist.
-    source: § 3 Abs. 3 LFischO Berlin (Stand 25.09.2012)
   - id: be-21
     text: Welche Fische dürfen in Berlin auch bei heimischen Arten nicht ausgesetzt werden?
     answer: Erkennbar kranke Fische

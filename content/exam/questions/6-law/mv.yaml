@@ -162,14 +162,6 @@ questions:
       - Vereinssatzung und Beitragsquittung
     explanation: Die Pflicht trifft jeden, der auf dem Wasser oder an Land mit Fanggeräten angetroffen wird.
     source: § 25 Abs. 3 LFischG M-V (undatierte Fassung)
-  - id: mv-21
-    text: Ein Fischereiaufseher fragt in Mecklenburg-Vorpommern einen erwachsenen Angler nach den Personalien. Was muss dieser tun?
-    answer: Sie angeben und mit dem Personalausweis belegen
-    distractors:
-      - Sie erst bei Eintreffen der Polizei angeben
-      - Sie binnen einer Woche schriftlich nachreichen
-    explanation: Die Angaben sind unverzüglich zu machen, damit Verstöße verfolgt werden können.
-    source: § 25 Abs. 3 LFischG M-V (undatierte Fassung)
   - id: mv-22
     text: Wann muss ein Fischweg in Mecklenburg-Vorpommern grundsätzlich offen und betriebsfähig sein?
     answer: Das ganze Jahr über

@@ -154,27 +154,11 @@ questions:
       - Jeder Tageskarteninhaber
     explanation: So kann er die Fische rechtzeitig bergen.
     source: § 62 Abs. 1 Nr. 10 Nds. FischG (undatierte Fassung)
-  - id: ni-20
-    text: Was verlangt die niedersächsische Binnenfischereiordnung bei einem geangelten, nicht mehr lebensfähigen untermaßigen Fisch?
-    answer: Ihn unverzüglich unschädlich zu beseitigen
+  - id: ni-23
+    text: Kann der Eigentümer eines Sees in Niedersachsen sein Fischereirecht getrennt vom Gewässer verkaufen?
+    answer: Nein, es ist untrennbar mit dem Eigentum verbunden
     distractors:
-      - Ihn für den eigenen Verzehr mitzunehmen
-      - Ihn als Köderfisch weiterzuverwenden
-    explanation: Lebensfähige Fische werden sofort zurückgesetzt. Die übrigen darf der Angler nicht verwerten.
-    source: § 5 Abs. 1 BiFischO Niedersachsen (Fassung von 1989)
-  - id: ni-21
-    text: Welche Fische dürfen in niedersächsischen Binnengewässern auch tot nicht als Köder dienen?
-    answer: Arten mit Fangverbot oder landesweitem Mindestmaß
-    distractors:
-      - Alle Arten aus der Familie der Karpfenfische
-      - Alle Fische unter zehn Zentimetern Länge
-    explanation: Das Verbot gilt für die ganze Art, also auch für maßige Exemplare.
-    source: § 5 Abs. 3 BiFischO Niedersachsen (Fassung von 1989)
-  - id: ni-22
-    text: Was setzt die Elektrofischerei in niedersächsischen Binnengewässern voraus?
-    answer: Eine Genehmigung des Fischereikundlichen Dienstes
-    distractors:
-      - Allein die Zustimmung des Vereinsvorsitzenden
-      - Allein den Besitz eines Fischereischeins
-    explanation: Ohne behördliche Genehmigung ist der Einsatz solcher Geräte eine Ordnungswidrigkeit.
-    source: § 13 Nr. 6 BiFischO Niedersachsen (Fassung von 1989)
+      - Ja, wenn der Käufer ein anerkannter Angelverein ist
+      - Ja, wenn die Gemeinde dem Verkauf zustimmt
+    explanation: Das Fischereirecht des Eigentümers wechselt nur zusammen mit dem Gewässer den Inhaber.
+    source: § 1 Abs. 2 Nds. FischG (undatierte Fassung)
