@@ -18,7 +18,7 @@ interface SpotPickerSheetProps extends ModalProps {
 export function SpotPickerSheet({ selectedId, onSelect, ...props }: SpotPickerSheetProps) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
-  const spots = useSpots({ isEnabled: props.isVisible }).data ?? [];
+  const { data: spots = [], isSuccess } = useSpots({ isEnabled: props.isVisible });
   const history = useCatchHistory().data ?? [];
   const recentSpots = [...new Set(history.map(entry => entry.spotId))].flatMap(
     spotId => spots.find(spot => spot.id === spotId) ?? [],
@@ -27,14 +27,13 @@ export function SpotPickerSheet({ selectedId, onSelect, ...props }: SpotPickerSh
   const matches = [...new Set([...recentSpots, ...spots])].filter(
     spot => normalizedQuery === '' || normalizeSearchText(spot.name).includes(normalizedQuery),
   );
+  const emptyKey = spots.length === 0 ? 'catches.spotPicker.noSpots' : 'catches.spotPicker.noMatch';
   return (
     <SearchSheet
       {...props}
       title={t('catches.spotPicker.title')}
       searchLabel={t('catches.spotPicker.search')}
-      emptyMessage={t(
-        spots.length === 0 ? 'catches.spotPicker.noSpots' : 'catches.spotPicker.noMatch',
-      )}
+      emptyMessage={isSuccess ? t(emptyKey) : ''}
       query={query}
       onChangeQuery={setQuery}
       items={matches}

@@ -1,0 +1,191 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildCatch } from '../../../../test/support/builders';
+import { enterText, press, renderApp } from '../../../../test/support/renderApp';
+import { listFileNames } from '../../../../test/support/testRuntime';
+import { listCatches } from '../../../db/catchRepository';
+import { getPhotoDirectory } from '../../../services/photoFiles';
+
+async function openEditorWithPike(options) {
+  const app = await renderApp(options);
+  await press('New catch');
+  await press('Pike', 'radio');
+  return app;
+}
+
+async function waitUntilEditorCloses() {
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+}
+
+async function saveAndListCatches({ userDatabase }) {
+  await press('Save');
+  await waitUntilEditorCloses();
+  return listCatches(userDatabase, {}, { limit: 10 });
+}
+
+test('German number formats are stored as typed', async () => {
+  const app = await openEditorWithPike();
+
+  await enterText('Length', '45,5');
+  await enterText('Weight', '1.250');
+
+  expect(await saveAndListCatches(app)).toMatchObject([{ lengthCm: 45.5, weightG: 1250 }]);
+});
+
+test('a trailing comma stays in the field while typing', async () => {
+  await openEditorWithPike();
+
+  await enterText('Length', '7,');
+
+  expect(screen.getByLabelText('Length')).toHaveDisplayValue('7,');
+});
+
+test('a weight in kilograms gets a message at the field', async () => {
+  await openEditorWithPike();
+
+  await enterText('Weight', '3,4');
+  await press('Save');
+
+  expect(await screen.findByText(/Enter the weight in grams/)).toBeOnTheScreen();
+});
+
+test('saving without a species asks for one', async () => {
+  await renderApp();
+
+  await press('New catch');
+  await press('Save');
+
+  expect(await screen.findByText('Choose a species.')).toBeOnTheScreen();
+});
+
+test('the species of the latest catch is offered as a tile', async () => {
+  await renderApp({ catches: [buildCatch({ speciesId: 'tench' })] });
+
+  await press('New catch');
+
+  expect(await screen.findByRole('radio', { name: 'Tench' })).toBeOnTheScreen();
+});
+
+test('a double tap on Save during a slow write stores one catch', async () => {
+  const app = await openEditorWithPike();
+  const { execute } = app.userDatabase;
+  const delay = new Promise(resolve => setTimeout(resolve, 500));
+  app.userDatabase.execute = (...query) => delay.then(() => execute(...query));
+
+  await press('Save');
+
+  expect(await saveAndListCatches(app)).toHaveLength(1);
+});
+
+test('a failed write shows an error and keeps the form', async () => {
+  const { userDatabase } = await openEditorWithPike();
+  await enterText('Length', '61');
+  jest.spyOn(userDatabase, 'execute').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await press('Save');
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Length')).toHaveDisplayValue('61');
+});
+
+describe('leaving', () => {
+  test('a changed form asks first', async () => {
+    await openEditorWithPike();
+
+    await press('Close');
+
+    expect(await screen.findByText('Discard your entries?')).toBeOnTheScreen();
+  });
+
+  test('an untouched form does not ask', async () => {
+    await renderApp();
+    await press('New catch');
+    await screen.findByLabelText('Length');
+
+    await press('Close');
+
+    await waitUntilEditorCloses();
+    expect(screen.queryByText('Discard your entries?')).toBeNull();
+  });
+
+  test('discarding a replaced photo keeps the old one and deletes the new one', async () => {
+    const { files } = await renderApp({ catches: [buildCatch({ photoFileName: 'old.jpg' })] });
+    await press(/^Pike, 1 Sept/);
+    await press('Edit');
+    await press('Pick another photo');
+    await waitFor(async () =>
+      expect(await listFileNames(files, files.cacheDirectory)).toHaveLength(2),
+    );
+
+    await press('Close');
+    await press('Discard');
+
+    await waitFor(async () => expect(await listFileNames(files, files.cacheDirectory)).toEqual([]));
+    expect(await listFileNames(files, getPhotoDirectory(files))).toEqual([
+      'old.jpg',
+      'thumbnail-old.jpg',
+    ]);
+  });
+});
+
+describe('photo', () => {
+  test('the camera adds a photo', async () => {
+    const app = await openEditorWithPike();
+
+    await press('Photo');
+    await press('Take photo');
+    await screen.findByLabelText('Photo of the catch');
+
+    expect(await saveAndListCatches(app)).toMatchObject([{ photoFileName: expect.any(String) }]);
+  });
+
+  test('a blocked camera offers the system settings', async () => {
+    const { device, permissions } = await openEditorWithPike();
+    device.permissions.camera = 'blocked';
+
+    await press('Photo');
+    await press('Open settings');
+
+    expect(permissions.openSettings).toHaveBeenCalled();
+  });
+
+  test('an unreadable image gets a message', async () => {
+    await openEditorWithPike({
+      imageResizer: { resize: () => Promise.reject(new Error('undecodable')) },
+    });
+
+    await press('Gallery');
+
+    expect(await screen.findByText(/This picture could not be read/)).toBeOnTheScreen();
+  });
+});
+
+describe('current position', () => {
+  test('a fix is stored', async () => {
+    const app = await openEditorWithPike();
+
+    await press('Current position');
+    await screen.findByText('48.1370, 11.5750');
+
+    expect(await saveAndListCatches(app)).toMatchObject([{ lat: 48.137, lon: 11.575 }]);
+  });
+
+  test('saving does not wait for a fix and stores no coordinates', async () => {
+    const app = await openEditorWithPike({
+      location: { getCurrentPosition: () => new Promise(() => {}) },
+    });
+
+    await press('Current position');
+
+    expect(await saveAndListCatches(app)).toMatchObject([{ lat: null, lon: null }]);
+  });
+
+  test('a denied permission is explained and stores no coordinates', async () => {
+    const app = await openEditorWithPike();
+    app.device.permissions.location = 'blocked';
+
+    await press('Current position');
+    await screen.findByText('No access to your location');
+
+    expect(await saveAndListCatches(app)).toMatchObject([{ lat: null, lon: null }]);
+  });
+});

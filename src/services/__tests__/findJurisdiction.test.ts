@@ -1,0 +1,15 @@
+import { createTestRuntime } from '../../../test/support/testRuntime';
+import { findJurisdiction } from '../findJurisdiction';
+
+test.each([
+  ['Munich', 48.137, 11.575, 'BY'],
+  ['Berlin, which lies inside Brandenburg', 52.52, 13.405, 'BE'],
+  ['Brandenburg an der Havel', 52.41, 12.55, 'BB'],
+  ['the Baltic Sea off Warnemünde', 54.24, 12.05, 'MV'],
+  ['Vienna', 48.208, 16.373, 'ABROAD'],
+  ['Roermond in the Netherlands', 51.19, 5.96, 'ABROAD'],
+])('suggests the rules for %s', async (_name, lat, lon, expectedJurisdiction) => {
+  expect(await findJurisdiction(await createTestRuntime(), { lat, lon })).toBe(
+    expectedJurisdiction,
+  );
+});
