@@ -1,5 +1,5 @@
 import type { Catch, CatchFilter, CatchSummary, LoggedCatch } from '../domain/catch';
-import { addDays } from '../domain/localTime';
+import { addDays, type DateRange } from '../domain/localTime';
 import type { SqlExecutor, SqlValue } from '../platform/database';
 import { insertRows, queryRow, selectFields } from './rows';
 
@@ -10,10 +10,13 @@ const STORED_FIELDS = selectFields('catch', [
 ]);
 
 /** A species' best catch is its longest, then its heaviest, then its earliest measured one. */
+const BEST_FIRST = 'ORDER BY length_cm DESC, weight_g DESC, local_time';
+const IS_MEASURED = 'coalesce(catch.length_cm, catch.weight_g) IS NOT NULL';
+
 const IS_PERSONAL_BEST = `(
-  coalesce(catch.length_cm, catch.weight_g) IS NOT NULL AND catch.rowid = (
+  ${IS_MEASURED} AND catch.rowid = (
     SELECT best.rowid FROM catch AS best WHERE best.species_id = catch.species_id
-    ORDER BY best.length_cm DESC, best.weight_g DESC, best.local_time LIMIT 1
+    ${BEST_FIRST} LIMIT 1
   )
 )`;
 
@@ -23,6 +26,8 @@ const SELECT_CATCHES = `
   FROM catch LEFT JOIN spot ON spot.id = catch.spot_id`;
 
 const NEWEST_FIRST = 'ORDER BY catch.local_time DESC, catch.rowid DESC';
+
+const NO_LIMIT = -1;
 
 /** Suggestions read only this many catches, so their cost does not grow with the log. */
 const HISTORY_ROW_COUNT = 100;
@@ -37,7 +42,7 @@ function toLoggedCatch(row: CatchRow): LoggedCatch {
   };
 }
 
-function buildWhereClause({ speciesId, spotId, dateRange }: CatchFilter) {
+export function buildWhereClause({ speciesId, spotId, dateRange }: CatchFilter) {
   const conditions = Object.entries({
     'catch.species_id = ?': speciesId,
     'catch.spot_id = ?': spotId,
@@ -52,7 +57,7 @@ function buildWhereClause({ speciesId, spotId, dateRange }: CatchFilter) {
 export async function listCatches(
   executor: SqlExecutor,
   filter: CatchFilter,
-  { limit, offset = 0 }: { limit: number; offset?: number },
+  { limit = NO_LIMIT, offset = 0 }: { limit?: number; offset?: number } = {},
 ): Promise<LoggedCatch[]> {
   const { whereClause, parameters } = buildWhereClause(filter);
   const rows = await executor.execute<CatchRow>(
@@ -65,6 +70,25 @@ export async function listCatches(
 export async function findCatch(executor: SqlExecutor, id: string): Promise<LoggedCatch | null> {
   const [row] = await executor.execute<CatchRow>(`${SELECT_CATCHES} WHERE catch.id = ?`, [id]);
   return row ? toLoggedCatch(row) : null;
+}
+
+/** The best catch within `dateRange` of each species that has a measured one, the longest first. */
+export async function listBestCatches(
+  executor: SqlExecutor,
+  speciesIds: string[],
+  dateRange?: DateRange,
+): Promise<LoggedCatch[]> {
+  const { whereClause, parameters } = buildWhereClause({ dateRange });
+  const rows = await executor.execute<CatchRow>(
+    `${SELECT_CATCHES} WHERE ${IS_MEASURED} AND catch.rowid IN (
+       SELECT (
+         SELECT catch.rowid FROM catch ${whereClause || 'WHERE TRUE'} AND species_id = species.value
+         ${BEST_FIRST} LIMIT 1
+       ) FROM json_each(?) AS species
+     ) ${BEST_FIRST}`,
+    [...parameters, JSON.stringify(speciesIds)],
+  );
+  return rows.map(toLoggedCatch);
 }
 
 export function summarizeCatches(

@@ -38,8 +38,8 @@ export async function exportCatchLog(
   const getSpeciesName = (speciesId: string) => catalog.getSpecies(speciesId).name[language];
 
   const catches = await listCatches(userDatabase, filter, { limit: PDF_CATCH_LIMIT + 1 });
-  if (catches.length > PDF_CATCH_LIMIT) {
-    throw new RangeError(`filter matches more than PDF_CATCH_LIMIT (${PDF_CATCH_LIMIT}) catches`);
+  if (catches.length === 0 || catches.length > PDF_CATCH_LIMIT) {
+    throw new RangeError(`filter must match 1 to PDF_CATCH_LIMIT (${PDF_CATCH_LIMIT}) catches`);
   }
   const rows: CatchLogRow[] = [];
   for (const [index, record] of catches.entries()) {
@@ -61,7 +61,7 @@ export async function exportCatchLog(
       : t('exports.allDates'),
     speciesId && getSpeciesName(speciesId),
   ]);
-  const fileName = `${t('exports.pdf.fileName')}-${getDeviceDate(clock.now())}.pdf`;
+  const fileName = `${t('exports.fileName')}-${getDeviceDate(clock.now())}.pdf`;
   const pdfPath = await runtime.pdfRenderer.render(
     renderCatchLogHtml(locale, subtitle, rows),
     fileName,

@@ -1,3 +1,57 @@
-export const en = {};
+export const en = {
+  title: 'Statistics',
+  allTime: 'All time',
+  days: 'Catch days',
+  totalWeight: 'Total weight',
+  meanWeight: 'Mean weight',
+  catchCount_one: '{{count, number}} catch',
+  catchCount_other: '{{count, number}} catches',
+  bests: 'Personal bests',
+  bestsOfYear: 'Best of {{year}}',
+  noBests: {
+    title: 'No personal bests yet',
+    message: 'Add a length or weight to a catch, and it appears here.',
+  },
+  byMonth: 'By month',
+  byHour: 'By time of day',
+  bySpecies: 'By species',
+  byBait: 'By bait',
+  bySpot: 'By spot',
+  hourRange: '{{from}}:00–{{to}}:00',
+  peak: 'Most catches: {{names}} ({{count, number}})',
+  noPeak: 'No clear peak yet',
+  showMore: 'Show {{count, number}} more',
+  empty: {
+    title: 'Nothing to count yet',
+    message: 'From your first catch on, you see your personal bests and when and where they bite.',
+  },
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  title: 'Statistik',
+  allTime: 'Gesamt',
+  days: 'Fangtage',
+  totalWeight: 'Gesamtgewicht',
+  meanWeight: 'Durchschnitt',
+  catchCount_one: '{{count, number}} Fang',
+  catchCount_other: '{{count, number}} Fänge',
+  bests: 'Persönliche Rekorde',
+  bestsOfYear: 'Die Besten {{year}}',
+  noBests: {
+    title: 'Noch keine Rekorde',
+    message: 'Trag bei einem Fang Länge oder Gewicht ein, dann erscheint er hier.',
+  },
+  byMonth: 'Nach Monat',
+  byHour: 'Nach Uhrzeit',
+  bySpecies: 'Nach Art',
+  byBait: 'Nach Köder',
+  bySpot: 'Nach Angelplatz',
+  hourRange: '{{from}}–{{to}} Uhr',
+  peak: 'Die meisten Fänge: {{names}} ({{count, number}})',
+  noPeak: 'Noch kein klarer Schwerpunkt',
+  showMore: '{{count, number}} weitere zeigen',
+  empty: {
+    title: 'Noch nichts zu zählen',
+    message: 'Ab dem ersten Fang siehst du hier deine Rekorde und wann und wo es beißt.',
+  },
+};

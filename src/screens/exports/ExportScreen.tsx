@@ -4,73 +4,72 @@ import { Callout } from '../../components/common/Callout';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CatchFilterFields } from '../../components/exports/CatchFilterFields';
+import { CsvOptionFields } from '../../components/exports/CsvOptionFields';
+import { ReportFields } from '../../components/exports/ReportFields';
+import { SelectionNotice } from '../../components/exports/SelectionNotice';
 import type { CatchFilter } from '../../domain/catch';
+import { getDefaultReportYear } from '../../domain/yearlyReport';
 import { useCatchSummary } from '../../hooks/useCatches';
-import { useDataAction } from '../../hooks/useData';
+import { useToday } from '../../hooks/useClock';
+import { EXPORT_FORMATS, useExport, type ExportFormat } from '../../hooks/useExports';
 import { useLocale } from '../../hooks/useLocale';
-import { exportCatchLog, PDF_CATCH_LIMIT } from '../../services/exportCatchLog';
-
-function SelectionNotice({ catchCount }: { catchCount: number }) {
-  const { t } = useLocale();
-  if (catchCount === 0) {
-    return (
-      <Callout
-        tone="info"
-        title={t('exports.emptyRange')}
-        message={t('exports.emptyRangeMessage')}
-      />
-    );
-  }
-  if (catchCount > PDF_CATCH_LIMIT) {
-    return (
-      <Callout
-        tone="warning"
-        title={t('exports.tooMany')}
-        message={t('exports.tooManyMessage', { limit: PDF_CATCH_LIMIT })}
-      />
-    );
-  }
-  return (
-    <Callout
-      tone="neutral"
-      icon="file-pdf-box"
-      title={t('exports.catchCount', { count: catchCount })}
-      message={t('exports.pdfContents')}
-    />
-  );
-}
+import { PDF_CATCH_LIMIT } from '../../services/exportCatchLog';
 
 export function ExportScreen() {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t, language } = useLocale();
+  const [format, setFormat] = useState<ExportFormat>('log');
   const [filter, setFilter] = useState<CatchFilter>({});
-  const [progress, setProgress] = useState(0);
+  const [year, setYear] = useState(getDefaultReportYear(useToday()));
+  const [csvOptions, setCsvOptions] = useState({ dialect: language, hasCoordinates: false });
   const catchCount = useCatchSummary(filter).data?.catchCount;
-  const pdfExport = useDataAction([], exportCatchLog);
+  const catchLimit = format === 'log' ? PDF_CATCH_LIMIT : Infinity;
+  const exportAction = useExport();
+
   return (
     <Screen
       header={<StackHeader title={t('exports.title')} />}
       footer={
         <>
-          {pdfExport.error && (
+          {exportAction.error && (
             <Callout tone="error" title={t('exports.failed')} message={t('common.actionFailed')} />
           )}
-          {pdfExport.isPending && <ProgressBar fraction={progress} label={t('exports.progress')} />}
+          {exportAction.isPending && exportAction.progress !== null && (
+            <ProgressBar fraction={exportAction.progress} label={t('exports.progress')} />
+          )}
           <Button
             variant="primary"
             icon="export-variant"
-            label={t('exports.sharePdf')}
-            isBusy={pdfExport.isPending}
-            isDisabled={!catchCount || catchCount > PDF_CATCH_LIMIT}
-            onPress={() => pdfExport.run({ filter, locale, onProgress: setProgress })}
+            label={t(`exports.${format}.share`)}
+            isBusy={exportAction.isPending}
+            isDisabled={format !== 'report' && (!catchCount || catchCount > catchLimit)}
+            onPress={() => exportAction.run({ format, filter, year, csvOptions })}
           />
         </>
       }
     >
       <ScrollContent>
-        <CatchFilterFields filter={filter} onChange={setFilter} />
-        {catchCount !== undefined && <SelectionNotice catchCount={catchCount} />}
+        <SegmentedControl
+          label={t('exports.formatLabel')}
+          options={EXPORT_FORMATS.map(value => ({ value, label: t(`exports.formats.${value}`) }))}
+          value={format}
+          onChange={setFormat}
+        />
+        {format === 'report' ? (
+          <ReportFields year={year} onChange={setYear} />
+        ) : (
+          <>
+            <CatchFilterFields filter={filter} onChange={setFilter} />
+            <SelectionNotice
+              catchCount={catchCount}
+              limit={catchLimit}
+              icon={format === 'log' ? 'file-pdf-box' : 'file-table-outline'}
+              message={t(`exports.${format}.contents`)}
+            />
+          </>
+        )}
+        {format === 'csv' && <CsvOptionFields options={csvOptions} onChange={setCsvOptions} />}
       </ScrollContent>
     </Screen>
   );

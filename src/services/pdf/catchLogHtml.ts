@@ -62,8 +62,8 @@ function renderCatchTotals({ t, formatNumber, formatWeight }: Locale, catches: C
       t('catches.summary.species'),
       formatNumber(new Set(catches.map(record => record.speciesId)).size),
     ],
-    [t('exports.pdf.totalWeight'), hasWeights ? formatWeight(totalWeightG) : '–'],
-    [t('exports.pdf.meanWeight'), hasWeights ? formatWeight(totalWeightG / weights.length) : '–'],
+    [t('statistics.totalWeight'), hasWeights ? formatWeight(totalWeightG) : '–'],
+    [t('statistics.meanWeight'), hasWeights ? formatWeight(totalWeightG / weights.length) : '–'],
   ]);
 }
 
@@ -73,15 +73,12 @@ export function renderCatchLogHtml(locale: Locale, subtitle: string, rows: Catch
     locale,
     rows.map(row => row.record),
   );
-  return renderPrintDocument({
-    language: locale.language,
+  return renderPrintDocument(locale, {
     title: locale.t('catches.title'),
     subtitle,
     pages: tables.map((table, pageIndex) =>
       pageIndex === tables.length - 1 ? table + totals : table,
     ),
-    formatPageLabel: (pageNumber, pageCount) =>
-      locale.t('exports.pdf.page', { pageNumber, pageCount }),
     extraStyles: STYLES,
   });
 }

@@ -1,4 +1,4 @@
-import type { Language } from '../../domain/language';
+import type { Locale } from '../../i18n/locale';
 import { PRINT_COLORS } from '../../theme/colors';
 
 const HTML_ENTITIES: Record<string, string> = {
@@ -39,30 +39,25 @@ const STYLES = `
   .totals b { display: block; font-size: 12pt; }`;
 
 interface PrintDocument {
-  language: Language;
   title: string;
   subtitle: string;
   /** The HTML of each page's body. Every value in it must be escaped. */
   pages: string[];
-  formatPageLabel(pageNumber: number, pageCount: number): string;
   extraStyles: string;
 }
 
-export function renderPrintDocument({
-  language,
-  title,
-  subtitle,
-  pages,
-  ...options
-}: PrintDocument): string {
+export function renderPrintDocument(
+  { t, language }: Locale,
+  { title, subtitle, pages, extraStyles }: PrintDocument,
+): string {
   const sections = pages.map(
     (body, pageIndex) => `<section><header>
       <div><h1>${escapeHtml(title)}</h1>${escapeHtml(subtitle)}</div>
-      <div class="muted">Uferbuch · ${escapeHtml(options.formatPageLabel(pageIndex + 1, pages.length))}</div>
+      <div class="muted">Uferbuch · ${t('exports.pdf.page', { pageNumber: pageIndex + 1, pageCount: pages.length })}</div>
       </header>${body}</section>`,
   );
   return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">
-    <title>${escapeHtml(title)}</title><style>${STYLES}${options.extraStyles}</style></head>
+    <title>${escapeHtml(title)}</title><style>${STYLES}${extraStyles}</style></head>
     <body>${sections.join('')}</body></html>`;
 }
 

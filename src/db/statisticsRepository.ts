@@ -1,0 +1,100 @@
+import type { DateRange } from '../domain/localTime';
+import {
+  calculateCatchTotals,
+  mergeBaitSpellings,
+  type BaitTotal,
+  type CatchStatistics,
+  type SpeciesTotal,
+  type SpotTotal,
+} from '../domain/statistics';
+import type { SqlExecutor } from '../platform/database';
+import { buildWhereClause, listBestCatches } from './catchRepository';
+import { queryRow } from './rows';
+
+/** The years that have catches, the latest first. One index seek per year replaces a table scan. */
+export async function listCatchYears(executor: SqlExecutor): Promise<number[]> {
+  const rows = await executor.execute<{ year: string }>(
+    `WITH RECURSIVE years(year) AS (
+       SELECT substr(max(local_time), 1, 4) FROM catch
+       UNION ALL
+       SELECT (SELECT substr(max(local_time), 1, 4) FROM catch WHERE local_time < year)
+       FROM years WHERE year IS NOT NULL
+     ) SELECT year FROM years WHERE year IS NOT NULL`,
+  );
+  return rows.map(row => Number(row.year));
+}
+
+function listSpeciesTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<SpeciesTotal[]> {
+  const { whereClause, parameters } = buildWhereClause({ dateRange });
+  return executor.execute(
+    `SELECT species_id AS speciesId, count(*) AS catchCount, count(weight_g) AS weighedCount,
+       total(weight_g) AS totalWeightG
+     FROM catch ${whereClause} GROUP BY species_id ORDER BY catchCount DESC, species_id`,
+    parameters,
+  );
+}
+
+async function listBaitTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<BaitTotal[]> {
+  const { whereClause, parameters } = buildWhereClause({ dateRange });
+  const totals = await executor.execute<BaitTotal>(
+    `SELECT bait, count(*) AS catchCount FROM catch ${whereClause}
+     GROUP BY bait HAVING bait IS NOT NULL ORDER BY catchCount DESC, bait`,
+    parameters,
+  );
+  return mergeBaitSpellings(totals);
+}
+
+/** A deleted spot keeps the name that its latest catch has stored. */
+function listSpotTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<SpotTotal[]> {
+  const { whereClause, parameters } = buildWhereClause({ dateRange });
+  return executor.execute(
+    `SELECT spotId, catchCount, coalesce(
+       spot.name,
+       (SELECT spot_name FROM catch WHERE spot_id = spotId ORDER BY local_time DESC LIMIT 1)
+     ) AS spotName
+     FROM (
+       SELECT spot_id AS spotId, count(*) AS catchCount FROM catch ${whereClause} GROUP BY spot_id
+     ) LEFT JOIN spot ON spot.id = spotId
+     WHERE spotId IS NOT NULL ORDER BY catchCount DESC, spotName`,
+    parameters,
+  );
+}
+
+async function countCatchesByTime(executor: SqlExecutor, dateRange?: DateRange) {
+  const { whereClause, parameters } = buildWhereClause({ dateRange });
+  const rows = await executor.execute<{ month: number; hour: number; catchCount: number }>(
+    `SELECT CAST(substr(local_time, 6, 2) AS INTEGER) AS month,
+       CAST(substr(local_time, 12, 2) AS INTEGER) AS hour, count(*) AS catchCount
+     FROM catch ${whereClause} GROUP BY month * 24 + hour`,
+    parameters,
+  );
+  const countsByMonth = new Array<number>(12).fill(0);
+  const countsByHour = new Array<number>(24).fill(0);
+  for (const { month, hour, catchCount } of rows) {
+    countsByMonth[month - 1] = (countsByMonth[month - 1] ?? 0) + catchCount;
+    countsByHour[hour] = (countsByHour[hour] ?? 0) + catchCount;
+  }
+  const { dayCount } = await queryRow<{ dayCount: number }>(
+    executor,
+    `SELECT count(DISTINCT substr(local_time, 1, 10)) AS dayCount FROM catch ${whereClause}`,
+    parameters,
+  );
+  return { countsByMonth, countsByHour, dayCount };
+}
+
+/** Without `dateRange`, covers all catches. */
+export async function getCatchStatistics(
+  executor: SqlExecutor,
+  dateRange?: DateRange,
+): Promise<CatchStatistics> {
+  const speciesTotals = await listSpeciesTotals(executor, dateRange);
+  const speciesIds = speciesTotals.map(total => total.speciesId);
+  return {
+    ...calculateCatchTotals(speciesTotals),
+    ...(await countCatchesByTime(executor, dateRange)),
+    speciesTotals,
+    baitTotals: await listBaitTotals(executor, dateRange),
+    spotTotals: await listSpotTotals(executor, dateRange),
+    bestCatches: await listBestCatches(executor, speciesIds, dateRange),
+  };
+}

@@ -1,0 +1,17 @@
+import { getCatchStatistics, listCatchYears } from '../db/statisticsRepository';
+import { getYearRange } from '../domain/localTime';
+import { useDataQuery } from './useData';
+
+export function useCatchYears() {
+  return useDataQuery(['catches', 'years'], ({ userDatabase }) => listCatchYears(userDatabase));
+}
+
+/** A null `year` covers all time. */
+export function useCatchStatistics(year: number | null) {
+  return useDataQuery(
+    ['catches', 'statistics', year],
+    ({ userDatabase }) =>
+      getCatchStatistics(userDatabase, year === null ? undefined : getYearRange(year)),
+    { shouldKeepPrevious: true },
+  );
+}
