@@ -1,3 +1,4 @@
+import { abandonRunningAttempts } from '../db/attemptRepository';
 import { listPhotoFileNames } from '../db/catchRepository';
 import { NewerDatabaseError } from '../db/migrateDatabase';
 import { listRules } from '../db/ruleRepository';
@@ -29,6 +30,7 @@ async function createRuntime(services: AppServices): Promise<AppRuntime> {
     await listSpecies(contentDatabase),
     await listRules(contentDatabase),
   );
+  await abandonRunningAttempts(userDatabase, services.clock.now());
   // Only a database that has opened cleanly can tell which photos are orphans.
   await removeOrphanPhotos(files, await listPhotoFileNames(userDatabase));
   return { ...services, settings, userDatabase, contentDatabase, catalog };

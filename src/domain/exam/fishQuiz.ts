@@ -1,0 +1,32 @@
+import type { Species } from '../species';
+import { shuffle, type RandomSource } from './random';
+
+const ROUND_SIZE = 10;
+const DISTRACTOR_COUNT = 3;
+
+export interface QuizQuestion {
+  speciesId: string;
+  optionIds: string[];
+}
+
+/** Look-alikes come first, then the same family; other species only fill what is left. */
+function selectDistractorIds(species: Species, allSpecies: Species[], random: RandomSource) {
+  const getRank = (other: Species) =>
+    [species.lookalikeIds.includes(other.id), other.familyId === species.familyId, true].indexOf(
+      true,
+    );
+  return shuffle(allSpecies, random)
+    .filter(other => other.id !== species.id)
+    .sort((first, second) => getRank(first) - getRank(second))
+    .slice(0, DISTRACTOR_COUNT)
+    .map(other => other.id);
+}
+
+export function createQuizRound(allSpecies: Species[], random: RandomSource): QuizQuestion[] {
+  return shuffle(allSpecies, random)
+    .slice(0, ROUND_SIZE)
+    .map(species => ({
+      speciesId: species.id,
+      optionIds: shuffle([species.id, ...selectDistractorIds(species, allSpecies, random)], random),
+    }));
+}

@@ -1,0 +1,39 @@
+import { shuffle, type RandomSource } from './random';
+
+/** The keys of the six subject areas of the practice questions. */
+export const STUDY_AREAS = ['1', '2', '3', '4', '5', '6'] as const;
+export type StudyArea = (typeof STUDY_AREAS)[number];
+
+export const OPTION_LETTERS = 'ABCDEF';
+
+/** `official` catalogs are bundled by the publisher, `imported` ones by the user. */
+export type QuestionSource = 'practice' | 'official' | 'imported';
+
+/** A question without its text, which is enough for progress and for drawing. */
+export interface QuestionRef {
+  id: string;
+  /** A `StudyArea` for a practice question, the area's name for a catalog question. */
+  areaKey: string;
+}
+
+export interface Question extends QuestionRef {
+  text: string;
+  options: string[];
+  correctIndex: number;
+  explanation: string | null;
+  /** The path of a bundled asset. */
+  imageRef: string | null;
+}
+
+export function shuffleOptions(question: Question, random: RandomSource): Question {
+  const entries = shuffle([...question.options.entries()], random);
+  return {
+    ...question,
+    options: entries.map(([, option]) => option),
+    correctIndex: entries.findIndex(([index]) => index === question.correctIndex),
+  };
+}
+
+export function listAreaKeys(questions: QuestionRef[]): string[] {
+  return [...new Set(questions.map(question => question.areaKey))];
+}
