@@ -1,5 +1,7 @@
+import type { LoggedCatch } from '../domain/catch';
 import type { Spot } from '../domain/spot';
-import type { SqlExecutor } from '../platform/database';
+import type { Database, SqlExecutor } from '../platform/database';
+import { findCatch } from './catchRepository';
 import { insertRows, selectFields } from './rows';
 
 // prettier-ignore
@@ -19,4 +21,37 @@ export async function findSpot(executor: SqlExecutor, id: string): Promise<Spot 
 export function upsertSpots(executor: SqlExecutor, spots: Spot[]): Promise<void> {
   const rows = spots.map(spot => ({ ...spot }));
   return insertRows(executor, 'spot', rows, 'REPLACE');
+}
+
+/** The catches get the spot's last name and keep `spot_id`, so that a restore links them again. */
+export function deleteSpot(database: Database, id: string): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await transaction.execute(
+      `UPDATE catch SET spot_name = coalesce((SELECT name FROM spot WHERE id = ?), spot_name)
+       WHERE spot_id = ?`,
+      [id, id],
+    );
+    await transaction.execute('DELETE FROM spot WHERE id = ?', [id]);
+  });
+}
+
+/** The longest, then the heaviest, then the latest catch; null if the spot has none. */
+export async function findBestSpotCatch(
+  executor: SqlExecutor,
+  spotId: string,
+): Promise<LoggedCatch | null> {
+  const [row] = await executor.execute<{ id: string }>(
+    `SELECT id FROM catch WHERE spot_id = ?
+     ORDER BY length_cm DESC, weight_g DESC, local_time DESC LIMIT 1`,
+    [spotId],
+  );
+  return row ? findCatch(executor, row.id) : null;
+}
+
+export async function countCatchesBySpot(executor: SqlExecutor): Promise<Map<string, number>> {
+  const rows = await executor.execute<{ spotId: string; catchCount: number }>(
+    `SELECT spot_id AS spotId, count(*) AS catchCount FROM catch
+     WHERE spot_id IS NOT NULL GROUP BY spot_id`,
+  );
+  return new Map(rows.map(row => [row.spotId, row.catchCount]));
 }

@@ -13,3 +13,7 @@ export interface Spot {
   createdAt: string;
   updatedAt: string;
 }
+
+export const MAX_SPOT_NAME_LENGTH = 60;
+export const MAX_SPOT_NOTE_LENGTH = 2000;
+export const SPOT_RATINGS = [1, 2, 3, 4, 5];

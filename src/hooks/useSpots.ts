@@ -1,5 +1,11 @@
-import { findSpot, listSpots } from '../db/spotRepository';
-import { useDataQuery } from './useData';
+import {
+  countCatchesBySpot,
+  deleteSpot,
+  findBestSpotCatch,
+  findSpot,
+  listSpots,
+} from '../db/spotRepository';
+import { useDataAction, useDataQuery } from './useData';
 import { useLocale } from './useLocale';
 
 /** Sorted by name. */
@@ -20,5 +26,23 @@ export function useSpots({ isEnabled = true } = {}) {
 export function useSpot(spotId: string | null | undefined) {
   return useDataQuery(['spots', 'record', spotId], async ({ userDatabase }) =>
     spotId ? findSpot(userDatabase, spotId) : null,
+  );
+}
+
+export function useBestSpotCatch(spotId: string) {
+  return useDataQuery(['catches', 'bestAtSpot', spotId], ({ userDatabase }) =>
+    findBestSpotCatch(userDatabase, spotId),
+  );
+}
+
+export function useSpotCatchCounts() {
+  return useDataQuery(['catches', 'countsBySpot'], ({ userDatabase }) =>
+    countCatchesBySpot(userDatabase),
+  );
+}
+
+export function useDeleteSpot() {
+  return useDataAction(['spots', 'catches'], ({ userDatabase }, spotId: string) =>
+    deleteSpot(userDatabase, spotId),
   );
 }
