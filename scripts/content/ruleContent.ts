@@ -2,7 +2,7 @@ import { isMatch } from 'date-fns';
 import path from 'node:path';
 import { z } from 'zod';
 import { STATE_CODES } from '../../src/domain/region';
-import type { SpeciesRule } from '../../src/domain/speciesRule';
+import { CITED_SOURCE_KINDS, type SpeciesRule } from '../../src/domain/speciesRule';
 import {
   allowEmptyCell,
   localizedTextSchema,
@@ -16,7 +16,7 @@ import type { ContentTable } from './contentTable';
 const sourceSchema = z.object({
   id: textSchema,
   title: textSchema,
-  kind: textSchema,
+  kind: z.enum([...CITED_SOURCE_KINDS, 'superseded-copy', 'rejected']),
   lawVersionDate: allowEmptyCell(z.iso.date()),
 });
 

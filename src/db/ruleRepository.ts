@@ -1,4 +1,4 @@
-import type { SpeciesRule } from '../domain/speciesRule';
+import { CITED_SOURCE_KINDS, type RuleSource, type SpeciesRule } from '../domain/speciesRule';
 import type { SqlExecutor } from '../platform/database';
 import { selectFields } from './rows';
 
@@ -26,4 +26,17 @@ export async function listRules(executor: SqlExecutor): Promise<SpeciesRule[]> {
     note: noteDe && noteEn ? { de: noteDe, en: noteEn } : null,
     sourceIds: sourceIds.split(';'),
   }));
+}
+
+/** In the order of `sourceIds`, without superseded and rejected sources. */
+export async function listCitedSources(
+  executor: SqlExecutor,
+  sourceIds: string[],
+): Promise<RuleSource[]> {
+  const sources = await executor.execute<RuleSource>(
+    `SELECT id, title, kind, law_version_date AS lawVersionDate FROM rule_source
+     WHERE kind IN (${CITED_SOURCE_KINDS.map(() => '?').join(', ')})`,
+    [...CITED_SOURCE_KINDS],
+  );
+  return sourceIds.flatMap(id => sources.filter(source => source.id === id));
 }

@@ -1,5 +1,5 @@
 import type { Localized } from './language';
-import type { LocalDate } from './localTime';
+import { DAY_MS, type LocalDate } from './localTime';
 import type { StateCode } from './region';
 
 /** Both days are `MM-DD` and inclusive. The season wraps the year end when `from` is after `to`. */
@@ -22,9 +22,30 @@ export interface SpeciesRule {
   sourceIds: string[];
 }
 
+/** Superseded and rejected sources are on record, but the guide does not cite them. */
+export const CITED_SOURCE_KINDS = [
+  'statute-portal',
+  'statute-mirror',
+  'statute-copy',
+  'authority',
+  'secondary',
+  'transcript',
+] as const;
+
+export interface RuleSource {
+  id: string;
+  title: string;
+  kind: (typeof CITED_SOURCE_KINDS)[number];
+  lawVersionDate: LocalDate | null;
+}
+
 /** 29 February counts as 28 February, so a season "until the end of February" includes it. */
+export function toMonthDay(date: LocalDate): string {
+  return date.slice(5).replace('02-29', '02-28');
+}
+
 export function isInClosedSeason({ from, to }: ClosedSeason, date: LocalDate): boolean {
-  const monthDay = date.slice(5).replace('02-29', '02-28');
+  const monthDay = toMonthDay(date);
   return from > to ? monthDay >= from || monthDay <= to : monthDay >= from && monthDay <= to;
 }
 
@@ -37,7 +58,7 @@ export function getRuleStatus(rule: SpeciesRule | null, date: LocalDate): RuleSt
   return rule.closedSeason && isInClosedSeason(rule.closedSeason, date) ? 'closed' : rule.status;
 }
 
-export function isProtectedOrClosed(status: RuleStatus): boolean {
+export function isProtectedOrClosed(status: RuleStatus | null): status is 'protected' | 'closed' {
   return status === 'protected' || status === 'closed';
 }
 
@@ -64,4 +85,27 @@ export function evaluateCatchRules(
     }
   }
   return findings;
+}
+
+const COMMON_YEAR_DAY_COUNT = 365;
+
+function getDayIndex(monthDay: string): number {
+  return (Date.parse(`2001-${monthDay}`) - Date.parse('2001-01-01')) / DAY_MS;
+}
+
+/** The position of a day's start in a common year, from 0 to 1. */
+export function getYearFraction(monthDay: string): number {
+  return getDayIndex(monthDay) / COMMON_YEAR_DAY_COUNT;
+}
+
+/** The parts of the year, from 0 to 1, that the season covers: two if it wraps the year end. */
+export function getSeasonSegments({ from, to }: ClosedSeason): { start: number; end: number }[] {
+  const start = getYearFraction(from);
+  const end = (getDayIndex(to) + 1) / COMMON_YEAR_DAY_COUNT;
+  return from > to
+    ? [
+        { start: 0, end },
+        { start, end: 1 },
+      ]
+    : [{ start, end }];
 }

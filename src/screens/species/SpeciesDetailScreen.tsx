@@ -1,3 +1,93 @@
-export function SpeciesDetailScreen() {
-  return null;
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { QueryFallback } from '../../components/common/QueryFallback';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/ScreenHeader';
+import { Column, Row } from '../../components/common/Stack';
+import { RuleStatusBadge } from '../../components/rules/RuleBadges';
+import { RuleCard } from '../../components/rules/RuleCard';
+import { LookalikeSection } from '../../components/species/LookalikeSection';
+import { LookalikeWarning } from '../../components/species/LookalikeWarning';
+import {
+  AnglingSection,
+  BiologySection,
+  FeatureSection,
+} from '../../components/species/ProfileSections';
+import { SpeciesPlate } from '../../components/species/SpeciesPlate';
+import { useLocale } from '../../hooks/useLocale';
+import { useRuleStatuses } from '../../hooks/useRules';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useGermanHomeState } from '../../hooks/useSettings';
+import { useSpeciesProfile } from '../../hooks/useSpecies';
+import { joinParts } from '../../i18n/phrases';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
+  const { speciesId } = route.params;
+  const { t, language } = useLocale();
+  const homeState = useGermanHomeState();
+  const stateCode = route.params.stateCode ?? homeState;
+  const species = useRuntime().catalog.getSpecies(speciesId);
+  const status = useRuleStatuses(stateCode)(speciesId);
+  const query = useSpeciesProfile(speciesId);
+  const sectionProps = query.data && { species, profile: query.data, stateCode };
+  const otherNames = [...(language === 'de' ? [] : [species.name.de]), ...species.regionalNames];
+  return (
+    <Screen
+      header={<StackHeader title={t('species.detail.title')} />}
+      notice={t('rules.authorityNotice')}
+    >
+      <ScrollContent key={speciesId}>
+        <SpeciesPlate speciesId={speciesId} variant="detail" />
+        <Column>
+          <Row isWrapping style={styles.titleRow}>
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.name}>
+              {species.name[language]}
+            </AppText>
+            {status && <RuleStatusBadge status={status} />}
+          </Row>
+          <AppText variant="secondary">
+            {joinParts([
+              species.latin,
+              species.familyName[language],
+              !species.isNative && t('species.detail.introduced'),
+            ])}
+          </AppText>
+          {otherNames.length > 0 && (
+            <AppText variant="secondary" color="onSurfaceMuted">
+              {t('species.detail.alsoCalled', { names: otherNames.join(', ') })}
+            </AppText>
+          )}
+        </Column>
+        <RuleCard
+          speciesId={speciesId}
+          stateCode={stateCode}
+          onChangeState={selectedCode => navigation.setParams({ stateCode: selectedCode })}
+        />
+        {stateCode && <LookalikeWarning speciesId={speciesId} stateCode={stateCode} />}
+        <Button
+          variant="primary"
+          icon="plus"
+          label={t('species.detail.logCatch')}
+          onPress={() => navigation.navigate('CatchEditor', { speciesId })}
+        />
+        {sectionProps ? (
+          <>
+            <FeatureSection {...sectionProps} />
+            <LookalikeSection {...sectionProps} />
+            <AnglingSection {...sectionProps} />
+            <BiologySection {...sectionProps} />
+          </>
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
+});
