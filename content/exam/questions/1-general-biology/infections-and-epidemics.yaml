@@ -62,7 +62,7 @@ questions:
     answer: Die Abwehr ist nach dem Winter geschwächt
     distractors:
       - Das Wasser enthält dann am wenigsten Sauerstoff
-      - Die Fische wechseln dann ihre Schuppen
+      - Die Fische fressen dann mehr als im Sommer
     explanation: Im wärmer werdenden Wasser vermehren sich Erreger schneller, als die ausgezehrten Fische ihre Abwehr aufbauen.
   - id: infections-and-epidemics-10
     text: Können sich Menschen mit Fischviren wie VHS oder dem Koi-Herpesvirus anstecken?

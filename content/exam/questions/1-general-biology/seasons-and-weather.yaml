@@ -34,7 +34,7 @@ questions:
     answer: Sie legen Reserven für den Winter an
     distractors:
       - Ihre Verdauung wird bei Abkühlung schneller
-      - Sie erneuern dann ihr ganzes Schuppenkleid
+      - Sie wachsen im kühlen Wasser am schnellsten
     explanation: Vom gespeicherten Fett leben sie in der kalten Zeit und bilden Rogen und Milch für das Frühjahr.
   - id: seasons-and-weather-06
     text: Wo suchen Karpfen und Schleien an den ersten warmen Frühlingstagen Nahrung?

@@ -173,8 +173,8 @@ questions:
     text: Wozu werden Fische markiert?
     answer: Um Wanderungen und Wachstum zu verfolgen
     distractors:
-      - Um sie vor Kormoranen zu schützen
-      - Um kranke Tiere vom Laichen abzuhalten
+      - Um das Eigentum des Vereins an ihnen zu sichern
+      - Um die Wassergüte am Fangort zu bestimmen
     explanation: Wer einen markierten Fisch fängt, meldet Nummer, Ort, Datum und Länge an die angegebene Stelle.
   - id: stock-management-29
     text: Wie fängt ein Stellnetz Fische?

@@ -121,9 +121,9 @@ questions:
       - Mit einem Ruck am Knoten abreißen
     explanation: Ein kurzer Überstand sichert gegen Durchrutschen. Hitze und Reißen würden die tragende Schnur schwächen.
   - id: methods-and-balance-18
-    text: Mit welchem Knoten bindet man eine feste Schlaufe ans Vorfachende?
+    text: Mit welchem Knoten bindet man aus doppelt gelegter Schnur eine feste Schlaufe?
     answer: Mit dem Chirurgenknoten
     distractors:
       - Mit dem Stopperknoten
       - Mit dem Spulenachsenknoten
-    explanation: Die doppelt gelegte Schnur wird zweimal durch die eigene Bucht geführt. Die Schlaufe zieht sich unter Last nicht zu.
+    explanation: Die doppelt gelegte Schnur wird zweimal durch die eigene Bucht geführt. Diese Chirurgenschlaufe zieht sich unter Last nicht zu.
