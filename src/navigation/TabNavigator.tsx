@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { useLocale } from '../hooks/useLocale';
+import { SPACING } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 import { ExamStack, HomeStack, LogStack, MapStack, SpeciesStack } from './tabStacks';
 
@@ -33,7 +34,7 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: SPACING.xs },
       }}
     >
       {TABS.map(({ name, component, labelKey, icon }) => (

@@ -76,8 +76,8 @@ test('a time later than now gets a message at the field', async ({ page }) => {
   await tap(page, 'New catch');
 
   await page.getByRole('button', { name: /^Time,/ }).click();
-  await page.getByRole('dialog').getByRole('textbox').first().fill('11');
-  await tap(page, 'Done');
+  await tap(page, 'Hour 11', 'radio');
+  await tap(page, 'Minute 30', 'radio');
 
   await expect(page.getByText('This time is in the future.')).toBeVisible();
 });

@@ -99,7 +99,7 @@ export function LocationField({ control, createdSpotId }: LocationFieldProps) {
         <ListRow
           icon="scale-balance"
           title={t('catches.spotPicker.rulesOf')}
-          trailing={
+          picker={
             <RegionPicker
               codes={JURISDICTIONS}
               value={location.stateCode}

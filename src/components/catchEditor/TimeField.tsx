@@ -3,10 +3,11 @@ import { useController } from 'react-hook-form';
 import { getDatePart, getTimePart, toLocalDateTime, toZonedTime } from '../../domain/localTime';
 import type { CatchFormControl } from '../../hooks/useCatchForm';
 import { useLocale } from '../../hooks/useLocale';
-import { DateRow, TimeRow } from '../common/DateRow';
+import { DateRow } from '../common/DateRow';
 import { ListCard } from '../common/ListRow';
 import { Column } from '../common/Stack';
 import { FieldError } from '../common/TextField';
+import { TimeRow } from './TimeRow';
 import { useFieldError } from './useFieldError';
 
 export function TimeField({ control }: { control: CatchFormControl }) {
@@ -28,11 +29,7 @@ export function TimeField({ control }: { control: CatchFormControl }) {
           value={date}
           onChange={value => selectDateTime(value, time)}
         />
-        <TimeRow
-          label={t('catches.fields.time')}
-          value={time}
-          onChange={value => selectDateTime(date, value)}
-        />
+        <TimeRow value={time} onChange={value => selectDateTime(date, value)} />
       </ListCard>
       <FieldError message={useFieldError(fieldState)} />
     </Column>

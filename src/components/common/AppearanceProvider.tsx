@@ -7,6 +7,9 @@ import { createI18n } from '../../i18n/createI18n';
 import type { ThemeName } from '../../theme/colors';
 import { createPaperTheme } from '../../theme/libraryThemes';
 import { ThemeContext } from '../../theme/themeContext';
+import { renderIcon } from './Icon';
+
+const PAPER_SETTINGS = { icon: renderIcon };
 
 interface AppearanceProviderProps {
   themeName: ThemeName;
@@ -21,7 +24,9 @@ export function AppearanceProvider({ themeName, language, children }: Appearance
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={themeName}>
         <StatusBar barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'} />
-        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          {children}
+        </PaperProvider>
       </ThemeContext>
     </I18nextProvider>
   );

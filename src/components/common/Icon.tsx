@@ -1,10 +1,25 @@
-import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
-import { View } from 'react-native';
-import { Icon as PaperIcon } from 'react-native-paper';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ColorValue } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/themeContext';
 
 export type IconName = MaterialDesignIconsIconName;
+
+/** Icons are decorative: the control around one carries the label. Paper draws its icons with this too. */
+export function renderIcon({
+  name,
+  size,
+  color,
+}: {
+  name: string;
+  size: number;
+  color?: ColorValue;
+}) {
+  return <MaterialDesignIcons aria-hidden name={name as IconName} size={size} color={color} />;
+}
 
 interface IconProps {
   name: IconName;
@@ -12,12 +27,6 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the control around it carries the label. */
 export function Icon({ name, size = 24, color = 'onSurface' }: IconProps) {
-  const colors = useColors();
-  return (
-    <View aria-hidden>
-      <PaperIcon source={name} size={size} color={colors[color]} />
-    </View>
-  );
+  return renderIcon({ name, size, color: useColors()[color] });
 }

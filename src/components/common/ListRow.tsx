@@ -14,6 +14,8 @@ interface ListRowProps {
   icon?: IconName;
   /** Shown in place of `icon`. */
   leading?: ReactNode;
+  /** Shown in place of `value`. */
+  picker?: ReactNode;
   /** Shown in place of the chevron. */
   trailing?: ReactNode;
   accessibilityLabel?: string;
@@ -36,24 +38,25 @@ export function ListRow({
   const content = (
     <>
       {props.leading ?? (icon && <Icon name={icon} size={22} color="onSurfaceMuted" />)}
-      <Column style={styles.text}>
-        <AppText variant="bodyStrong" color={isSelected ? 'primaryText' : 'onSurface'}>
-          {title}
-        </AppText>
-        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-      </Column>
-      {value ? (
-        <AppText color="onSurfaceVariant" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      <View style={styles.body}>
+        <Column style={styles.text}>
+          <AppText variant="bodyStrong" color={isSelected ? 'primaryText' : 'onSurface'}>
+            {title}
+          </AppText>
+          {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        </Column>
+        {value ? <AppText color="onSurfaceVariant">{value}</AppText> : null}
+        {props.picker}
+      </View>
       {isSelected && <Icon name="check" size={22} color="primaryText" />}
       {props.trailing ??
         (onPress && !isOption && <Icon name="chevron-right" size={22} color="onSurfaceMuted" />)}
     </>
   );
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return (
+      <View style={[styles.row, props.picker !== undefined && styles.pickerRow]}>{content}</View>
+    );
   }
   return (
     <Touchable
@@ -91,7 +94,15 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  pickerRow: { paddingVertical: SPACING.xs / 2 },
   text: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // A value or picker that does not fit beside the title moves below it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
   card: { gap: 0, paddingVertical: 0 },
 });

@@ -19,7 +19,7 @@ export function PreferenceSections() {
           <ListRow
             icon="home-map-marker"
             title={t('settings.homeState')}
-            trailing={
+            picker={
               <RegionPicker
                 label={t('settings.homeState')}
                 codes={REGION_CODES}

@@ -46,6 +46,8 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.illustrationBackground,
   },
   thumbnail: { ...THUMBNAIL_SIZE, borderRadius: RADIUS.thumbnail },

@@ -19,6 +19,8 @@ export const en = {
     time: 'Time',
     outcome: 'Kept or released',
   },
+  hour: 'Hour',
+  minute: 'Minute',
   kept: 'Kept',
   released: 'Released',
   empty: {
@@ -100,6 +102,8 @@ export const de: typeof en = {
     time: 'Uhrzeit',
     outcome: 'Verbleib',
   },
+  hour: 'Stunde',
+  minute: 'Minute',
   kept: 'Entnommen',
   released: 'Zurückgesetzt',
   empty: {
