@@ -2,17 +2,25 @@ import { upsertCatches } from '../../src/db/catchRepository';
 import { upsertSpots } from '../../src/db/spotRepository';
 import { openUserDatabase } from '../../src/db/userDatabase';
 import type { Catch } from '../../src/domain/catch';
+import { toStateCode } from '../../src/domain/region';
 import { getSpeciesPicturePath } from '../../src/domain/species';
+import type { SqlExecutor } from '../../src/platform/database';
 import { getPhotoDirectory, getStoredPhotoPaths } from '../../src/services/photoFiles';
 import { loadSettingsStore } from '../../src/stores/settingsStore';
 import type { PreviewServices } from '../createPreviewServices';
 import type { PreviewParameters } from '../previewParameters';
 import { encodeJpeg } from '../standIns/canvasImageResizer';
+import { seedExam } from './sampleExam';
 import { createSampleCatches, createSampleSpots } from './sampleLog';
 
 const LOG_SIZES = {
   sample: { catchCount: 47, spotCount: 4, photoCount: 0 },
   large: { catchCount: 10_000, spotCount: 40, photoCount: 500 },
+};
+
+const EXAM_SIZES = {
+  sample: { seenShare: 0.75, attemptCount: 4 },
+  large: { seenShare: 1, attemptCount: 50 },
 };
 
 /** Uses the species' drawing as the photo of each catch. */
@@ -36,13 +44,13 @@ async function attachPhotos({ files, assets }: PreviewServices, catches: Catch[]
 
 async function seedLog(
   services: PreviewServices,
+  database: SqlExecutor,
   sizes: (typeof LOG_SIZES)['sample'],
 ): Promise<void> {
   const now = services.clock.now();
   const spots = createSampleSpots(sizes.spotCount, now);
   const catches = createSampleCatches(sizes.catchCount, spots, now);
   await attachPhotos(services, catches.slice(0, sizes.photoCount));
-  const database = await openUserDatabase(services.databases);
   await upsertSpots(database, spots);
   await upsertCatches(database, catches);
 }
@@ -58,7 +66,12 @@ export async function applyScenario(
   }
   await update({ ...(state && { homeState: state }), ...(theme && { theme }) });
   if (scenario === 'sample' || scenario === 'large') {
-    await seedLog(services, Object.assign({}, LOG_SIZES[scenario], parameters));
+    const userDatabase = await openUserDatabase(services.databases);
+    await seedLog(services, userDatabase, Object.assign({}, LOG_SIZES[scenario], parameters));
+    await seedExam(
+      { userDatabase, contentDatabase: await services.databases.openContentDatabase() },
+      { ...EXAM_SIZES[scenario], stateCode: toStateCode(state) ?? 'BY', now: services.clock.now() },
+    );
   }
   if (scenario && parameters.database === 'corrupt') {
     await services.files.writeText(

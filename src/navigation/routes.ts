@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PreparedPhoto } from '../domain/catchForm';
+import type { CardFilter } from '../domain/exam/cardProgress';
+import type { ExamSelection } from '../domain/exam/question';
 import type { StateCode } from '../domain/region';
 
 /** Registered in every stack, so that they open on top of whatever links to them. */
@@ -54,12 +56,12 @@ type FullScreenRoutes = {
   Scanner: undefined;
   SpotEditor: SpotEditorParams;
   ImageViewer: { uri: string; label: string; isIllustration?: boolean };
-  Flashcards: { areaKey?: string; isMistakesOnly?: boolean } | undefined;
+  Flashcards: ExamSelection & CardFilter;
   FishQuiz: undefined;
-  SimulationIntro: undefined;
+  SimulationIntro: ExamSelection;
   Simulation: { attemptId: string };
   SimulationResult: { attemptId: string };
-  QuestionCatalog: undefined;
+  QuestionCatalog: { stateCode: StateCode };
   Settings: undefined;
   Backup: undefined;
   Notices: undefined;

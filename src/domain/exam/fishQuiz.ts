@@ -1,4 +1,5 @@
-import type { Species } from '../species';
+import type { Localized } from '../language';
+import type { Species, SpeciesProfile } from '../species';
 import { shuffle, type RandomSource } from './random';
 
 const ROUND_SIZE = 10;
@@ -29,4 +30,17 @@ export function createQuizRound(allSpecies: Species[], random: RandomSource): Qu
       speciesId: species.id,
       optionIds: shuffle([species.id, ...selectDistractorIds(species, allSpecies, random)], random),
     }));
+}
+
+/**
+ * The feature that separates the species from the chosen name or, failing that, from another
+ * look-alike among the options. Without such a pair, the species' leading features decide.
+ */
+export function findDecidingFeatures(
+  { differences, features }: SpeciesProfile,
+  { optionIds }: QuizQuestion,
+  chosenId: string,
+): Localized[] {
+  const [difference] = [chosenId, ...optionIds].flatMap(id => differences[id] ?? []);
+  return difference ? [difference] : features.slice(0, 2);
 }

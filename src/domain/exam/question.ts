@@ -1,3 +1,4 @@
+import type { StateCode } from '../region';
 import { shuffle, type RandomSource } from './random';
 
 /** The keys of the six subject areas of the practice questions. */
@@ -36,4 +37,14 @@ export function shuffleOptions(question: Question, random: RandomSource): Questi
 
 export function listAreaKeys(questions: QuestionRef[]): string[] {
   return [...new Set(questions.map(question => question.areaKey))];
+}
+
+/** Which questions the user studies. A state's catalog is the default wherever it has one. */
+export interface ExamSelection {
+  stateCode: StateCode;
+  prefersPractice: boolean;
+}
+
+export function toStudyArea(areaKey: string): StudyArea | null {
+  return STUDY_AREAS.find(area => area === areaKey) ?? null;
 }

@@ -1,3 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/common/EmptyState';
+import { RegionPicker } from '../../components/common/RegionPicker';
+import { Screen } from '../../components/common/Screen';
+import { TabHeader } from '../../components/common/ScreenHeader';
+import { ExamDashboard } from '../../components/exam/ExamDashboard';
+import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
+import { STATE_CODES } from '../../domain/region';
+import { useExamState } from '../../hooks/useExam';
+import { useLocale } from '../../hooks/useLocale';
+import { useGermanHomeState, useUpdateSettings } from '../../hooks/useSettings';
+import { SPACING } from '../../theme/tokens';
+
 export function ExamHomeScreen() {
-  return null;
+  const { t } = useLocale();
+  const stateCode = useExamState();
+  const homeState = useGermanHomeState();
+  const updateSettings = useUpdateSettings();
+
+  const statePicker = (
+    <View style={stateCode ? styles.headerPicker : styles.centeredPicker}>
+      <RegionPicker
+        label={t('exam.stateLabel')}
+        codes={STATE_CODES}
+        value={stateCode}
+        onChange={code => updateSettings({ examState: code === homeState ? null : code })}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<TabHeader title={t('exam.title')} actions={stateCode && statePicker} />}
+      notice={t('exam.notice')}
+    >
+      {stateCode ? (
+        <ExamDashboard key={stateCode} stateCode={stateCode} />
+      ) : (
+        <EmptyState
+          picture={<SpeciesMedallion speciesId="grayling" />}
+          title={t('exam.chooseState.title')}
+          message={t('exam.chooseState.message')}
+        >
+          {statePicker}
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  headerPicker: { flexShrink: 1, marginRight: SPACING.sm },
+  centeredPicker: { alignSelf: 'center' },
+});

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import type { CardFilter } from '../../domain/exam/cardProgress';
+import type { StateCode } from '../../domain/region';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useExamOverview } from '../../hooks/useExam';
+import { useLocale } from '../../hooks/useLocale';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ListCard, ListRow } from '../common/ListRow';
+import { QueryFallback } from '../common/QueryFallback';
+import { ScrollContent } from '../common/Screen';
+import { Section } from '../common/Section';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Row } from '../common/Stack';
+import { AttemptSection } from './AttemptSection';
+import { ReadinessCard } from './ReadinessCard';
+import { AreaSection, NextStepSection } from './StudySections';
+
+export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
+  const { t, formatNumber } = useLocale();
+  const navigation = useAppNavigation();
+  const [prefersPractice, setPrefersPractice] = useState(false);
+  const selection = { stateCode, prefersPractice };
+  const overviewQuery = useExamOverview(selection);
+  const overview = overviewQuery.data;
+  if (!overview) {
+    return <QueryFallback query={overviewQuery} />;
+  }
+
+  const { total, source, catalogSource } = overview;
+  const openFlashcards = (filter: CardFilter = {}) =>
+    navigation.navigate('Flashcards', { ...selection, ...filter });
+
+  function openCatalog() {
+    setPrefersPractice(false);
+    navigation.navigate('QuestionCatalog', { stateCode });
+  }
+
+  return (
+    <ScrollContent>
+      <ReadinessCard overview={overview} />
+      <Button
+        variant="primary"
+        icon="cards-outline"
+        label={
+          total.dueCount > 0
+            ? t('exam.home.flashcardsDue', { number: formatNumber(total.dueCount) })
+            : t('exam.flashcards.title')
+        }
+        onPress={openFlashcards}
+      />
+      <Row gap="md" isWrapping>
+        <Button
+          isFlexible
+          icon="fish"
+          label={t('exam.quiz.title')}
+          onPress={() => navigation.navigate('FishQuiz')}
+        />
+        <Button
+          isFlexible
+          icon="timer-outline"
+          label={t('exam.simulation.title')}
+          onPress={() => navigation.navigate('SimulationIntro', selection)}
+        />
+      </Row>
+      <NextStepSection overview={overview} onStudy={openFlashcards} />
+      <AreaSection overview={overview} onStudy={openFlashcards} />
+      <AttemptSection attempts={overview.attempts} />
+      <Section title={t('exam.home.questions')}>
+        {catalogSource && (
+          <SegmentedControl
+            label={t('exam.home.questions')}
+            options={[
+              { value: false, label: t(`exam.sources.${catalogSource}`) },
+              { value: true, label: t('exam.sources.practice') },
+            ]}
+            value={prefersPractice}
+            onChange={setPrefersPractice}
+          />
+        )}
+        {source === 'practice' && (
+          <AppText variant="secondary">{t('exam.home.practiceNote')}</AppText>
+        )}
+        <ListCard>
+          <ListRow
+            icon="file-import-outline"
+            title={t(
+              catalogSource === 'imported' ? 'exam.home.manageCatalog' : 'exam.catalog.import',
+            )}
+            onPress={openCatalog}
+          />
+        </ListCard>
+      </Section>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import {
+  answerCard,
+  loadRound,
+  undoCardAnswer,
+  type CardAnswer,
+  type RoundRequest,
+} from '../services/exam/flashcards';
+import { useDataAction, useDataQuery } from './useData';
+
+export function useFlashcards(request: RoundRequest) {
+  const [round, setRound] = useState<{ number: number; questionIds?: string[] }>({ number: 1 });
+  const [answers, setAnswers] = useState<CardAnswer[]>([]);
+  // Outside the exam scope, because a reload after each answer would select other cards.
+  const roundQuery = useDataQuery(['content', 'flashcardRound', request, round], runtime =>
+    loadRound(runtime, { ...request, questionIds: round.questionIds }),
+  );
+  const answerAction = useDataAction(['exam'], answerCard);
+  const undoAction = useDataAction(['exam'], undoCardAnswer);
+  const card = roundQuery.data?.cards[answers.length];
+  const lastAnswer = answers[answers.length - 1];
+
+  return {
+    roundQuery,
+    answers,
+    /** Undefined once every card of the round is answered. */
+    card,
+    hasWriteError: Boolean(answerAction.error ?? undoAction.error),
+    markCard(isKnown: boolean) {
+      if (card && !undoAction.isPending) {
+        answerAction.run(
+          { questionId: card.id, isKnown },
+          { onSuccess: answer => setAnswers([...answers, answer]) },
+        );
+      }
+    },
+    undoAnswer() {
+      if (lastAnswer && !answerAction.isPending) {
+        undoAction.run(lastAnswer, { onSuccess: () => setAnswers(answers.slice(0, -1)) });
+      }
+    },
+    /** With `questionIds` the round repeats those cards. */
+    startRound(questionIds?: string[]) {
+      setAnswers([]);
+      setRound({ number: round.number + 1, questionIds });
+    },
+  };
+}
