@@ -1,16 +1,33 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { createReadStream, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig, type Connect, type Plugin } from 'vite';
 
 // The .web extensions select the libraries' own browser files; the app has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // react-native-animatable ships JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** LiteRT finds its WebAssembly by file name, and `publicDir` would put it into the phone bundles. */
+function serveLiteRt(): Plugin {
+  const wasmDirectory = path.join(import.meta.dirname, '../node_modules/@litertjs/core/wasm');
+  function addRoutes({ middlewares }: { middlewares: Connect.Server }) {
+    for (const fileName of readdirSync(wasmDirectory)) {
+      middlewares.use(`/litert/${fileName}`, (_request, response) => {
+        const isWasm = fileName.endsWith('.wasm');
+        response.setHeader('Content-Type', isWasm ? 'application/wasm' : 'text/javascript');
+        createReadStream(path.join(wasmDirectory, fileName)).pipe(response);
+      });
+    }
+  }
+  return { name: 'serve-litert', configureServer: addRoutes, configurePreviewServer: addRoutes };
+}
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   publicDir: '../build/assets',
   cacheDir: '../build/vite-cache',
-  plugins: [react()],
+  plugins: [react(), serveLiteRt()],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },

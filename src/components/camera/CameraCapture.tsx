@@ -5,6 +5,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { CameraHandle } from '../../platform/views';
+import { discardFiles } from '../../services/photoFiles';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { Button } from '../common/Button';
@@ -37,7 +38,14 @@ function Viewfinder({
   const cameraRef = useRef<CameraHandle>(null);
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean }>();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const capture = useDataAction([], (_runtime, camera: CameraHandle) => camera.capturePhoto());
+  const capture = useDataAction([], async ({ files }, camera: CameraHandle) => {
+    const imagePath = await camera.capturePhoto();
+    // Nothing receives a photo that arrives after the viewfinder has unmounted.
+    if (!cameraRef.current) {
+      await discardFiles(files, [imagePath]);
+    }
+    return imagePath;
+  });
 
   function takePhoto() {
     if (cameraRef.current) {

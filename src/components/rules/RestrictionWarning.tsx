@@ -11,8 +11,8 @@ interface RestrictionWarningProps {
   title: string;
   speciesIds: string[];
   stateCode: StateCode;
-  /** Adds a link for each species that the warning names. */
-  renderLink?(speciesId: string): ReactNode;
+  /** Receives the species that the warning names. */
+  renderLinks?(restrictedIds: string[]): ReactNode;
 }
 
 /** Names those of `speciesIds` that are protected or closed today; without any it is absent. */
@@ -20,7 +20,7 @@ export function RestrictionWarning({
   title,
   speciesIds,
   stateCode,
-  renderLink,
+  renderLinks,
 }: RestrictionWarningProps) {
   const locale = useLocale();
   const getName = useSpeciesNames();
@@ -35,7 +35,7 @@ export function RestrictionWarning({
   );
   return restrictions.length === 0 ? null : (
     <Callout tone="warning" title={title} message={sentences.join(' ')}>
-      {restrictions.map(({ speciesId }) => renderLink?.(speciesId))}
+      {renderLinks?.(restrictions.map(({ speciesId }) => speciesId))}
     </Callout>
   );
 }

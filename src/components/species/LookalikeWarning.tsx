@@ -13,9 +13,11 @@ export function LookalikeWarning(props: { speciesId: string; stateCode: StateCod
       title={t('species.warning.lookalikeTitle')}
       speciesIds={lookalikeIds}
       stateCode={props.stateCode}
-      renderLink={lookalikeId => (
-        <CompareLink key={lookalikeId} {...props} otherSpeciesId={lookalikeId} />
-      )}
+      renderLinks={restrictedIds =>
+        restrictedIds.map(lookalikeId => (
+          <CompareLink key={lookalikeId} {...props} otherSpeciesId={lookalikeId} />
+        ))
+      }
     />
   );
 }

@@ -97,6 +97,9 @@ export function AnglingSection({ species, profile, stateCode }: ProfileSectionPr
         />
       )}
       <Card>
+        {baits.length > 0 && !species.isAnglingTarget && (
+          <AppText variant="bodyStrong">{t('species.detail.bycatchBaits')}</AppText>
+        )}
         {baits.length > 0 && (
           <Row isWrapping>
             {baits.map(bait => (

@@ -29,7 +29,7 @@ export const en = {
       statute: 'This rule was taken from the text of the regulation.',
       corroborated: 'Several sources agree on this rule.',
       single: 'This rule rests on one source only.',
-      conflict: 'The sources disagree on this rule. Ask the fisheries authority.',
+      conflict: 'The sources disagree on this rule.',
     },
     sourceKinds: {
       'statute-portal': 'Regulation on the state’s law portal',
@@ -59,6 +59,7 @@ export const en = {
     diet: 'Diet',
     angling: 'Baits and techniques',
     bycatch: 'As bycatch',
+    bycatchBaits: 'Caught by accident on',
     localRules: 'Local rules may restrict baits and methods.',
     restriction: {
       protected: 'Protected {{inState}}',
@@ -117,7 +118,7 @@ export const de: typeof en = {
       statute: 'Diese Regel stammt aus dem Text der Verordnung.',
       corroborated: 'Mehrere Quellen stimmen bei dieser Regel überein.',
       single: 'Diese Regel beruht auf nur einer Quelle.',
-      conflict: 'Die Quellen widersprechen sich bei dieser Regel. Frag die Fischereibehörde.',
+      conflict: 'Die Quellen widersprechen sich bei dieser Regel.',
     },
     sourceKinds: {
       'statute-portal': 'Verordnung im Rechtsportal des Landes',
@@ -147,6 +148,7 @@ export const de: typeof en = {
     diet: 'Nahrung',
     angling: 'Köder und Methoden',
     bycatch: 'Als Beifang',
+    bycatchBaits: 'Beißt ungewollt auf',
     localRules: 'Örtliche Regeln können Köder und Methoden einschränken.',
     restriction: {
       protected: 'Geschützt {{inState}}',
@@ -169,7 +171,7 @@ export const de: typeof en = {
   viewer: {
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
-    hint: 'Zum Zoomen aufziehen oder doppelt tippen',
+    hint: 'Aufziehen oder doppelt tippen',
     unreadable: 'Das Bild ließ sich nicht öffnen',
   },
 };

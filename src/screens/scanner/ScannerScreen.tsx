@@ -1,3 +1,97 @@
-export function ScannerScreen() {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { CameraCapture } from '../../components/camera/CameraCapture';
+import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
+import { NoticeStrip } from '../../components/common/NoticeStrip';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/ScreenHeader';
+import { FramingGuide } from '../../components/scanner/FramingGuide';
+import { ScannedPhoto } from '../../components/scanner/ScannedPhoto';
+import { ScanOutcome } from '../../components/scanner/ScanOutcome';
+import { ScanProgress } from '../../components/scanner/ScanProgress';
+import { useDataAction } from '../../hooks/useData';
+import { useLocale } from '../../hooks/useLocale';
+import { useScanPhoto } from '../../hooks/useScanner';
+import type { CatchEditorParams, ScreenProps } from '../../navigation/routes';
+import { showSnackbar } from '../../stores/snackbarStore';
+import { SPACING } from '../../theme/tokens';
+
+export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
+  const { t } = useLocale();
+  const isFocused = useIsFocused();
+  const { state, prepare, reset, releaseOwnership } = useScanPhoto();
+  const gallery = useDataAction([], ({ imagePicker }) => imagePicker.pickImage());
+  const photo = state.status === 'prepared' ? state.photo : null;
+
+  function pickFromGallery() {
+    gallery.run(undefined, {
+      onSuccess: imagePath => imagePath && prepare(imagePath),
+      onError: () => showSnackbar(t('scanner.galleryFailed')),
+    });
+  }
+
+  /** The editor replaces the scanner, so that saving returns to where the scan began. */
+  function openEditor(params: CatchEditorParams) {
+    releaseOwnership();
+    navigation.replace('CatchEditor', { ...params, photo: photo ?? undefined });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <StackHeader
+        exit="close"
+        title={t('scanner.title')}
+        actions={
+          state.status !== 'none' && (
+            <IconButton
+              icon="camera-retake-outline"
+              label={t('scanner.newPhoto')}
+              onPress={reset}
+            />
+          )
+        }
+      />
+      <NoticeStrip message={t('scanner.betaNotice')} />
+    </View>
+  );
+
+  if (state.status === 'none') {
+    return (
+      <Screen header={header}>
+        <CameraCapture
+          isActive={isFocused && !gallery.isPending}
+          guide={<FramingGuide />}
+          onCapture={prepare}
+          onPickFromGallery={pickFromGallery}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} notice={t('rules.authorityNotice')}>
+      <ScrollContent>
+        {state.status === 'preparing' ? (
+          <>
+            <ScannedPhoto />
+            <ScanProgress />
+          </>
+        ) : (
+          <>
+            {photo && <ScannedPhoto photo={photo} />}
+            <ScanOutcome
+              photo={photo}
+              onUse={({ speciesId, confidence }) =>
+                openEditor({ speciesId, scannerConfidence: confidence })
+              }
+              onPickManually={() => openEditor({ shouldPickSpecies: true })}
+            />
+            <Button icon="camera-retake-outline" label={t('scanner.scanAgain')} onPress={reset} />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { marginBottom: SPACING.sm } });
