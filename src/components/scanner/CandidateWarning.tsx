@@ -1,5 +1,7 @@
 import type { StateCode } from '../../domain/region';
+import { isProtectedOrClosed } from '../../domain/speciesRule';
 import { useLocale } from '../../hooks/useLocale';
+import { useRuleStatuses } from '../../hooks/useRules';
 import { useRuntime } from '../../hooks/useRuntime';
 import { RestrictionWarning } from '../rules/RestrictionWarning';
 import { CompareLink } from '../species/CompareLink';
@@ -14,6 +16,7 @@ interface CandidateWarningProps {
 export function CandidateWarning({ speciesId, candidateIds, stateCode }: CandidateWarningProps) {
   const { t } = useLocale();
   const { lookalikeIds } = useRuntime().catalog.getSpecies(speciesId);
+  const isRestricted = isProtectedOrClosed(useRuleStatuses(stateCode)(speciesId));
 
   /** The restricted look-alikes or, if only the candidate is restricted, its likeliest one. */
   function selectComparisons(restrictedIds: string[]): string[] {
@@ -25,7 +28,7 @@ export function CandidateWarning({ speciesId, candidateIds, stateCode }: Candida
 
   return (
     <RestrictionWarning
-      title={t('species.compare.warningTitle')}
+      title={t(`species.warning.${isRestricted ? 'releaseTitle' : 'lookalikeTitle'}`)}
       speciesIds={[speciesId, ...lookalikeIds]}
       stateCode={stateCode}
       renderLinks={restrictedIds =>

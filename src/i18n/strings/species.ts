@@ -70,13 +70,13 @@ export const en = {
   warning: {
     protected: '{{species}} is protected {{inState}}.',
     closed: '{{species}} is in its closed season {{inState}}.',
+    releaseTitle: 'Release closed or protected fish',
     lookalikeTitle: 'Risk of confusion',
   },
   compare: {
     title: 'Compare',
     open: 'Compare with {{species}}',
     openProfile: 'Open profile: {{species}}',
-    warningTitle: 'If in doubt, release it',
   },
   viewer: {
     zoomIn: 'Zoom in',
@@ -160,13 +160,13 @@ export const de: typeof en = {
   warning: {
     protected: '{{species}} ist {{inState}} geschützt.',
     closed: '{{species}} hat {{inState}} gerade Schonzeit.',
+    releaseTitle: 'Geschonte Fische zurücksetzen',
     lookalikeTitle: 'Verwechslungsgefahr',
   },
   compare: {
     title: 'Vergleich',
     open: 'Mit {{species}} vergleichen',
     openProfile: 'Steckbrief öffnen: {{species}}',
-    warningTitle: 'Im Zweifel zurücksetzen',
   },
   viewer: {
     zoomIn: 'Vergrößern',

@@ -26,7 +26,7 @@ export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'Species
       <ScrollContent>
         {stateCode ? (
           <RestrictionWarning
-            title={t('species.compare.warningTitle')}
+            title={t('species.warning.releaseTitle')}
             speciesIds={[speciesId, otherSpeciesId]}
             stateCode={stateCode}
           />
