@@ -19,7 +19,7 @@ export function createFflateArchiver(files: MemoryFileStore): Archiver {
           return false;
         },
       });
-      return entries;
+      return entries.filter(entry => !entry.path.endsWith('/'));
     },
     async unpack(archivePath, targetDirectory, onProgress) {
       for (const [entryPath, bytes] of Object.entries(unzipSync(files.readBytes(archivePath)))) {

@@ -1,3 +1,4 @@
+import { BackupReminder } from '../../components/backup/BackupReminder';
 import { CatchFilterChips } from '../../components/catches/CatchFilterChips';
 import { CatchList } from '../../components/catches/CatchList';
 import { CatchSummaryCard } from '../../components/catches/CatchSummaryCard';
@@ -70,6 +71,7 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
             header={
               <Column gap="sm">
                 <CatchSummaryCard summary={summary} />
+                <BackupReminder />
                 <CatchFilterChips filter={filter} onChange={setFilter} />
               </Column>
             }

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackupStatus } from '../../components/backup/BackupStatus';
+import { RestoreSheet } from '../../components/backup/RestoreSheet';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
@@ -11,21 +13,41 @@ import { Column, Row } from '../../components/common/Stack';
 import { NoticeCards } from '../../components/settings/NoticeCards';
 import { SpeciesPicture } from '../../components/species/SpeciesPicture';
 import { STATE_CODES, type RegionCode } from '../../domain/region';
+import { useRestore } from '../../hooks/useBackup';
 import { useLocale } from '../../hooks/useLocale';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
 
 function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
   const { t } = useLocale();
+  const updateSettings = useUpdateSettings();
+  const restore = useRestore({
+    shouldRestoreSettings: true,
+    // Whoever has made a backup has accepted the notices before.
+    onRestored: () => updateSettings({ noticesAccepted: true }),
+  });
   const renderChips = (codes: readonly RegionCode[]) => (
     <Row isWrapping style={styles.chips}>
       {codes.map(code => (
-        <Chip key={code} label={t(`regions.names.${code}`)} onPress={() => onSelect(code)} />
+        <Chip key={code} label={t(`regions.names.${code}`)} onPress={() => !restore.isPending && onSelect(code)} />
       ))}
     </Row>
   );
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <BackupStatus operation="restore" status={restore} />
+          <Button
+            variant="text"
+            icon="backup-restore"
+            label={t('backup.restore.action')}
+            isBusy={restore.isPending}
+            onPress={restore.start}
+          />
+        </>
+      }
+    >
       <ScrollContent>
         <SpeciesPicture speciesId="pike" variant="detail" style={styles.hero} />
         <Column gap="xs">
@@ -43,6 +65,7 @@ function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
         </Column>
         <Section title={t('settings.onboarding.mapOnly')}>{renderChips(['AT', 'CH'])}</Section>
       </ScrollContent>
+      {restore.sheetProps && <RestoreSheet {...restore.sheetProps} />}
     </Screen>
   );
 }

@@ -1,3 +1,76 @@
+import { BackupStatus } from '../../components/backup/BackupStatus';
+import { RestoreSheet } from '../../components/backup/RestoreSheet';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
+import { Card } from '../../components/common/Card';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { StackHeader } from '../../components/common/ScreenHeader';
+import { Section } from '../../components/common/Section';
+import {
+  useBackupCreation,
+  useBusyGuard,
+  useCatchCountSince,
+  useLastBackupLabel,
+  useRestore,
+} from '../../hooks/useBackup';
+import { useLocale } from '../../hooks/useLocale';
+import { useSetting } from '../../hooks/useSettings';
+
+function LastBackupNotice() {
+  const { t } = useLocale();
+  const lastBackupAt = useSetting('lastBackupAt');
+  const newCatchCount = useCatchCountSince(lastBackupAt);
+  const isCurrent = lastBackupAt !== null && newCatchCount === 0;
+  return (
+    <Callout
+      tone={isCurrent ? 'success' : 'neutral'}
+      icon={isCurrent ? 'check-circle-outline' : 'archive-alert-outline'}
+      title={useLastBackupLabel()}
+      message={newCatchCount ? t('backup.unsavedCatches', { count: newCatchCount }) : undefined}
+    />
+  );
+}
+
 export function BackupScreen() {
-  return null;
+  const { t } = useLocale();
+  const creation = useBackupCreation();
+  const restore = useRestore({ shouldRestoreSettings: false });
+  useBusyGuard(creation.isPending || restore.isPending);
+  return (
+    <Screen header={<StackHeader title={t('backup.title')} />}>
+      <ScrollContent>
+        <LastBackupNotice />
+        <Section title={t('backup.create.title')}>
+          <Card>
+            <AppText color="onSurfaceVariant">{t('backup.create.message')}</AppText>
+            <AppText variant="secondary">{t('backup.create.privacy')}</AppText>
+            <BackupStatus operation="create" status={creation} />
+            <Button
+              variant="primary"
+              icon="archive-arrow-up-outline"
+              label={t('backup.create.action')}
+              isBusy={creation.isPending}
+              isDisabled={restore.isPending}
+              onPress={creation.start}
+            />
+          </Card>
+        </Section>
+        <Section title={t('backup.restore.title')}>
+          <Card>
+            <AppText color="onSurfaceVariant">{t('backup.restore.message')}</AppText>
+            <BackupStatus operation="restore" status={restore} />
+            <Button
+              icon="backup-restore"
+              label={t('backup.restore.action')}
+              isBusy={restore.isPending}
+              isDisabled={creation.isPending}
+              onPress={restore.start}
+            />
+          </Card>
+        </Section>
+      </ScrollContent>
+      {restore.sheetProps && <RestoreSheet {...restore.sheetProps} />}
+    </Screen>
+  );
 }

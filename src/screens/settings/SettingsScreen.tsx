@@ -6,6 +6,7 @@ import { StackHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import { PreferenceSections } from '../../components/settings/PreferenceSections';
 import { UsageCard } from '../../components/settings/UsageCard';
+import { useLastBackupLabel } from '../../hooks/useBackup';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { useDeleteAllData } from '../../hooks/useUserData';
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useLocale();
   const deletion = useDeleteAllData();
   const deleteDialog = useModal();
+  const lastBackupLabel = useLastBackupLabel();
 
   function deleteAllData() {
     deletion.run(undefined, {
@@ -29,6 +31,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ScrollContent>
         <PreferenceSections />
         <Section title={t('settings.data')}>
+          <ListCard>
+            <ListRow
+              icon="archive-arrow-up-outline"
+              title={t('backup.title')}
+              subtitle={lastBackupLabel}
+              onPress={() => navigation.navigate('Backup')}
+            />
+          </ListCard>
           <UsageCard />
         </Section>
         <Section title={t('settings.about')}>
