@@ -93,8 +93,14 @@ export function useRestore({ shouldRestoreSettings, onRestored }: RestoreOptions
     );
   }
 
+  function start() {
+    if (!restoration.isPending) {
+      inspection.run(undefined, { onSuccess: showPreview, onError: setError });
+    }
+  }
+
   return {
-    start: () => inspection.run(undefined, { onSuccess: showPreview, onError: setError }),
+    start,
     isPending: inspection.isPending || restoration.isPending,
     progress,
     error,

@@ -6,12 +6,14 @@ export function useCatchYears() {
   return useDataQuery(['catches', 'years'], ({ userDatabase }) => listCatchYears(userDatabase));
 }
 
-/** A null `year` covers all time. */
+/** A null `year` covers all time. The data names its own year, as it stays while another loads. */
 export function useCatchStatistics(year: number | null) {
   return useDataQuery(
     ['catches', 'statistics', year],
-    ({ userDatabase }) =>
-      getCatchStatistics(userDatabase, year === null ? undefined : getYearRange(year)),
+    async ({ userDatabase }) => ({
+      year,
+      ...(await getCatchStatistics(userDatabase, year === null ? undefined : getYearRange(year))),
+    }),
     { shouldKeepPrevious: true },
   );
 }

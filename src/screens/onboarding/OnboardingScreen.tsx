@@ -29,7 +29,11 @@ function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
   const renderChips = (codes: readonly RegionCode[]) => (
     <Row isWrapping style={styles.chips}>
       {codes.map(code => (
-        <Chip key={code} label={t(`regions.names.${code}`)} onPress={() => !restore.isPending && onSelect(code)} />
+        <Chip
+          key={code}
+          label={t(`regions.names.${code}`)}
+          onPress={() => !restore.isPending && onSelect(code)}
+        />
       ))}
     </Row>
   );

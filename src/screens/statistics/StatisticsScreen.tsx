@@ -60,7 +60,11 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
           </ChipRow>
           <TotalsCard statistics={statistics} />
           <ExpandableSection
-            title={year === null ? t('statistics.bests') : t('statistics.bestsOfYear', { year })}
+            title={
+              statistics.year === null
+                ? t('statistics.bests')
+                : t('statistics.bestsOfYear', { year: statistics.year })
+            }
             items={statistics.bestCatches}
             initialCount={INITIAL_BEST_CATCH_COUNT}
             renderItems={records =>

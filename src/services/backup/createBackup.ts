@@ -93,7 +93,11 @@ export async function createBackup(
   const archivePath = `${files.cacheDirectory}/Uferbuch-Backup-${getDeviceDate(now)}.zip`;
   try {
     await files.remove(archivePath);
-    await stageBackup(runtime, { directory, createdAt }, scaleProgress(onProgress, 0, COPYING_SHARE));
+    await stageBackup(
+      runtime,
+      { directory, createdAt },
+      scaleProgress(onProgress, 0, COPYING_SHARE),
+    );
     await archiver.pack(directory, archivePath, scaleProgress(onProgress, COPYING_SHARE, 1));
   } catch (error) {
     await discardFiles(files, [archivePath]);

@@ -1,7 +1,13 @@
 import { getCatchDateTime, type Catch } from '../../domain/catch';
 import { getDatePart, getTimePart } from '../../domain/localTime';
 import type { Locale } from '../../i18n/locale';
-import { escapeHtml, renderPrintDocument, renderTotals, splitIntoPages } from './printDocument';
+import {
+  escapeHtml,
+  estimateLineCount,
+  renderPrintDocument,
+  renderTotals,
+  splitIntoPages,
+} from './printDocument';
 
 export interface CatchLogRow {
   record: Catch;
@@ -9,21 +15,25 @@ export interface CatchLogRow {
   thumbnailBase64: string | null;
 }
 
-/** Leaves room for the totals, and for names that wrap to four lines. */
-const ROWS_PER_PAGE = 12;
+const MIN_ROW_HEIGHT_MM = 18;
+/** Leaves room for the header and the totals. */
+const TABLE_HEIGHT_MM = 12 * MIN_ROW_HEIGHT_MM;
+
+/** The bait and spot cells, in their font of 8.5 pt. */
+const TEXT_CELL = { lineWidthEm: 9, lineHeightMm: 3.75, paddingMm: 2.5 };
 
 const STYLES = `
-  td { height: 18mm; }
+  td { height: ${MIN_ROW_HEIGHT_MM}mm; }
   td:first-child, th:first-child { padding-left: 0; }
   .text { font-size: 8.5pt; }
   img { display: block; width: 21mm; height: 15mm; object-fit: cover; border-radius: 1.5mm; }`;
 
 const COLUMNS = [
-  { field: 'photo', widthMm: 24 },
+  { field: 'photo', widthMm: 23 },
   { field: 'date', widthMm: 22 },
-  { field: 'species', widthMm: 36 },
-  { field: 'length', widthMm: 17, className: 'number' },
-  { field: 'weight', widthMm: 21, className: 'number' },
+  { field: 'species', widthMm: 35 },
+  { field: 'length', widthMm: 20, className: 'number' },
+  { field: 'weight', widthMm: 20, className: 'number' },
   { field: 'bait', widthMm: 31 },
   { field: 'spot', widthMm: 31 },
 ] as const;
@@ -40,6 +50,15 @@ function renderRow(locale: Locale, { record, speciesName, thumbnailBase64 }: Cat
     <td class="number">${weightG === null ? '' : locale.formatWeight(weightG)}</td>
     <td class="text">${escapeHtml(record.bait ?? '')}</td>
     <td class="text">${escapeHtml(record.spotName ?? '')}</td></tr>`;
+}
+
+function estimateRowHeightMm({ record }: CatchLogRow): number {
+  const { lineWidthEm, lineHeightMm, paddingMm } = TEXT_CELL;
+  const lineCount = Math.max(
+    estimateLineCount(record.bait ?? '', lineWidthEm),
+    estimateLineCount(record.spotName ?? '', lineWidthEm),
+  );
+  return Math.max(MIN_ROW_HEIGHT_MM, lineCount * lineHeightMm + paddingMm);
 }
 
 function renderTable(locale: Locale, rows: CatchLogRow[]): string {
@@ -68,7 +87,9 @@ function renderCatchTotals({ t, formatNumber, formatWeight }: Locale, catches: C
 }
 
 export function renderCatchLogHtml(locale: Locale, subtitle: string, rows: CatchLogRow[]): string {
-  const tables = splitIntoPages(rows, ROWS_PER_PAGE).map(pageRows => renderTable(locale, pageRows));
+  const tables = splitIntoPages(rows, TABLE_HEIGHT_MM, estimateRowHeightMm).map(pageRows =>
+    renderTable(locale, pageRows),
+  );
   const totals = renderCatchTotals(
     locale,
     rows.map(row => row.record),

@@ -13,10 +13,48 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, character => HTML_ENTITIES[character] ?? character);
 }
 
-export function splitIntoPages<Item>(items: Item[], itemsPerPage: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / itemsPerPage) }, (_, pageIndex) =>
-    items.slice(pageIndex * itemsPerPage, (pageIndex + 1) * itemsPerPage),
-  );
+/** Fills each page with as many items as fit into `pageHeight`. */
+export function splitIntoPages<Item>(
+  items: Item[],
+  pageHeight: number,
+  getHeight: (item: Item) => number,
+): Item[][] {
+  const pages: Item[][] = [];
+  let remainingHeight = 0;
+  for (const item of items) {
+    const height = getHeight(item);
+    if (height > remainingHeight) {
+      pages.push([]);
+      remainingHeight = pageHeight;
+    }
+    pages[pages.length - 1]?.push(item);
+    remainingHeight -= height;
+  }
+  return pages;
+}
+
+const NARROW_CHARACTER = /[a-ln-vx-zäöüß0-9.,:()/-]/g;
+const NARROW_WIDTH_EM = 0.6;
+const WIDE_WIDTH_EM = 1.05;
+const SPACE_WIDTH_EM = 0.3;
+
+/** An upper bound for wrapped text, because the phones' renderers cannot measure it for us. */
+export function estimateLineCount(text: string, lineWidthEm: number): number {
+  // A broken word can leave up to one character's width unused in each line.
+  const usableWidthEm = lineWidthEm - WIDE_WIDTH_EM;
+  let lineCount = 0;
+  let remainingEm = 0;
+  for (const word of text.split(' ')) {
+    const narrowCount = word.match(NARROW_CHARACTER)?.length ?? 0;
+    const widthEm = narrowCount * NARROW_WIDTH_EM + (word.length - narrowCount) * WIDE_WIDTH_EM;
+    if (widthEm > remainingEm) {
+      const wordLineCount = Math.max(1, Math.ceil(widthEm / usableWidthEm));
+      lineCount += wordLineCount;
+      remainingEm = wordLineCount * usableWidthEm;
+    }
+    remainingEm -= widthEm + SPACE_WIDTH_EM;
+  }
+  return lineCount;
 }
 
 // The phones' renderers add no margins and repeat no headers, so each page carries its own.
