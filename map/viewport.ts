@@ -43,6 +43,8 @@ export class Viewport {
   /** Pans as little as needed to uncover `position`. */
   reveal({ lat, lon }: MapPosition): void {
     const { top, right, bottom, left } = this.insets;
+    // A hidden page has no size, so there is no area to pan into.
+    if (this.map.getSize().y <= top + bottom) return;
     this.map.panInside([lat, lon], {
       paddingTopLeft: [left + REVEAL_MARGIN_PX, top + REVEAL_MARGIN_PX],
       paddingBottomRight: [right + REVEAL_MARGIN_PX, bottom + REVEAL_MARGIN_PX],

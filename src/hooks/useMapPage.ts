@@ -88,13 +88,19 @@ export function useMapPage(options: MapPageOptions) {
     setZoom(viewZoom);
   }
 
+  function connectToPage() {
+    setConnection({
+      post(message) {
+        pageRef.current?.postMessage(JSON.stringify(message));
+      },
+    });
+  }
+
   function handleMessage(json: string) {
     const message = parseMapPageMessage(json);
     switch (message?.type) {
       case 'ready':
-        return setConnection({
-          post: reply => pageRef.current?.postMessage(JSON.stringify(reply)),
-        });
+        return connectToPage();
       case 'viewChanged':
         return storeView(message);
       case 'tileStatusChanged':

@@ -1,11 +1,10 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { MapPinKind } from '../../domain/mapMessages';
 import { useLocale } from '../../hooks/useLocale';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
 export const LAYER_CHIPS_HEIGHT = TOUCH_TARGET + SPACING.sm;
@@ -14,7 +13,7 @@ export const LAYER_CHIPS_HEIGHT = TOUCH_TARGET + SPACING.sm;
 const LAYERS = [
   { kind: 'water', icon: 'waves', color: 'info' },
   { kind: 'spot', icon: 'fish', color: 'primaryText' },
-  { kind: 'shop', icon: 'storefront', color: 'error' },
+  { kind: 'shop', icon: 'shopping', color: 'error' },
 ] as const;
 
 interface LayerChipsProps {
@@ -26,7 +25,12 @@ export function LayerChips({ visibility, onChange }: LayerChipsProps) {
   const styles = useStyles();
   const { t } = useLocale();
   return (
-    <Row gap="xs" style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
       {LAYERS.map(({ kind, icon, color }) => {
         const isVisible = visibility[kind];
         return (
@@ -47,9 +51,7 @@ export function LayerChips({ visibility, onChange }: LayerChipsProps) {
               <AppText
                 variant="label"
                 color={isVisible ? 'onSurface' : 'onSurfaceMuted'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
-                style={styles.label}
+                maxFontSizeMultiplier={1.3}
               >
                 {t(`map.layers.${kind}`)}
               </AppText>
@@ -57,29 +59,30 @@ export function LayerChips({ visibility, onChange }: LayerChipsProps) {
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    height: LAYER_CHIPS_HEIGHT,
-    paddingHorizontal: SPACING.sm,
+  row: { height: LAYER_CHIPS_HEIGHT, flexGrow: 0 },
+  rowContent: {
+    flexGrow: 1,
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
   },
-  touchTarget: { minHeight: TOUCH_TARGET, justifyContent: 'center', flexShrink: 1 },
+  touchTarget: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm + 2,
+    paddingHorizontal: SPACING.sm + 1,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
-  checked: { borderColor: colors.onSurfaceMuted, backgroundColor: colors.surface },
-  label: { flexShrink: 1 },
+  checked: { borderColor: `${colors.onSurfaceMuted}99`, backgroundColor: colors.surface },
 }));

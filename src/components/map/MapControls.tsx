@@ -6,12 +6,12 @@ import { useModal } from '../../hooks/useModal';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { ListCard, ListRow } from '../common/ListRow';
 import { ScrollContent } from '../common/Screen';
 import { Sheet } from '../common/Sheet';
 import { Column } from '../common/Stack';
-import { ATTRIBUTION_CLEARANCE, ZoomButtons } from './MapPage';
+import { MapButton, ZoomButtons } from './MapButton';
+import { ATTRIBUTION_CLEARANCE } from './MapPage';
 
 const ABOUT_TOPICS = [
   { key: 'accuracy', icon: 'map-outline' },
@@ -33,24 +33,23 @@ export function MapControls({ map, isLocationBlocked, onLocate }: MapControlsPro
   return (
     <View style={styles.area}>
       <View style={styles.crosshair}>
-        <Icon name="plus" size={28} />
+        <Icon name="crosshairs" size={44} />
       </View>
-      <Column gap="sm" style={styles.controls}>
-        <IconButton
-          variant="round"
+      <View style={styles.aboutButton}>
+        <MapButton
           icon="information-variant"
           label={t('map.about.title')}
           onPress={aboutSheet.open}
         />
-        <IconButton
-          variant="round"
+      </View>
+      <Column gap="sm" style={styles.controls}>
+        <MapButton
           icon="format-list-bulleted"
           label={t('map.list.title')}
           onPress={() => navigation.navigate('SpotList')}
         />
         <ZoomButtons map={map} />
-        <IconButton
-          variant="round"
+        <MapButton
           icon={isLocationBlocked ? 'crosshairs-off' : 'crosshairs-gps'}
           label={t(isLocationBlocked ? 'common.permission.location.title' : 'map.locate')}
           onPress={onLocate}
@@ -87,7 +86,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    opacity: 0.7,
+    opacity: 0.55,
     pointerEvents: 'none',
   },
   controls: {
@@ -97,5 +96,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
+  aboutButton: { position: 'absolute', left: SPACING.lg, bottom: ATTRIBUTION_CLEARANCE },
   addButton: { marginTop: SPACING.xs, paddingHorizontal: SPACING.lg },
 });

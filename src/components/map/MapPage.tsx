@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '../../domain/mapMessages';
 import { useLocale } from '../../hooks/useLocale';
 import type { MapPageController } from '../../hooks/useMapPage';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../theme/themeContext';
-import { IconButton } from '../common/IconButton';
 import { LoadingState } from '../common/QueryFallback';
 
 /** The Leaflet page. It fills its parent. */
@@ -26,28 +24,6 @@ export function MapPage({ map }: { map: MapPageController }) {
         </View>
       )}
     </View>
-  );
-}
-
-export function ZoomButtons({ map }: { map: MapPageController }) {
-  const { t } = useLocale();
-  return (
-    <>
-      <IconButton
-        variant="round"
-        icon="plus"
-        label={t('map.zoomIn')}
-        isDisabled={map.zoom >= MAX_MAP_ZOOM}
-        onPress={map.zoomIn}
-      />
-      <IconButton
-        variant="round"
-        icon="minus"
-        label={t('map.zoomOut')}
-        isDisabled={map.zoom <= MIN_MAP_ZOOM}
-        onPress={map.zoomOut}
-      />
-    </>
   );
 }
 

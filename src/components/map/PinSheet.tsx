@@ -40,7 +40,9 @@ export function PinSheet({
   const isReducedMotion = useReducedMotion();
   // A visible modal takes Android's back button, even from the screens above this one.
   const isFocused = useIsFocused();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   if (!isFocused) {
     return null;
   }

@@ -72,7 +72,9 @@ export function WaterMap({ waters, requestedSpotId }: WaterMapProps) {
     }
   }, [position]);
 
-  const requestedSpot = useSpot(requestedSpotId).data;
+  // While the query reloads after an edit, its data still has the old position.
+  const spotQuery = useSpot(requestedSpotId);
+  const requestedSpot = spotQuery.isFetching ? null : spotQuery.data;
   const onSpotRequested = useEffectEvent((spot: Spot) => {
     pins.setLayerVisibility('spot', true);
     pins.selectPin({ kind: 'spot', id: spot.id });

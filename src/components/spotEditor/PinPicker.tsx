@@ -10,8 +10,9 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column } from '../common/Stack';
+import { ZoomButtons } from '../map/MapButton';
 import { MapNotice } from '../map/MapNotice';
-import { ATTRIBUTION_CLEARANCE, MapPage, ZoomButtons } from '../map/MapPage';
+import { ATTRIBUTION_CLEARANCE, MapPage } from '../map/MapPage';
 
 interface PinPickerProps {
   waters: Water[];
