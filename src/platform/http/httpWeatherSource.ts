@@ -1,5 +1,12 @@
+import { roundToGridCell } from '../../domain/geography';
+import { weatherReadingSchema } from '../../domain/weather';
 import type { WeatherSource } from '../network';
+import { requestJson } from './requestJson';
 
-export function createHttpWeatherSource(url: string): WeatherSource {
-  return { fetchCurrent: () => Promise.reject(new Error(`Not implemented: ${url}`)) };
+/** docs/home.md describes the endpoint. */
+export function createHttpWeatherSource(url: string, timeoutMs?: number): WeatherSource {
+  return {
+    fetchCurrent: (lat, lon) =>
+      requestJson(url, { ...roundToGridCell({ lat, lon }) }, weatherReadingSchema, timeoutMs),
+  };
 }

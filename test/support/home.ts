@@ -1,0 +1,17 @@
+import { openPreview } from './preview';
+
+/** The preview writes its database to IndexedDB shortly after each change. */
+const PERSIST_DELAY_MS = 1000;
+
+/** Restarts the preview with its data, its current URL parameters and `changedParameters`. */
+export async function reopenPreview(page, changedParameters = {}) {
+  const parameters = new URL(page.url()).searchParams;
+  parameters.delete('scenario');
+  await page.waitForTimeout(PERSIST_DELAY_MS);
+  await openPreview(page, { ...Object.fromEntries(parameters), ...changedParameters });
+}
+
+/** Taps an option of the conditions sheet, whose accessible name continues with its hint. */
+export function tapOption(page, label) {
+  return page.getByRole('radio', { name: new RegExp(`^${label},`) }).click();
+}
