@@ -7,14 +7,14 @@ import { getRuleStatus, isProtectedOrClosed, type SpeciesRule } from './speciesR
 export const OUTLOOK_DAY_COUNT = 14;
 const MAX_SEASON_DAY_COUNT = 366;
 
-export interface SeasonChange {
+interface SeasonChange {
   rule: SpeciesRule;
   kind: 'starts' | 'ends';
   /** The closed season's first or last day. */
   date: LocalDate;
 }
 
-export interface SeasonOutlook {
+interface SeasonOutlook {
   /** The species that are closed today or, with a null `lastDay`, protected all year. */
   closures: { rule: SpeciesRule; lastDay: LocalDate | null }[];
   /** In date order. */

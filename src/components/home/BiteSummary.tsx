@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Gauge } from '../common/Gauge';
 import { Column, Row } from '../common/Stack';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface BiteLayoutProps {
   gauge: ReactNode;
@@ -15,21 +16,25 @@ interface BiteLayoutProps {
 
 function BiteLayout({ gauge, title, children }: BiteLayoutProps) {
   const { t } = useLocale();
+  const isCompact = useIsCompactLayout();
   return (
-    <Row gap="md" style={styles.layout}>
-      {gauge}
-      <Column gap="xs" isFlexible>
-        <Column>
-          <AppText role="heading" variant="overline" maxFontSizeMultiplier={1.3}>
-            {t('home.bite.title')}
-          </AppText>
-          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
-            {title}
-          </AppText>
+    <Column gap="xs">
+      <Row gap="md" style={styles.layout}>
+        {gauge}
+        <Column gap="xs" isFlexible>
+          <Column>
+            <AppText role="heading" variant="overline" maxFontSizeMultiplier={1.3}>
+              {t('home.bite.title')}
+            </AppText>
+            <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+          </Column>
+          {!isCompact && children}
         </Column>
-        {children}
-      </Column>
-    </Row>
+      </Row>
+      {isCompact && children}
+    </Column>
   );
 }
 

@@ -20,17 +20,19 @@ import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { hasRuleCaveats, RuleCaveatBadges } from '../rules/RuleBadges';
 import { SpeciesPicture } from '../species/SpeciesPicture';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 function SeasonRow({ rule, description }: { rule: SpeciesRule; description: string }) {
   const navigation = useAppNavigation();
   const { speciesId, stateCode } = rule;
   const name = useSpeciesNames()(speciesId);
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable
       onPress={() => navigation.navigate('SpeciesDetail', { speciesId, stateCode })}
       style={styles.row}
     >
-      <SpeciesPicture speciesId={speciesId} style={styles.picture} />
+      {!isCompact && <SpeciesPicture speciesId={speciesId} style={styles.picture} />}
       <Column isFlexible>
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="secondary">{description}</AppText>

@@ -1,17 +1,13 @@
-import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
-
-/** Below this window width, divided by the font scale, the icons would wrap the labels. */
-const MIN_WIDTH_FOR_ICONS = 280;
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 export function HomeActions() {
   const navigation = useAppNavigation();
   const { t } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsCompactLayout();
   return (
     <Row>
       <Button
