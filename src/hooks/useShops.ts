@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { listShops } from '../db/shopRepository';
 import { calculateDistanceKm, roundToGridCell, type Coordinates } from '../domain/geography';
 import { SHOP_RADIUS_KM, type CachedShop } from '../domain/shop';
 import { refreshShops } from '../services/refreshShops';
 import { useDataQuery } from './useData';
+import { useIsScreenActive } from './useIsScreenActive';
 import { useRuntime } from './useRuntime';
 import type { UserPosition } from './useUserPosition';
 
@@ -13,11 +13,11 @@ export type NoShopsReason = 'unconfigured' | 'noPosition' | 'failed' | 'noneNear
 
 const NO_SHOPS: CachedShop[] = [];
 
-/** Runs whenever the screen gains focus or the cell changes; `refreshShops` limits the requests. */
+/** Runs whenever the screen becomes active or the cell changes; `refreshShops` limits the requests. */
 function useShopRefresh(position: Coordinates | null) {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
-  const isFocused = useIsFocused();
+  const isActive = useIsScreenActive();
   return useQuery({
     queryKey: ['shops', 'refresh', position && roundToGridCell(position)],
     async queryFn() {
@@ -27,7 +27,7 @@ function useShopRefresh(position: Coordinates | null) {
       }
       return null;
     },
-    enabled: isFocused,
+    enabled: isActive,
     staleTime: 0,
   });
 }

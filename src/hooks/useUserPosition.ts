@@ -1,23 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { MINUTE_MS } from '../domain/localTime';
+import { useIsScreenActive } from './useIsScreenActive';
 import { usePermission } from './usePermission';
 import { usePositionRequest } from './usePositionRequest';
 import { useRuntime } from './useRuntime';
 
 const QUERY_KEY = ['device', 'userPosition'];
 
-/** With the permission, reads the position when the screen gains focus. Only `locateUser` prompts. */
+/** With the permission, reads the position when the screen becomes active. Only `locateUser` prompts. */
 export function useUserPosition() {
   const { location } = useRuntime();
   const queryClient = useQueryClient();
-  const isFocused = useIsFocused();
+  const isActive = useIsScreenActive();
   const isGranted = usePermission('location').status === 'granted';
   const { status, isBlocked, requestPosition, cancelRequest } = usePositionRequest();
   const query = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => location.getCurrentPosition(),
-    enabled: isGranted && isFocused,
+    enabled: isGranted && isActive,
     staleTime: MINUTE_MS,
   });
 

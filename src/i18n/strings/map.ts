@@ -181,7 +181,7 @@ export const de: typeof en = {
     },
   },
   list: {
-    title: 'Meine Angelplätze',
+    title: 'Meine Plätze',
     search: 'Angelplatz suchen',
     noMatch: 'Kein Angelplatz heißt so.',
     empty: {
