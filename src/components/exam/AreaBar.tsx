@@ -33,7 +33,7 @@ export function AreaBar({ name, value, fraction, color, children }: AreaBarProps
 
 const styles = StyleSheet.create({
   area: { paddingVertical: SPACING.md },
-  labels: { justifyContent: 'space-between', rowGap: 0 },
-  name: { flexShrink: 1 },
+  labels: { alignItems: 'flex-end', rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: '55%' },
   value: { fontVariant: ['tabular-nums'] },
 });

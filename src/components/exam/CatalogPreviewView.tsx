@@ -7,9 +7,10 @@ import { AppText } from '../common/AppText';
 import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
 import { FigureStrip } from '../common/FigureStrip';
-import { ListCard, ListRow } from '../common/ListRow';
+import { ListCard } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
+import { CountRow } from './CountRow';
 import { UnfilledAreasNotice } from './UnfilledAreasNotice';
 
 const MAX_LISTED_LINE_COUNT = 20;
@@ -64,12 +65,10 @@ export function CatalogPreviewView({ preview, isReplacing }: CatalogPreviewViewP
           <Section title={t('exam.home.areas')}>
             <ListCard>
               {listAreaKeys(questions).map(areaKey => (
-                <ListRow
+                <CountRow
                   key={areaKey}
                   title={areaKey}
-                  value={formatNumber(
-                    questions.filter(question => question.areaKey === areaKey).length,
-                  )}
+                  count={questions.filter(question => question.areaKey === areaKey).length}
                 />
               ))}
             </ListCard>
@@ -80,11 +79,11 @@ export function CatalogPreviewView({ preview, isReplacing }: CatalogPreviewViewP
         <Section title={t('exam.catalog.skippedRows')}>
           <ListCard>
             {skipGroups.map(({ cause, lines }) => (
-              <ListRow
+              <CountRow
                 key={cause}
                 title={t(`exam.catalog.skipCauses.${cause}`)}
                 subtitle={formatLines(locale, lines)}
-                value={formatNumber(lines.length)}
+                count={lines.length}
               />
             ))}
           </ListCard>

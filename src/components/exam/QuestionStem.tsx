@@ -1,10 +1,8 @@
-import { Image, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Question } from '../../domain/exam/question';
-import { useLocale } from '../../hooks/useLocale';
-import { useRuntime } from '../../hooks/useRuntime';
-import { createThemedStyles } from '../../theme/themeContext';
-import { FONTS, RADIUS, SPACING } from '../../theme/tokens';
+import { FONTS } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { QuestionPicture } from './QuestionPicture';
 
 interface QuestionStemProps {
   question: Pick<Question, 'text' | 'imageRef'>;
@@ -12,23 +10,10 @@ interface QuestionStemProps {
   isCompact?: boolean;
 }
 
-/** The picture's label is the same for all questions, so that it never gives away the answer. */
 export function QuestionStem({ question, isCompact }: QuestionStemProps) {
-  const styles = useStyles();
-  const { t } = useLocale();
-  const { assets } = useRuntime();
   return (
     <>
-      {question.imageRef && (
-        <View accessible role="img" aria-label={t('exam.picture')} style={styles.plate}>
-          <Image
-            source={{ uri: assets.getImageUri(question.imageRef) }}
-            resizeMode="contain"
-            fadeDuration={0}
-            style={styles.image}
-          />
-        </View>
-      )}
+      {question.imageRef && <QuestionPicture imageRef={question.imageRef} />}
       <AppText
         role="heading"
         variant={isCompact ? 'bodyStrong' : 'heading'}
@@ -41,13 +26,4 @@ export function QuestionStem({ question, isCompact }: QuestionStemProps) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  plate: {
-    aspectRatio: 2,
-    padding: SPACING.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.illustrationBackground,
-  },
-  image: { width: '100%', height: '100%' },
-  text: { fontFamily: FONTS.semiBold },
-}));
+const styles = StyleSheet.create({ text: { fontFamily: FONTS.semiBold } });

@@ -6,6 +6,7 @@ import type { CardAnswer } from '../../services/exam/flashcards';
 import { AppText } from '../common/AppText';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { QuestionPicture } from './QuestionPicture';
 import { ScoreCard } from './ScoreCard';
 
 /** `answers` follows the order of `cards`. */
@@ -39,7 +40,12 @@ export function RoundSummary({ cards, answers }: { cards: Question[]; answers: C
         <Section title={t('exam.flashcards.toReview')}>
           <ListCard>
             {unknownCards.map(card => (
-              <ListRow key={card.id} title={card.text} subtitle={card.options[card.correctIndex]} />
+              <ListRow
+                key={card.id}
+                leading={card.imageRef && <QuestionPicture isThumbnail imageRef={card.imageRef} />}
+                title={card.text}
+                subtitle={card.options[card.correctIndex]}
+              />
             ))}
           </ListCard>
         </Section>

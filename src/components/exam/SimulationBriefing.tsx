@@ -4,10 +4,11 @@ import { AppText } from '../common/AppText';
 import { Callout } from '../common/Callout';
 import { Card, Divider } from '../common/Card';
 import { FigureStrip } from '../common/FigureStrip';
-import { ListCard, ListRow } from '../common/ListRow';
+import { ListCard } from '../common/ListRow';
 import { ScrollContent } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Column } from '../common/Stack';
+import { CountRow } from './CountRow';
 import { UnfilledAreasNotice } from './UnfilledAreasNotice';
 
 export function SimulationBriefing({ plan }: { plan: SimulationPlan }) {
@@ -61,7 +62,7 @@ export function SimulationBriefing({ plan }: { plan: SimulationPlan }) {
       <Section title={t('exam.intro.areas')}>
         <ListCard>
           {format.areas.map(area => (
-            <ListRow key={area.name} title={area.name} value={formatNumber(area.questionCount)} />
+            <CountRow key={area.name} title={area.name} count={area.questionCount} />
           ))}
         </ListCard>
       </Section>

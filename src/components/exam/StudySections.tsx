@@ -3,8 +3,10 @@ import { useLocale } from '../../hooks/useLocale';
 import { formatAreaName, formatProgress, formatShare } from '../../i18n/examPhrases';
 import { joinParts } from '../../i18n/phrases';
 import type { ExamOverview } from '../../services/exam/examOverview';
+import { Icon } from '../common/Icon';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { AreaBar } from './AreaBar';
 
@@ -62,12 +64,17 @@ export function AreaSection({ overview, onStudy }: StudySectionProps) {
               aria-label={`${name}, ${value}`}
               onPress={() => onStudy({ areaKey })}
             >
-              <AreaBar
-                name={name}
-                value={value}
-                fraction={area.learnedFraction}
-                color={area === weakestArea ? 'warning' : 'success'}
-              />
+              <Row>
+                <Column isFlexible>
+                  <AreaBar
+                    name={name}
+                    value={value}
+                    fraction={area.learnedFraction}
+                    color={area === weakestArea ? 'warning' : 'success'}
+                  />
+                </Column>
+                <Icon name="chevron-right" size={22} color="onSurfaceMuted" />
+              </Row>
             </Touchable>
           );
         })}

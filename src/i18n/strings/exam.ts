@@ -1,6 +1,6 @@
 export const en = {
   title: 'Exam',
-  notice: 'Uferbuch does not replace the official exam or official information.',
+  notice: 'Does not replace the official exam or official information.',
   stateLabel: 'Exam state',
   share: '{{part}} of {{total}}',
   questionCount_one: '1 question',
@@ -238,7 +238,7 @@ export const en = {
 
 export const de: typeof en = {
   title: 'Prüfung',
-  notice: 'Uferbuch ersetzt weder die amtliche Prüfung noch amtliche Auskünfte.',
+  notice: 'Kein Ersatz für die amtliche Prüfung oder amtliche Auskünfte.',
   stateLabel: 'Bundesland der Prüfung',
   share: '{{part}} von {{total}}',
   questionCount_one: '1 Frage',
@@ -384,7 +384,7 @@ export const de: typeof en = {
     noGaps: 'Du hast alle Fragen beantwortet. Nach der Abgabe kannst du nichts mehr ändern.',
     leaveTitle: 'Simulation abbrechen?',
     leaveMessage: 'Sie wird nicht gewertet und lässt sich nicht fortsetzen.',
-    leaveConfirm: 'Abbrechen',
+    leaveConfirm: 'Ohne Wertung beenden',
   },
   result: {
     title: 'Ergebnis',
