@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   tabTitle: { flexGrow: 1, maxWidth: '80%' },
-  tabActions: { flexShrink: 1, flexDirection: 'row' },
+  tabActions: { flexShrink: 1, marginLeft: 'auto', flexDirection: 'row' },
   stackHeader: { minHeight: 56, paddingHorizontal: SPACING.xs },
   stackTitle: { flex: 1 },
   stackActions: { minWidth: TOUCH_TARGET, flexDirection: 'row' },

@@ -57,7 +57,7 @@ export const en = {
     location: {
       title: 'Location',
       message:
-        'Uferbuch asks for your position only when you use it. If this version offers weather or shops, it requests them with a position rounded to about 5 km and no identifier.',
+        'Uferbuch reads your position only after you allow it, and only while the app is open. If this version offers weather or shops, it requests them with a position rounded to about 5 km and no identifier.',
     },
     photos: {
       title: 'Photos',
@@ -166,7 +166,7 @@ export const de: typeof en = {
     location: {
       title: 'Standort',
       message:
-        'Uferbuch fragt deine Position nur ab, wenn du sie nutzt. Bietet diese Version Wetter oder Angelläden an, ruft sie diese mit einer auf etwa 5 km gerundeten Position und ohne Kennung ab.',
+        'Uferbuch liest deine Position erst nach deiner Erlaubnis und nur, solange die App geöffnet ist. Bietet diese Version Wetter oder Angelläden an, ruft sie diese mit einer auf etwa 5 km gerundeten Position und ohne Kennung ab.',
     },
     photos: {
       title: 'Fotos',
