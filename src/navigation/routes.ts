@@ -53,7 +53,8 @@ type FullScreenRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CatchEditor: CatchEditorParams | undefined;
   Export: undefined;
-  Scanner: undefined;
+  /** A species profile that was opened from a scan sets `chosenSpeciesId` when it returns. */
+  Scanner: { chosenSpeciesId?: string } | undefined;
   SpotEditor: SpotEditorParams;
   ImageViewer: { uri: string; label: string; isIllustration?: boolean };
   Flashcards: ExamSelection & CardFilter;

@@ -1,5 +1,6 @@
+import { useEffect, useEffectEvent } from 'react';
 import type { PreparedPhoto } from '../../domain/catchForm';
-import type { ScanCandidate, ScanResult } from '../../domain/scanResult';
+import type { ScanResult } from '../../domain/scanResult';
 import { useLocale } from '../../hooks/useLocale';
 import { useScanResult } from '../../hooks/useScanner';
 import { useGermanHomeState } from '../../hooks/useSettings';
@@ -12,7 +13,7 @@ import { ScanProgress } from './ScanProgress';
 
 interface CandidateListProps {
   result: ScanResult;
-  onUse(candidate: ScanCandidate): void;
+  onUse(speciesId: string): void;
 }
 
 function CandidateList({ result: { verdict, candidates }, onUse }: CandidateListProps) {
@@ -40,7 +41,7 @@ function CandidateList({ result: { verdict, candidates }, onUse }: CandidateList
           candidate={candidate}
           candidateIds={candidates.map(({ speciesId }) => speciesId)}
           emphasis={!isIdentified ? 'subdued' : index === 0 ? 'best' : 'normal'}
-          onUse={() => onUse(candidate)}
+          onUse={() => onUse(candidate.speciesId)}
         />
       ))}
     </Section>
@@ -50,13 +51,29 @@ function CandidateList({ result: { verdict, candidates }, onUse }: CandidateList
 interface ScanOutcomeProps {
   /** Null for an unreadable image. */
   photo: PreparedPhoto | null;
-  onUse(candidate: ScanCandidate): void;
+  /** Uses this species at once. */
+  chosenSpeciesId?: string;
+  /** A species that is no candidate has no `confidence`. */
+  onUse(speciesId: string, confidence?: number): void;
   onPickManually(): void;
 }
 
-export function ScanOutcome({ photo, onUse, onPickManually }: ScanOutcomeProps) {
+export function ScanOutcome({ photo, chosenSpeciesId, onUse, onPickManually }: ScanOutcomeProps) {
   const { t } = useLocale();
   const { data: result, isFetching, refetch } = useScanResult(photo);
+
+  function selectSpecies(speciesId: string) {
+    const candidate = result?.candidates.find(entry => entry.speciesId === speciesId);
+    onUse(speciesId, candidate?.confidence);
+  }
+
+  const selectChosenSpecies = useEffectEvent(selectSpecies);
+  useEffect(() => {
+    if (chosenSpeciesId) {
+      selectChosenSpecies(chosenSpeciesId);
+    }
+  }, [chosenSpeciesId]);
+
   if (isFetching) {
     return <ScanProgress />;
   }
@@ -77,7 +94,9 @@ export function ScanOutcome({ photo, onUse, onPickManually }: ScanOutcomeProps) 
       {verdict === 'failed' && (
         <Button icon="refresh" label={t('common.retry')} onPress={refetch} />
       )}
-      {result && result.candidates.length > 0 && <CandidateList result={result} onUse={onUse} />}
+      {result && result.candidates.length > 0 && (
+        <CandidateList result={result} onUse={selectSpecies} />
+      )}
       {verdict === 'identified' && (
         <Button icon="magnify" label={t('scanner.otherSpecies')} onPress={onPickManually} />
       )}

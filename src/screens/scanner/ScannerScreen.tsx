@@ -17,7 +17,7 @@ import type { CatchEditorParams, ScreenProps } from '../../navigation/routes';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { SPACING } from '../../theme/tokens';
 
-export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
+export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const { t } = useLocale();
   const isFocused = useIsFocused();
   const { state, prepare, reset, releaseOwnership } = useScanPhoto();
@@ -81,9 +81,8 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
             {photo && <ScannedPhoto photo={photo} />}
             <ScanOutcome
               photo={photo}
-              onUse={({ speciesId, confidence }) =>
-                openEditor({ speciesId, scannerConfidence: confidence })
-              }
+              chosenSpeciesId={route.params?.chosenSpeciesId}
+              onUse={(speciesId, scannerConfidence) => openEditor({ speciesId, scannerConfidence })}
               onPickManually={() => openEditor({ shouldPickSpecies: true })}
             />
             <Button icon="camera-retake-outline" label={t('scanner.scanAgain')} onPress={reset} />

@@ -33,6 +33,16 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
   const query = useSpeciesProfile(speciesId);
   const sectionProps = query.data && { species, profile: query.data, stateCode };
   const otherNames = [...(language === 'de' ? [] : [species.name.de]), ...species.regionalNames];
+
+  /** Above a scan, the scanner opens the editor, because it has the photo. */
+  function logCatch() {
+    if (navigation.getState().routes.some(({ name }) => name === 'Scanner')) {
+      navigation.popTo('Scanner', { chosenSpeciesId: speciesId });
+    } else {
+      navigation.navigate('CatchEditor', { speciesId });
+    }
+  }
+
   return (
     <Screen
       header={<StackHeader title={t('species.detail.title')} />}
@@ -70,7 +80,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           variant="primary"
           icon="plus"
           label={t('species.detail.logCatch')}
-          onPress={() => navigation.navigate('CatchEditor', { speciesId })}
+          onPress={logCatch}
         />
         {sectionProps ? (
           <>
