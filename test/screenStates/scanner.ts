@@ -50,7 +50,7 @@ export const SCANNER_STATES = [
   }),
   createResultState('no-state', () => drawFishPhoto('perch'), { state: 'AT' }),
   createResultState('blurred-photo', () =>
-    drawFishPhoto('dace').resize(800, 600, { fit: 'contain', background: '#7d8f62' }).blur(8),
+    drawFishPhoto('dace').resize(800, 600, { fit: 'contain', background: '#7d8f62' }).blur(16),
   ),
   {
     name: 'scanner-unreadable',

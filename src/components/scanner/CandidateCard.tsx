@@ -102,5 +102,5 @@ const useStyles = createThemedStyles(colors => ({
   subduedPicture: { opacity: 0.7 },
   nameRow: { justifyContent: 'space-between', rowGap: 0 },
   name: { flexShrink: 1 },
-  button: { minHeight: TOUCH_TARGET },
+  button: { flexBasis: '45%', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.xs },
 }));

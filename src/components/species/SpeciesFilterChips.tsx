@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { EMPTY_SPECIES_FILTER, type SpeciesFilter } from '../../domain/speciesFilter';
 import type { RuleStatus } from '../../domain/speciesRule';
 import { useLocale } from '../../hooks/useLocale';
@@ -31,7 +31,11 @@ interface SpeciesFilterChipsProps {
   onChange(filter: SpeciesFilter): void;
 }
 
-export function SpeciesFilterChips({ filter, hasState, onChange }: SpeciesFilterChipsProps) {
+export const SpeciesFilterChips = memo(function SpeciesFilterChips({
+  filter,
+  hasState,
+  onChange,
+}: SpeciesFilterChipsProps) {
   const { t } = useLocale();
   const { statuses, familyId } = filter;
   const families = useFamilies();
@@ -90,4 +94,4 @@ export function SpeciesFilterChips({ filter, hasState, onChange }: SpeciesFilter
       </Sheet>
     </>
   );
-}
+});

@@ -88,7 +88,7 @@ export const en = {
 
 export const de: typeof en = {
   title: 'Arten',
-  search: 'Nach Namen suchen',
+  search: 'Art suchen',
   count: { single: '1 Art', multiple: '{{total}} Arten' },
   protectedCount: 'ganzjährig geschützt: {{total}} weitere',
   filter: { closed: 'Jetzt geschont', protected: 'Geschützt', family: 'Familie' },
