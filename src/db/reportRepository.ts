@@ -21,8 +21,3 @@ export function listDailyCatchGroups(
     parameters,
   );
 }
-
-export async function getWaterNamesById(executor: SqlExecutor): Promise<Map<string, string>> {
-  const rows = await executor.execute<{ id: string; name: string }>('SELECT id, name FROM water');
-  return new Map(rows.map(({ id, name }) => [id, name]));
-}

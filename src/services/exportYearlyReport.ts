@@ -1,4 +1,5 @@
-import { getWaterNamesById, listDailyCatchGroups } from '../db/reportRepository';
+import { listDailyCatchGroups } from '../db/reportRepository';
+import { listWaters } from '../db/waterRepository';
 import { buildYearlyReport, type YearlyReport } from '../domain/yearlyReport';
 import type { Locale } from '../i18n/locale';
 import type { AppRuntime } from './appRuntime';
@@ -6,10 +7,11 @@ import { renderYearlyReportHtml } from './pdf/yearlyReportHtml';
 import { recordUsage } from './recordUsage';
 
 export async function loadYearlyReport(runtime: AppRuntime, year: number): Promise<YearlyReport> {
+  const waters = await listWaters(runtime.contentDatabase);
   return buildYearlyReport(
     year,
     await listDailyCatchGroups(runtime.userDatabase, year),
-    await getWaterNamesById(runtime.contentDatabase),
+    new Map(waters.map(water => [water.id, water.name])),
   );
 }
 

@@ -31,6 +31,7 @@ export function ColumnChart({ title, counts, getColumnName, ...props }: ColumnCh
   const peakNames = counts.flatMap((count, index) =>
     count === maxCount ? getColumnName(index) : [],
   );
+  const hasPeak = peakNames.length <= MAX_PEAK_COUNT;
   const description = counts
     .flatMap((count, index) => (count > 0 ? `${getColumnName(index)}: ${formatNumber(count)}` : []))
     .join(', ');
@@ -39,9 +40,9 @@ export function ColumnChart({ title, counts, getColumnName, ...props }: ColumnCh
     <Section title={title}>
       <Card>
         <AppText variant="label">
-          {peakNames.length > MAX_PEAK_COUNT
-            ? t('statistics.noPeak')
-            : t('statistics.peak', { names: peakNames.join(', '), count: maxCount })}
+          {hasPeak
+            ? t('statistics.peak', { names: peakNames.join(', '), count: maxCount })
+            : t('statistics.noPeak')}
         </AppText>
         <View accessible role="img" aria-label={`${title}. ${description}`} style={styles.chart}>
           <View style={styles.ticks}>
@@ -59,7 +60,7 @@ export function ColumnChart({ title, counts, getColumnName, ...props }: ColumnCh
                   key={index}
                   style={[
                     styles.column,
-                    count === maxCount && styles.peakColumn,
+                    hasPeak && count === maxCount && styles.peakColumn,
                     count > 0 && { height: Math.max(2, (PLOT_HEIGHT * count) / axisMaximum) },
                   ]}
                 />

@@ -19,7 +19,7 @@ export const en = {
   bySpot: 'By spot',
   hourRange: '{{from}}:00–{{to}}:00',
   peak: 'Most catches: {{names}} ({{count, number}})',
-  noPeak: 'No clear peak yet',
+  noPeak: 'No clear peak',
   showMore: 'Show {{count, number}} more',
   empty: {
     title: 'Nothing to count yet',
@@ -48,7 +48,7 @@ export const de: typeof en = {
   bySpot: 'Nach Angelplatz',
   hourRange: '{{from}}–{{to}} Uhr',
   peak: 'Die meisten Fänge: {{names}} ({{count, number}})',
-  noPeak: 'Noch kein klarer Schwerpunkt',
+  noPeak: 'Kein klarer Schwerpunkt',
   showMore: '{{count, number}} weitere zeigen',
   empty: {
     title: 'Noch nichts zu zählen',
