@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Question } from '../../domain/exam/question';
 import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../common/Button';
@@ -30,13 +31,13 @@ export function FlashcardView({ header, card, hasWriteError, onMark }: Flashcard
   const footer = reveal ? (
     <Row>
       <Button
-        isFlexible
+        style={styles.markButton}
         variant={wasChoiceWrong ? 'primary' : 'secondary'}
         label={t('exam.flashcards.unknown')}
         onPress={() => onMark(false)}
       />
       <Button
-        isFlexible
+        style={styles.markButton}
         variant={wasChoiceWrong ? 'secondary' : 'primary'}
         label={t('exam.flashcards.known')}
         onPress={() => onMark(true)}
@@ -73,3 +74,5 @@ export function FlashcardView({ header, card, hasWriteError, onMark }: Flashcard
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ markButton: { flex: 1, alignSelf: 'stretch' } });
