@@ -1,6 +1,6 @@
 import type { CardProgress, ProgressById } from '../domain/exam/cardProgress';
 import type { SqlExecutor } from '../platform/database';
-import { insertRows, selectFields } from './rows';
+import { insertRows, queryRow, selectFields } from './rows';
 
 // prettier-ignore
 const PROGRESS_FIELDS = selectFields('card_progress', [
@@ -8,8 +8,14 @@ const PROGRESS_FIELDS = selectFields('card_progress', [
 ]);
 
 export async function getProgressById(executor: SqlExecutor): Promise<ProgressById> {
-  const rows = await executor.execute<CardProgress>(`SELECT ${PROGRESS_FIELDS} FROM card_progress`);
-  return new Map(rows.map(row => [row.questionId, row]));
+  // One JSON value is faster to pass from SQLite to JavaScript than a thousand rows.
+  const { cards } = await queryRow<{ cards: string }>(
+    executor,
+    `SELECT json_group_array(json_object('questionId', question_id, 'box', box,
+       'lastSeen', last_seen, 'correctCount', correct_count, 'wrongCount', wrong_count)) AS cards
+     FROM card_progress`,
+  );
+  return new Map((JSON.parse(cards) as CardProgress[]).map(card => [card.questionId, card]));
 }
 
 export async function findCardProgress(

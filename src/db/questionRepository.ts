@@ -18,14 +18,19 @@ const FORMAT_FIELDS = selectFields('exam_config', [
 ]);
 
 /** The state's own questions of that origin, and the nationwide ones. */
-export function listQuestionRefs(
+export async function listQuestionRefs(
   executor: SqlExecutor,
   stateCode: StateCode,
   origin: 'practice' | 'official',
 ): Promise<QuestionRef[]> {
-  return executor.execute(
-    `SELECT id, ${AREA_KEY} FROM question WHERE origin = ? AND (state IS NULL OR state = ?)`,
+  // One row per area: passing a row from SQLite to JavaScript costs more than parsing JSON.
+  const rows = await executor.execute<{ areaKey: string; ids: string }>(
+    `SELECT ${AREA_KEY}, json_group_array(id) AS ids FROM question
+     WHERE origin = ? AND (state IS NULL OR state = ?) GROUP BY area, official_area`,
     [origin, stateCode],
+  );
+  return rows.flatMap(({ areaKey, ids }) =>
+    (JSON.parse(ids) as string[]).map(id => ({ id, areaKey })),
   );
 }
 

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import type { CardFilter } from '../../domain/exam/cardProgress';
+import type { ExamSelection } from '../../domain/exam/question';
 import type { StateCode } from '../../domain/region';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExamOverview } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
+import type { ExamOverview } from '../../services/exam/examOverview';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListCard, ListRow } from '../common/ListRow';
@@ -16,23 +18,25 @@ import { AttemptSection } from './AttemptSection';
 import { ReadinessCard } from './ReadinessCard';
 import { AreaSection, NextStepSection } from './StudySections';
 
-export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
+interface DashboardContentProps extends ExamSelection {
+  overview: ExamOverview;
+  onPreferPractice(prefersPractice: boolean): void;
+}
+
+/** Memoised, because its parent renders whenever another screen opens or closes above it. */
+const DashboardContent = memo(function DashboardContent(props: DashboardContentProps) {
+  const { overview, stateCode, prefersPractice, onPreferPractice } = props;
   const { t, formatNumber } = useLocale();
   const navigation = useAppNavigation();
-  const [prefersPractice, setPrefersPractice] = useState(false);
+  // The sections below the fold follow after the first frame.
+  const isComplete = useDeferredValue(true, false);
   const selection = { stateCode, prefersPractice };
-  const overviewQuery = useExamOverview(selection);
-  const overview = overviewQuery.data;
-  if (!overview) {
-    return <QueryFallback query={overviewQuery} />;
-  }
-
   const { total, source, catalogSource } = overview;
   const openFlashcards = (filter: CardFilter = {}) =>
     navigation.navigate('Flashcards', { ...selection, ...filter });
 
   function openCatalog() {
-    setPrefersPractice(false);
+    onPreferPractice(false);
     navigation.navigate('QuestionCatalog', { stateCode });
   }
 
@@ -65,32 +69,51 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
       </Row>
       <NextStepSection overview={overview} onStudy={openFlashcards} />
       <AreaSection overview={overview} onStudy={openFlashcards} />
-      <AttemptSection attempts={overview.attempts} />
-      <Section title={t('exam.home.questions')}>
-        {catalogSource && (
-          <SegmentedControl
-            label={t('exam.home.questions')}
-            options={[
-              { value: false, label: t(`exam.sources.${catalogSource}`) },
-              { value: true, label: t('exam.sources.practice') },
-            ]}
-            value={prefersPractice}
-            onChange={setPrefersPractice}
-          />
-        )}
-        {source === 'practice' && (
-          <AppText variant="secondary">{t('exam.home.practiceNote')}</AppText>
-        )}
-        <ListCard>
-          <ListRow
-            icon="file-import-outline"
-            title={t(
-              catalogSource === 'imported' ? 'exam.home.manageCatalog' : 'exam.catalog.import',
+      {isComplete && (
+        <>
+          <AttemptSection attempts={overview.attempts} />
+          <Section title={t('exam.home.questions')}>
+            {catalogSource && (
+              <SegmentedControl
+                label={t('exam.home.questions')}
+                options={[
+                  { value: false, label: t(`exam.sources.${catalogSource}`) },
+                  { value: true, label: t('exam.sources.practice') },
+                ]}
+                value={prefersPractice}
+                onChange={onPreferPractice}
+              />
             )}
-            onPress={openCatalog}
-          />
-        </ListCard>
-      </Section>
+            {source === 'practice' && (
+              <AppText variant="secondary">{t('exam.home.practiceNote')}</AppText>
+            )}
+            <ListCard>
+              <ListRow
+                icon="file-import-outline"
+                title={t(
+                  catalogSource === 'imported' ? 'exam.home.manageCatalog' : 'exam.catalog.import',
+                )}
+                onPress={openCatalog}
+              />
+            </ListCard>
+          </Section>
+        </>
+      )}
     </ScrollContent>
+  );
+});
+
+export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
+  const [prefersPractice, setPrefersPractice] = useState(false);
+  const selection = { stateCode, prefersPractice };
+  const overviewQuery = useExamOverview(selection);
+  return overviewQuery.data ? (
+    <DashboardContent
+      {...selection}
+      overview={overviewQuery.data}
+      onPreferPractice={setPrefersPractice}
+    />
+  ) : (
+    <QueryFallback query={overviewQuery} />
   );
 }

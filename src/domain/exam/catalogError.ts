@@ -1,9 +1,11 @@
-export const MAX_CATALOG_BYTES = 10 * 1024 * 1024;
+const MAX_CATALOG_BYTES = 10 * 1024 * 1024;
 export const MAX_CATALOG_ROW_COUNT = 20_000;
+export const MAX_CATALOG_AREA_COUNT = 50;
 
 const MESSAGES = {
   tooLarge: `the file exceeds ${MAX_CATALOG_BYTES} bytes`,
   tooManyRows: `the file exceeds ${MAX_CATALOG_ROW_COUNT} rows`,
+  tooManyAreas: `the area column has more than ${MAX_CATALOG_AREA_COUNT} distinct values`,
   notUtf8: 'the file is not valid UTF-8 text; save it as "CSV UTF-8"',
   empty: 'the file has no question rows',
   noHeader: 'no header row with a "question" column was found',

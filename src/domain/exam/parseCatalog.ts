@@ -1,8 +1,8 @@
 import { normalizeSearchText } from '../species';
-import { CatalogError } from './catalogError';
+import { CatalogError, MAX_CATALOG_AREA_COUNT } from './catalogError';
 import { OPTION_COLUMNS, parseCatalogTable, type CatalogRow } from './catalogTable';
 import type { ExamFormat } from './examFormat';
-import { OPTION_LETTERS, type Question } from './question';
+import { listAreaKeys, OPTION_LETTERS, type Question } from './question';
 import { hashText } from './random';
 
 /** In the order in which a preview lists them. */
@@ -118,5 +118,9 @@ export function parseCatalog(
       questionsByKey.set(key, { ...question, areaKey });
     }
   }
-  return { questions: [...questionsByKey.values()], skippedRows };
+  const questions = [...questionsByKey.values()];
+  if (listAreaKeys(questions).length > MAX_CATALOG_AREA_COUNT) {
+    throw new CatalogError('tooManyAreas');
+  }
+  return { questions, skippedRows };
 }

@@ -223,6 +223,8 @@ export const en = {
     errorTitle: 'The file was not imported',
     errors: {
       tooLarge: 'It is larger than 10 MB.',
+      tooManyAreas:
+        'Its Area column has more than 50 different entries. Enter only the exam’s subject areas there.',
       tooManyRows: 'It has more than 20,000 rows.',
       notUtf8: 'It is not UTF-8 text. Open it in your spreadsheet app and save it as “CSV UTF-8”.',
       empty: 'It contains no questions.',
@@ -464,6 +466,8 @@ export const de: typeof en = {
     errorTitle: 'Die Datei wurde nicht importiert',
     errors: {
       tooLarge: 'Sie ist größer als 10 MB.',
+      tooManyAreas:
+        'Die Spalte Fachgebiet hat mehr als 50 verschiedene Einträge. Trage dort nur die Gebiete der Prüfung ein.',
       tooManyRows: 'Sie hat mehr als 20.000 Zeilen.',
       notUtf8:
         'Sie ist kein UTF-8-Text. Öffne sie in deiner Tabellenkalkulation und speichere sie als „CSV UTF-8“.',

@@ -104,6 +104,13 @@ test.each([
   ['repeatedColumn', 'correct', createText({ header: `${CATALOG_HEADER},Lösung` })],
   ['brokenQuotes', '2', `${CATALOG_HEADER}\nFischkunde,"Wer?,Aal,Wels,Hecht,A,\nx,y`],
   ['zeroBased', '3', createText({ rows: mapAnswers(['1', '0']) })],
+  [
+    'tooManyAreas',
+    '',
+    createText({
+      rows: Array.from({ length: 51 }, (_, index) => [`Thema ${index}`, ...ROWS[0].slice(1)]),
+    }),
+  ],
   ['tooManyRows', '', CATALOG_HEADER + '\nx'.repeat(20_001)],
 ])('refuses a file as %s %s', (code, detail, text) => {
   expect(() => parseText(text)).toThrow(expect.objectContaining({ code, detail }));
