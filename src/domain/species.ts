@@ -45,6 +45,11 @@ export const COMMON_SPECIES_IDS = [
   'rainbow-trout', 'wels', 'chub', 'grayling', 'barbel', 'asp', 'burbot',
 ];
 
+/** The German and regional names, without the one that `language` displays. */
+export function listOtherNames({ name, regionalNames }: Species, language: Language): string[] {
+  return [name.de, ...regionalNames].filter(otherName => otherName !== name[language]);
+}
+
 /** Lower case without diacritics or separators; "ä", "ae" and "a" all become "a". */
 export function normalizeSearchText(text: string): string {
   return text

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { LocalDate } from '../../domain/localTime';
 import type { StateCode } from '../../domain/region';
-import type { Species } from '../../domain/species';
+import { listOtherNames, type Species } from '../../domain/species';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { joinParts } from '../../i18n/phrases';
@@ -27,7 +27,7 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesRowProps) {
   const { catalog } = useRuntime();
   const name = species.name[locale.language];
   const summary = stateCode && { rule: catalog.findRule(species.id, stateCode), today };
-  const otherNames = locale.language === 'de' ? species.regionalNames : [species.name.de];
+  const otherNames = listOtherNames(species, locale.language);
   return (
     <Touchable
       aria-label={summary ? `${name}, ${describeRuleSummary(locale, summary)}` : name}

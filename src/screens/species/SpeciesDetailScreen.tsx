@@ -15,6 +15,7 @@ import {
   FeatureSection,
 } from '../../components/species/ProfileSections';
 import { SpeciesPlate } from '../../components/species/SpeciesPlate';
+import { listOtherNames } from '../../domain/species';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuleStatuses } from '../../hooks/useRules';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -32,7 +33,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
   const status = useRuleStatuses(stateCode)(speciesId);
   const query = useSpeciesProfile(speciesId);
   const sectionProps = query.data && { species, profile: query.data, stateCode };
-  const otherNames = [...(language === 'de' ? [] : [species.name.de]), ...species.regionalNames];
+  const otherNames = listOtherNames(species, language);
 
   /** Above a scan, the scanner opens the editor, because it has the photo. */
   function logCatch() {
