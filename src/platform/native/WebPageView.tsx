@@ -35,6 +35,8 @@ export function WebPageView({
       scrollEnabled={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}
+      // Android would apply the system font scale to text in pins of a fixed size.
+      textZoom={100}
       allowsLinkPreview={false}
       onMessage={event => onMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={() => onTerminated()}

@@ -26,8 +26,16 @@ async function installContentDatabase(): Promise<string> {
   return name;
 }
 
+async function openDatabase(location: string, name: string): Promise<Database> {
+  const database = openSqliteDatabase(location, name);
+  // nitro-sqlite sets no temporary directory, and SQLite's defaults can be unwritable on Android.
+  // A statement journal above 64 KB or a sort above the cache size would fail with an I/O error.
+  await database.execute('PRAGMA temp_store = MEMORY');
+  return database;
+}
+
 async function openContentDatabase(): Promise<Database> {
-  const database = openSqliteDatabase(CONTENT_LOCATION, await installContentDatabase());
+  const database = await openDatabase(CONTENT_LOCATION, await installContentDatabase());
   await database.execute('PRAGMA query_only = ON');
   return database;
 }
@@ -45,9 +53,7 @@ function memoizeConnection(connect: () => Promise<Database>): () => Promise<Data
 export function createDatabaseProvider(): DatabaseProvider {
   return {
     userDatabasePath: `${fileStore.dataDirectory}/${USER_DATABASE_NAME}`,
-    openUserDatabase: memoizeConnection(async () =>
-      openSqliteDatabase(DATA_LOCATION, USER_DATABASE_NAME),
-    ),
+    openUserDatabase: memoizeConnection(() => openDatabase(DATA_LOCATION, USER_DATABASE_NAME)),
     openContentDatabase: memoizeConnection(openContentDatabase),
   };
 }

@@ -35,6 +35,10 @@ it.each([
   });
 });
 
+it('keeps the text size of the page independent of the system font scale', () => {
+  expect(renderPage().webView.props.textZoom).toBe(100);
+});
+
 it('posts a message to the page', () => {
   renderPage().ref.current.postMessage('pins');
   expect(mockPostMessage).toHaveBeenCalledWith('pins');

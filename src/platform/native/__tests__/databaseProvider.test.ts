@@ -21,6 +21,13 @@ it('opens the user database at userDatabasePath', async () => {
   expect(`/app/Documents/${location}/${name}`).toBe(provider.userDatabasePath);
 });
 
+it.each(['openUserDatabase', 'openContentDatabase'])('%s needs no temporary files', async name => {
+  addAsset(Platform.OS, 'content-version.txt', 'b2');
+  addAsset(Platform.OS, 'content.db', 'content');
+  await createDatabaseProvider()[name]();
+  expect(executeAsync).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY', []);
+});
+
 it('reuses the connection when start-up is retried', async () => {
   const provider = createDatabaseProvider();
   await provider.openUserDatabase();
