@@ -19,6 +19,9 @@ import { ImageViewerScreen } from '../screens/species/ImageViewerScreen';
 import { DETAIL_SCREENS, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
+/** From iOS 26 on, a swipe anywhere goes back by default, which competes with panning the image. */
+const IMAGE_VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const hasAcceptedNotices = useSetting('noticesAccepted');
   const homeState = useSetting('homeState');
@@ -31,7 +34,11 @@ export function RootNavigator() {
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Scanner" component={ScannerScreen} />
           <Stack.Screen name="SpotEditor" component={SpotEditorScreen} />
-          <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+          <Stack.Screen
+            name="ImageViewer"
+            component={ImageViewerScreen}
+            options={IMAGE_VIEWER_OPTIONS}
+          />
           <Stack.Screen name="Flashcards" component={FlashcardsScreen} />
           <Stack.Screen name="FishQuiz" component={FishQuizScreen} />
           <Stack.Screen name="SimulationIntro" component={SimulationIntroScreen} />

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createThemedStyles } from '../../theme/themeContext';
@@ -21,7 +21,31 @@ interface AppModalProps extends ModalProps {
 
 const TRANSITION_MS = 180;
 
-/** The only user of react-native-modal. Its children fill the window. */
+/**
+ * `onModalHide` fires before iOS dismisses the modal's view controller, so a picker opened from it
+ * would be dismissed instead. `onDismiss` fires afterwards, but only on iOS and after `onShow`.
+ */
+function useHideHandlers(onHidden: ModalProps['onHidden']) {
+  const isAwaitingDismissalRef = useRef(false);
+  return {
+    onShow() {
+      isAwaitingDismissalRef.current = Platform.OS === 'ios';
+    },
+    onModalHide() {
+      if (!isAwaitingDismissalRef.current) {
+        onHidden?.();
+      }
+    },
+    onDismiss() {
+      if (isAwaitingDismissalRef.current) {
+        isAwaitingDismissalRef.current = false;
+        onHidden?.();
+      }
+    },
+  };
+}
+
+/** The base of every sheet and dialog that covers the screen. Its children fill the window. */
 export function AppModal({
   isVisible,
   onClose,
@@ -32,6 +56,7 @@ export function AppModal({
 }: AppModalProps) {
   const styles = useStyles();
   const isReducedMotion = useReducedMotion();
+  const hideHandlers = useHideHandlers(onHidden);
   // A screen has several modals, and most are never opened: mount each on first use.
   const [wasOpened, setWasOpened] = useState(isVisible);
   if (isVisible && !wasOpened) {
@@ -65,7 +90,7 @@ export function AppModal({
       useNativeDriverForBackdrop
       statusBarTranslucent
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hideHandlers}
       style={styles.modal}
     >
       <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>

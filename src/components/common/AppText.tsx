@@ -20,6 +20,8 @@ export function AppText({ variant = 'body', color, isCentered, style, ...props }
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // The native Text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[styles[variant], isCentered && styles.centered, { color: textColor }, style]}
       {...props}
     />

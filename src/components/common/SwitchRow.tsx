@@ -15,7 +15,13 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
     <ListRow
       {...rowProps}
       trailing={
-        <Switch aria-label={rowProps.title} hitSlop={12} value={isOn} onValueChange={onChange} />
+        // The native Switch ignores `aria-label`.
+        <Switch
+          accessibilityLabel={rowProps.title}
+          hitSlop={12}
+          value={isOn}
+          onValueChange={onChange}
+        />
       }
     />
   );
