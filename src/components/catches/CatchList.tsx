@@ -52,6 +52,7 @@ export function CatchList({ pages, header, emptyState, onEndReached }: CatchList
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
       // A new catch appears at the top, where it must become visible.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
