@@ -10,7 +10,7 @@ import { MemoryFileStore } from '../../dev/standIns/memoryFileStore';
 import { createSqlJsDatabaseProvider } from '../../dev/standIns/sqlJsDatabaseProvider';
 import { BUILD_DIRECTORY } from '../../scripts/paths';
 
-export const TEST_TIME = '2026-09-12T09:41:00+02:00';
+const TEST_TIME = '2026-09-12T09:41:00+02:00';
 export const MUNICH = { lat: 48.137, lon: 11.575 };
 
 const FIXED_PREDICTIONS = [

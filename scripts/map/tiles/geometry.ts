@@ -35,7 +35,7 @@ export function touchesBounds(line: Line, bounds: Bounds): boolean {
   return line.some(point => isInBounds(point, bounds));
 }
 
-export function getLongitudeScale(lat: number): number {
+function getLongitudeScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 

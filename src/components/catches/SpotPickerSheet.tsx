@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { normalizeSearchText } from '../../domain/species';
+import { filterByName } from '../../domain/nameSearch';
 import type { Spot } from '../../domain/spot';
 import { useCatchHistory } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
@@ -23,10 +23,7 @@ export function SpotPickerSheet({ selectedId, onSelect, ...props }: SpotPickerSh
   const recentSpots = [...new Set(history.map(entry => entry.spotId))].flatMap(
     spotId => spots.find(spot => spot.id === spotId) ?? [],
   );
-  const normalizedQuery = normalizeSearchText(query);
-  const matches = [...new Set([...recentSpots, ...spots])].filter(
-    spot => normalizedQuery === '' || normalizeSearchText(spot.name).includes(normalizedQuery),
-  );
+  const matches = filterByName([...new Set([...recentSpots, ...spots])], query);
   const emptyKey = spots.length === 0 ? 'catches.spotPicker.noSpots' : 'catches.spotPicker.noMatch';
   return (
     <SearchSheet
