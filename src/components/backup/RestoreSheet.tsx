@@ -35,7 +35,7 @@ export function RestoreSheet({
   ...modalProps
 }: RestoreSheetProps) {
   const { t, formatDate } = useLocale();
-  const date = formatDate(getDeviceDate(new Date(backup.manifest.createdAt)), 'medium');
+  const date = formatDate(getDeviceDate(new Date(backup.manifest.createdAt)), 'numeric');
   const changes = [
     ...TABLE_NAMES.map(tableName => ({
       title: t(`backup.tables.${tableName}`),
