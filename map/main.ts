@@ -6,6 +6,8 @@ import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapAppMessage } from '../src/domain/ma
 import { mapColors } from '../src/theme/mapColors';
 import { connectToApp, postToApp, type AppMessageOf } from './bridge';
 import { listenForLongPress } from './longPress';
+import { createGlyphImages } from './symbols/glyphImages';
+import { MarkerPane } from './symbols/MarkerPane';
 import { PositionMarker } from './symbols/PositionMarker';
 import { SymbolLayer } from './symbols/SymbolLayer';
 import { mapTexts } from './texts';
@@ -32,21 +34,25 @@ const map = createMap('map', {
 const attribution = DomUtil.create('footer', 'attribution', document.body);
 const viewport = new Viewport(map);
 const baseLayer = new BaseLayer(mapColors.dark);
-const userMarker = new PositionMarker(map, 'user-position', 'userPosition');
-const draftMarker = new PositionMarker(map, 'pin spot draft', 'selection');
-const symbolLayer = new SymbolLayer(map, mapTexts.de, symbol => {
+const markerPane = new MarkerPane(map);
+const userMarker = new PositionMarker(markerPane, 'user-position');
+const draftMarker = new PositionMarker(markerPane, 'pin spot draft');
+const symbolLayer = new SymbolLayer(map, markerPane, mapTexts.de, symbol => {
   if (symbol.type === 'cluster') viewport.zoomTo(symbol, symbol.expansionZoom);
   else postToApp({ type: 'pinPressed', pin: { kind: symbol.kind, id: symbol.id } });
 });
 const { model } = symbolLayer;
+// Requested early, so that the first layout of the pins already includes the towns.
+const townsRequest = loadTowns();
 
 function applyAppearance(appearance: Omit<AppMessageOf<'setAppearance'>, 'type'>): void {
   const { theme, language, insets } = appearance;
   const root = document.documentElement;
-  for (const [name, color] of Object.entries(mapColors[theme])) {
-    root.style.setProperty(`--${name}`, color);
+  const colors = mapColors[theme];
+  for (const [name, value] of Object.entries({ ...colors, ...createGlyphImages(colors) })) {
+    root.style.setProperty(`--${name}`, value);
   }
-  baseLayer.setColors(mapColors[theme]);
+  baseLayer.setColors(colors);
 
   const texts = mapTexts[language];
   root.lang = language;
@@ -70,13 +76,15 @@ function revealSelectedPin(): void {
 function showTilePack(): void {
   if (map.hasLayer(baseLayer)) return;
   baseLayer.addTo(map);
-  loadTowns(towns => model.setTowns(towns));
+  void townsRequest.then(towns => model.setTowns(towns));
 }
 
 function handleMessage(message: MapAppMessage): void {
   switch (message.type) {
     case 'setAppearance':
       applyAppearance(message);
+      // Other insets move the centre although the map stays where it is.
+      reportView();
       return revealSelectedPin();
     case 'setWaters':
       return model.setPins('water', message.waters);
@@ -103,6 +111,12 @@ function handleMessage(message: MapAppMessage): void {
   }
 }
 
+/** Silent before the app's first view, which the page's default view must not replace. */
+function reportView(): void {
+  if (!map.hasLayer(baseLayer)) return;
+  postToApp({ type: 'viewChanged', center: viewport.getCenter(), zoom: map.getZoom() });
+}
+
 let hadMissingTiles: boolean | undefined;
 
 function reportTileStatus(): void {
@@ -118,9 +132,7 @@ map.getContainer().setAttribute('role', 'region');
 map.on('click', ({ latlng }) =>
   postToApp({ type: 'mapPressed', position: convertToPosition(latlng) }),
 );
-map.on('moveend', () =>
-  postToApp({ type: 'viewChanged', center: viewport.getCenter(), zoom: map.getZoom() }),
-);
+map.on('moveend', reportView);
 listenForLongPress(map.getContainer(), event =>
   postToApp({ type: 'longPressed', position: convertToPosition(map.mouseEventToLatLng(event)) }),
 );

@@ -33,6 +33,11 @@ body,
   outline: none;
 }
 
+/* All markers share this compositor layer, so a pan repaints none. */
+.leaflet-marker-pane {
+  will-change: transform;
+}
+
 .attribution {
   position: fixed;
   padding: 2px 8px;

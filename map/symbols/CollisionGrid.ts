@@ -42,7 +42,11 @@ export class CollisionGrid {
   }
 
   occupy(box: Box): void {
-    for (const key of listCellKeys(box)) this.cells.set(key, [...(this.cells.get(key) ?? []), box]);
+    for (const key of listCellKeys(box)) {
+      const boxes = this.cells.get(key);
+      if (boxes) boxes.push(box);
+      else this.cells.set(key, [box]);
+    }
   }
 
   /** Occupies the box of the first candidate that is free, and returns that candidate. */

@@ -1,9 +1,11 @@
+import type { LatLngBounds } from 'leaflet';
 import Supercluster from 'supercluster';
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapPinKind } from '../../src/domain/mapMessages';
 import { TILE_SIZE_PX } from '../tiles/drawTile';
 import type { Cluster, Pin } from './types';
 
-const CLUSTER_RADIUS_PX = 46;
+/** Spots have larger pins and a label at every zoom. */
+const CLUSTER_RADIUS_PX: Record<MapPinKind, number> = { water: 46, spot: 64, shop: 46 };
 
 /** Clusters the pins of one kind. Kinds are never mixed, so waters cannot hide a lone spot. */
 export class PinIndex {
@@ -14,7 +16,7 @@ export class PinIndex {
     pins: Pin[],
   ) {
     this.index = new Supercluster<Pin>({
-      radius: CLUSTER_RADIUS_PX,
+      radius: CLUSTER_RADIUS_PX[kind],
       extent: TILE_SIZE_PX,
       minZoom: MIN_MAP_ZOOM,
       maxZoom: MAX_MAP_ZOOM - 1,
@@ -27,8 +29,12 @@ export class PinIndex {
     );
   }
 
-  listItems(zoom: number): (Pin | Cluster)[] {
-    return this.index.getClusters([-180, -90, 180, 90], zoom).map(({ properties, geometry }) => {
+  listItems(zoom: number, bounds: LatLngBounds): (Pin | Cluster)[] {
+    const items = this.index.getClusters(
+      [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
+      zoom,
+    );
+    return items.map(({ properties, geometry }) => {
       if (!('cluster' in properties)) return properties;
       const [lon, lat] = geometry.coordinates as [number, number];
       const expansionZoom = this.index.getClusterExpansionZoom(properties.cluster_id);

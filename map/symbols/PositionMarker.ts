@@ -1,16 +1,14 @@
-import { DomUtil, type Map as LeafletMap, type Marker } from 'leaflet';
+import { DomUtil } from 'leaflet';
 import type { MapPosition } from '../../src/domain/mapMessages';
-import { createMarker, type MarkerRole } from './createMarker';
+import type { MarkerPane } from './MarkerPane';
 
 /** Marks one optional position that cannot be pressed. */
 export class PositionMarker {
   private readonly element: HTMLElement;
-  private marker: Marker | undefined;
 
   constructor(
-    private readonly map: LeafletMap,
+    private readonly pane: MarkerPane,
     className: string,
-    private readonly role: MarkerRole,
   ) {
     this.element = DomUtil.create('span', `symbol ${className}`);
     this.element.setAttribute('role', 'img');
@@ -22,9 +20,7 @@ export class PositionMarker {
   }
 
   setPosition(position: MapPosition | null): void {
-    this.marker?.remove();
-    this.marker = position
-      ? createMarker(position, this.element, this.role).addTo(this.map)
-      : undefined;
+    if (position) this.pane.addMarker(this.element, position);
+    else this.pane.removeMarker(this.element);
   }
 }

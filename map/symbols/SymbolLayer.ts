@@ -1,27 +1,24 @@
-import { Util, type Map as LeafletMap, type Marker } from 'leaflet';
+import { DomEvent, latLngBounds, Util, type LatLngBounds, type Map as LeafletMap } from 'leaflet';
 import type { MapTexts } from '../texts';
-import { createMarker, type MarkerRole } from './createMarker';
 import { createSymbolElement } from './createSymbolElement';
+import type { MarkerPane } from './MarkerPane';
 import { SymbolModel } from './SymbolModel';
 import type { ClusterSymbol, MapSymbol, PinSymbol } from './types';
 
 /** Markers exist this far outside the view, so that their labels can reach into it. */
-const VIEW_MARGIN_PX = 140;
+const VIEW_MARGIN_PX = 90;
 const PAN_RENDER_INTERVAL_MS = 150;
-
-function getMarkerRole(symbol: MapSymbol): MarkerRole {
-  if (symbol.type === 'town') return 'town';
-  return symbol.type === 'pin' && symbol.isSelected ? 'selection' : symbol.kind;
-}
 
 /** Keeps one marker for each symbol of `model` in or near the view. */
 export class SymbolLayer {
   readonly model = new SymbolModel(() => this.scheduleRender());
-  private markers = new Map<string, Marker>();
+  private markers = new Map<string, HTMLElement>();
   private frameId = 0;
+  private hasDragged = false;
 
   constructor(
     private readonly map: LeafletMap,
+    private readonly pane: MarkerPane,
     private texts: MapTexts,
     private readonly handlePress: (symbol: PinSymbol | ClusterSymbol) => void,
   ) {
@@ -30,12 +27,14 @@ export class SymbolLayer {
       Util.throttle(() => this.scheduleRender(), PAN_RENDER_INTERVAL_MS, undefined),
     );
     map.on('moveend', () => this.scheduleRender());
+    map.on('dragstart', () => (this.hasDragged = true));
+    map.getContainer().addEventListener('pointerdown', () => (this.hasDragged = false));
   }
 
   setTexts(texts: MapTexts): void {
     if (texts === this.texts) return;
     this.texts = texts;
-    for (const marker of this.markers.values()) marker.remove();
+    for (const marker of this.markers.values()) this.pane.removeMarker(marker);
     this.markers.clear();
     this.scheduleRender();
   }
@@ -48,34 +47,38 @@ export class SymbolLayer {
   private render(): void {
     // The zoom is fractional during a pinch; `moveend` follows it.
     if (!Number.isInteger(this.map.getZoom())) return;
-    const markers = new Map<string, Marker>();
-    for (const symbol of this.listSymbolsInView()) {
+    const markers = new Map<string, HTMLElement>();
+    for (const symbol of this.model.listSymbols(this.map.getZoom(), this.getMarkerBounds())) {
       const key = JSON.stringify(symbol);
       markers.set(key, markers.get(key) ?? this.markers.get(key) ?? this.addMarker(symbol));
     }
     for (const [key, marker] of this.markers) {
-      if (!markers.has(key)) marker.remove();
+      if (!markers.has(key)) this.pane.removeMarker(marker);
     }
     this.markers = markers;
   }
 
-  private listSymbolsInView(): MapSymbol[] {
+  private getMarkerBounds(): LatLngBounds {
     const { x: width, y: height } = this.map.getSize();
-    const northWest = this.map.containerPointToLatLng([-VIEW_MARGIN_PX, -VIEW_MARGIN_PX]);
-    const southEast = this.map.containerPointToLatLng([
-      width + VIEW_MARGIN_PX,
-      height + VIEW_MARGIN_PX,
-    ]);
-    return this.model
-      .listSymbols(this.map.getZoom())
-      .filter(({ lat }) => lat <= northWest.lat && lat >= southEast.lat)
-      .filter(({ lon }) => lon >= northWest.lng && lon <= southEast.lng);
+    return latLngBounds(
+      this.map.containerPointToLatLng([-VIEW_MARGIN_PX, -VIEW_MARGIN_PX]),
+      this.map.containerPointToLatLng([width + VIEW_MARGIN_PX, height + VIEW_MARGIN_PX]),
+    );
   }
 
-  private addMarker(symbol: MapSymbol): Marker {
+  private addMarker(symbol: MapSymbol): HTMLElement {
     const element = createSymbolElement(symbol, this.texts);
-    const marker = createMarker(symbol, element, getMarkerRole(symbol));
-    if (symbol.type !== 'town') marker.on('click', () => this.handlePress(symbol));
-    return marker.addTo(this.map);
+    if (symbol.type !== 'town') {
+      element.addEventListener('click', event => this.handleClick(event, symbol));
+      element.addEventListener('dblclick', DomEvent.stopPropagation);
+    }
+    this.pane.addMarker(element, symbol);
+    return element;
+  }
+
+  private handleClick(event: MouseEvent, symbol: PinSymbol | ClusterSymbol): void {
+    event.stopPropagation();
+    // A drag that starts on a marker ends with a click on it. A click by keyboard has `detail` 0.
+    if (event.detail === 0 || !this.hasDragged) this.handlePress(symbol);
   }
 }

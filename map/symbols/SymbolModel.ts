@@ -1,40 +1,62 @@
-import type { MapPinKind, MapPinReference } from '../../src/domain/mapMessages';
+import type { LatLngBounds } from 'leaflet';
+import type { MapPinKind, MapPinReference, MapPosition } from '../../src/domain/mapMessages';
 import type { TownRow } from '../tileFormat';
 import { layOutSymbols } from './layOutSymbols';
 import { PinIndex } from './PinIndex';
 import type { MapSymbol, Pin } from './types';
 
 const KINDS_BY_PRIORITY: MapPinKind[] = ['spot', 'shop', 'water'];
+/** A layout exceeds the requested bounds by this share on each side, so that a pan can reuse it. */
+const LAYOUT_PADDING_RATIO = 0.5;
+/** Symbols this close to a layout's edge may lack a neighbour, so they are never shown. */
+const EDGE_PADDING_RATIO = 0.15;
 
-/** Holds what the app has sent, and derives the symbols of each zoom level from it on demand. */
+interface Layout {
+  zoom: number;
+  bounds: LatLngBounds;
+  symbols: MapSymbol[];
+}
+
+/** `LatLngBounds.contains` allocates objects, which is too slow for all towns. */
+function createBoundsFilter(bounds: LatLngBounds) {
+  const [southWest, northEast] = [bounds.getSouthWest(), bounds.getNorthEast()];
+  return ({ lat, lon }: MapPosition) =>
+    lat >= southWest.lat && lat <= northEast.lat && lon >= southWest.lng && lon <= northEast.lng;
+}
+
+/** Holds what the app has sent, and derives the symbols around the view from it on demand. */
 export class SymbolModel {
   private readonly pins: Record<MapPinKind, Pin[]> = { water: [], spot: [], shop: [] };
   private visibility: Record<MapPinKind, boolean> = { water: true, spot: true, shop: true };
   private selection: MapPinReference | null = null;
   private towns: TownRow[] = [];
-  private indexes: PinIndex[] | undefined;
-  private readonly symbolsByZoom = new Map<number, MapSymbol[]>();
+  private readonly indexes = new Map<MapPinKind, PinIndex>();
+  private layout: Layout | undefined;
 
   constructor(private readonly handleChange: () => void) {}
 
   setPins(kind: MapPinKind, pins: Omit<Pin, 'kind'>[]): void {
     this.pins[kind] = pins.map(pin => ({ ...pin, kind }));
-    this.invalidate();
+    this.indexes.delete(kind);
+    this.invalidateLayout();
   }
 
   setVisibility(visibility: Record<MapPinKind, boolean>): void {
     this.visibility = visibility;
-    this.invalidate();
+    this.invalidateLayout();
   }
 
   setSelection(selection: MapPinReference | null): void {
+    for (const pin of [this.selection, selection]) {
+      if (pin) this.indexes.delete(pin.kind);
+    }
     this.selection = selection;
-    this.invalidate();
+    this.invalidateLayout();
   }
 
   setTowns(towns: TownRow[]): void {
     this.towns = towns;
-    this.invalidate();
+    this.invalidateLayout();
   }
 
   findSelectedPin(): Pin | undefined {
@@ -43,26 +65,42 @@ export class SymbolModel {
     return this.pins[selection.kind].find(pin => pin.id === selection.id);
   }
 
-  listSymbols(zoom: number): MapSymbol[] {
-    const symbols = this.symbolsByZoom.get(zoom) ?? this.createSymbols(zoom);
-    this.symbolsByZoom.set(zoom, symbols);
-    return symbols;
+  listSymbols(zoom: number, bounds: LatLngBounds): MapSymbol[] {
+    if (
+      this.layout?.zoom !== zoom ||
+      !this.layout.bounds.contains(bounds.pad(EDGE_PADDING_RATIO))
+    ) {
+      this.layout = this.createLayout(zoom, bounds.pad(LAYOUT_PADDING_RATIO));
+    }
+    return this.layout.symbols.filter(createBoundsFilter(bounds));
   }
 
-  private createSymbols(zoom: number): MapSymbol[] {
+  private createLayout(zoom: number, bounds: LatLngBounds): Layout {
     const selectedPin = this.findSelectedPin();
-    this.indexes ??= KINDS_BY_PRIORITY.filter(kind => this.visibility[kind]).map(kind => {
-      const unselectedPins = this.pins[kind].filter(pin => pin !== selectedPin);
-      return new PinIndex(kind, unselectedPins);
-    });
-    const items = this.indexes.flatMap(index => index.listItems(zoom));
+    const items = KINDS_BY_PRIORITY.filter(kind => this.visibility[kind]).flatMap(kind =>
+      this.getIndex(kind, selectedPin).listItems(zoom, bounds),
+    );
     if (selectedPin) items.unshift(selectedPin);
-    return layOutSymbols({ zoom, items, selectedPin, towns: this.towns });
+    const isInBounds = createBoundsFilter(bounds);
+    const towns = this.towns.filter(
+      ([, lat, lon, minZoom]) => minZoom <= zoom && isInBounds({ lat, lon }),
+    );
+    return { zoom, bounds, symbols: layOutSymbols({ zoom, items, selectedPin, towns }) };
   }
 
-  private invalidate(): void {
-    this.indexes = undefined;
-    this.symbolsByZoom.clear();
+  private getIndex(kind: MapPinKind, selectedPin: Pin | undefined): PinIndex {
+    const index =
+      this.indexes.get(kind) ??
+      new PinIndex(
+        kind,
+        this.pins[kind].filter(pin => pin !== selectedPin),
+      );
+    this.indexes.set(kind, index);
+    return index;
+  }
+
+  private invalidateLayout(): void {
+    this.layout = undefined;
     this.handleChange();
   }
 }

@@ -85,10 +85,7 @@ interface LayoutInput {
   towns: TownRow[];
 }
 
-/**
- * Chooses the labels of one zoom level so that none overlaps a pin or another label.
- * It covers the whole map, so labels keep their side while panning.
- */
+/** Chooses the labels of one zoom level so that none overlaps a pin or another label. */
 export function layOutSymbols({ zoom, items, selectedPin, towns }: LayoutInput): MapSymbol[] {
   const pins = items.filter(item => 'id' in item);
   const isPrimary = (pin: Pin) => pin === selectedPin || pin.kind === 'spot';
@@ -96,7 +93,7 @@ export function layOutSymbols({ zoom, items, selectedPin, towns }: LayoutInput):
     list.map(pin => layOutPin(grid, zoom, pin, pin === selectedPin));
   const layOutTowns = (grid: CollisionGrid, isIncluded: (minZoom: number) => boolean) =>
     towns
-      .filter(([, , , minZoom]) => minZoom <= zoom && isIncluded(minZoom))
+      .filter(([, , , minZoom]) => isIncluded(minZoom))
       .flatMap(town => layOutTown(grid, zoom, town));
   const layOutPrimaryLabels = (grid: CollisionGrid) => [
     ...layOutPins(grid, pins.filter(isPrimary)),

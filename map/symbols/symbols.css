@@ -19,32 +19,40 @@
   -webkit-tap-highlight-color: transparent;
 }
 
+span.symbol {
+  pointer-events: none;
+}
+
 .water {
+  z-index: 1;
   --size: 24px;
   --fill: var(--waterPin);
   --onFill: var(--onWaterPin);
-  --glyph: url('glyphs/water.svg');
+  --glyph: var(--waterGlyph);
   color: var(--waterText);
 }
 
 .spot {
+  z-index: 4;
   --size: 30px;
   --fill: var(--spotPin);
   --onFill: var(--onSpotPin);
-  --glyph: url('glyphs/spot.svg');
+  --glyph: var(--spotGlyph);
   color: var(--text);
 }
 
 .shop {
+  z-index: 2;
   --size: 26px;
   --fill: var(--shopPin);
   --onFill: var(--onShopPin);
-  --glyph: url('glyphs/shop.svg');
+  --glyph: var(--shopGlyph);
   color: var(--text);
 }
 
 .draft {
-  --glyph: url('glyphs/plus.svg');
+  z-index: 5;
+  --glyph: var(--draftGlyph);
 }
 
 .head {
@@ -78,8 +86,7 @@ button:active .head {
 .cluster .glyph {
   width: calc(var(--size) * 0.58);
   height: calc(var(--size) * 0.58);
-  background: currentColor;
-  mask: var(--glyph) center / contain no-repeat;
+  background: var(--glyph) center / contain no-repeat;
 }
 
 /* A drop whose tip points at the position. */
@@ -97,6 +104,7 @@ button:active .head {
 }
 
 .pin[aria-current='true'] {
+  z-index: 5;
   --size: 34px;
 }
 
@@ -124,6 +132,7 @@ button:active .head {
 .cluster.water .head {
   --fill: var(--waterCluster);
   --onFill: var(--onWaterCluster);
+  --glyph: var(--waterClusterGlyph);
   border-color: var(--waterPin);
 }
 
@@ -139,6 +148,7 @@ button:active .head {
 }
 
 .user-position {
+  z-index: 3;
   --size: 20px;
   --fill: var(--userPosition);
   background: var(--userPositionHalo);
@@ -212,10 +222,9 @@ button:active .head {
 .star {
   width: 11px;
   height: 11px;
-  background: var(--emptyStar);
-  mask: url('glyphs/star.svg') center / contain no-repeat;
+  background: var(--emptyStarGlyph) center / contain no-repeat;
 }
 
 .star.filled {
-  background: var(--star);
+  background-image: var(--starGlyph);
 }

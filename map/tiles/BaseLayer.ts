@@ -12,7 +12,13 @@ export class BaseLayer extends GridLayer {
   private readonly missingTiles = new Map<HTMLElement, Coords>();
 
   constructor(private colors: MapColors) {
-    super({ tileSize: TILE_SIZE_PX, updateWhenIdle: false, updateWhenZooming: false });
+    // Each canvas outside the view costs memory and time per frame, and is quick to draw again.
+    super({
+      tileSize: TILE_SIZE_PX,
+      keepBuffer: 0,
+      updateWhenIdle: false,
+      updateWhenZooming: false,
+    });
     this.on('tileunload', ({ tile }) => this.missingTiles.delete(tile));
   }
 

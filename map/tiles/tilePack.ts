@@ -38,7 +38,9 @@ export function loadTile(key: string): Promise<TilePaths | undefined> {
   return request;
 }
 
-export function loadTowns(handleTowns: (towns: TownRow[]) => void): void {
-  window.registerTowns = handleTowns;
-  void runScript(TOWNS_FILE_NAME);
+export function loadTowns(): Promise<TownRow[]> {
+  return new Promise(resolve => {
+    window.registerTowns = resolve;
+    void runScript(TOWNS_FILE_NAME);
+  });
 }

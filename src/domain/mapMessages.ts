@@ -1,16 +1,19 @@
-import * as z from 'zod';
+// The map page bundles this file, and only the functional API of Zod is tree-shakable.
+import * as z from 'zod/mini';
 
 export const MIN_MAP_ZOOM = 5;
 export const MAX_MAP_ZOOM = 13;
 
 const positionSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: z.number().check(z.gte(-90), z.lte(90)),
+  lon: z.number().check(z.gte(-180), z.lte(180)),
 });
-const pinSchema = positionSchema.extend({ id: z.string(), name: z.string() });
-const spotPinSchema = pinSchema.extend({ rating: z.int().min(1).max(5).nullable() });
+const pinSchema = z.extend(positionSchema, { id: z.string(), name: z.string() });
+const spotPinSchema = z.extend(pinSchema, {
+  rating: z.nullable(z.int().check(z.gte(1), z.lte(5))),
+});
 const pinReferenceSchema = z.object({ kind: z.enum(['water', 'spot', 'shop']), id: z.string() });
-const insetSchema = z.number().min(0);
+const insetSchema = z.number().check(z.gte(0));
 
 const appMessageSchema = z.discriminatedUnion('type', [
   z.object({
@@ -32,13 +35,13 @@ const appMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('setLayerVisibility'),
     visibility: z.object({ water: z.boolean(), spot: z.boolean(), shop: z.boolean() }),
   }),
-  z.object({ type: z.literal('setUserPosition'), position: positionSchema.nullable() }),
+  z.object({ type: z.literal('setUserPosition'), position: z.nullable(positionSchema) }),
   /** The selected pin is never clustered, and the map pans if the insets cover it. */
-  z.object({ type: z.literal('setSelectedPin'), pin: pinReferenceSchema.nullable() }),
+  z.object({ type: z.literal('setSelectedPin'), pin: z.nullable(pinReferenceSchema) }),
   /** Marks a position that is not saved yet, such as the one in the spot editor. */
-  z.object({ type: z.literal('setDraftPosition'), position: positionSchema.nullable() }),
+  z.object({ type: z.literal('setDraftPosition'), position: z.nullable(positionSchema) }),
   /** Keeps the current zoom if `zoom` is omitted. Tiles appear after the first `setView`. */
-  z.object({ type: z.literal('setView'), center: positionSchema, zoom: z.number().optional() }),
+  z.object({ type: z.literal('setView'), center: positionSchema, zoom: z.optional(z.number()) }),
   z.object({ type: z.literal('zoomIn') }),
   z.object({ type: z.literal('zoomOut') }),
 ]);
@@ -62,7 +65,7 @@ export type MapAppMessage = z.infer<typeof appMessageSchema>;
 /** A message from the map page to the app. */
 export type MapPageMessage = z.infer<typeof pageMessageSchema>;
 
-function parseMessage<Message>(schema: z.ZodType<Message>, json: string): Message | null {
+function parseMessage<Message>(schema: z.ZodMiniType<Message>, json: string): Message | null {
   try {
     return schema.parse(JSON.parse(json));
   } catch {

@@ -122,6 +122,55 @@ test('the map pans when an inset covers the selected pin', async ({ page }) => {
   await expect.poll(async () => (await pin.boundingBox())?.y).toBeLessThan(256);
 });
 
+test('reports the new centre when the insets change', async ({ page }) => {
+  const map = await openMapAt(page);
+  await map.sendMessage({ ...APPEARANCE, insets: { ...NO_INSETS, bottom: 400 } });
+  await map.sendMessage({ type: 'setView', center: CHIEMSEE });
+  await map.sendMessage(APPEARANCE);
+  await page.mouse.click(SCREEN_CENTER.x, SCREEN_CENTER.y);
+  await expect.poll(() => map.findLastMessage('mapPressed')).toBeDefined();
+  expect(map.findLastMessage('viewChanged')?.center).toEqual(
+    map.findLastMessage('mapPressed')?.position,
+  );
+});
+
+test('a drag that starts on a pin does not press it, but the keyboard then does', async ({
+  page,
+}) => {
+  const map = await openMapAt(page);
+  await map.sendMessage({ type: 'setWaters', waters: [WATER, NEARBY_WATER] });
+  await page.getByRole('button', { name: 'Chiemsee' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(SCREEN_CENTER.x + 20, SCREEN_CENTER.y, { steps: 4 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Hartsee' }).press('Enter');
+  await expect
+    .poll(() => map.listMessages('pinPressed').map(({ pin }) => pin.id))
+    .toEqual([NEARBY_WATER.id]);
+});
+
+test('a pin stays at its position through a zoom', async ({ page }) => {
+  const map = await openMapAt(page, CHIEMSEE, 9);
+  await map.sendMessage({ type: 'setUserPosition', position: NEARBY_WATER });
+  const marker = page.getByRole('img', { name: 'Your position' });
+  const getOffsetPx = async () => {
+    const box = await marker.boundingBox();
+    return box.x + box.width / 2 - SCREEN_CENTER.x;
+  };
+  const initialOffsetPx = await getOffsetPx();
+  await map.sendMessage({ type: 'zoomIn' });
+  await expect.poll(getOffsetPx).toBeCloseTo(2 * initialOffsetPx, -0.7);
+});
+
+test('shows the pins of a view far from the previous one', async ({ page }) => {
+  const map = await openMapAt(page);
+  const distantWater = { ...LISBON, id: 'water-3', name: 'Tejo' };
+  await map.sendMessage({ type: 'setWaters', waters: [WATER, distantWater] });
+  await expect(page.getByRole('button')).toHaveText(['Chiemsee']);
+  await map.sendMessage({ type: 'setView', center: LISBON });
+  await expect(page.getByRole('button')).toHaveText(['Tejo']);
+});
+
 test('a hidden layer has no pins', async ({ page }) => {
   const map = await openMapAt(page);
   await map.sendMessage({ type: 'setSpots', spots: [SPOT] });

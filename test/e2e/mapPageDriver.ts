@@ -27,11 +27,12 @@ export async function openMapPage(page: Page) {
       event => globalThis[event.target].dispatchEvent(new MessageEvent('message', event)),
       { data, target },
     );
+  const listMessages = <Type extends MapPageMessage['type']>(type: Type) =>
+    messages.filter(message => message.type === type) as Extract<MapPageMessage, { type: Type }>[];
   return {
     sendData,
     sendMessage: (message: MapAppMessage) => sendData(JSON.stringify(message)),
-    findLastMessage: <Type extends MapPageMessage['type']>(type: Type) =>
-      messages.findLast(message => message.type === type) as
-        Extract<MapPageMessage, { type: Type }> | undefined,
+    listMessages,
+    findLastMessage: <Type extends MapPageMessage['type']>(type: Type) => listMessages(type).at(-1),
   };
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
@@ -52,7 +53,10 @@ const FOREST = createForestPath();
 const SUN_PATH = `M${ARC.startX} ${ARC.baseY}q${ARC.width / 2} ${-2 * ARC.height} ${ARC.width} 0`;
 
 /** A river bank under the current sky, with the sun on its path from sunrise to sunset. */
-export function Landscape({ skyPhase, dayFraction }: Pick<Daylight, 'skyPhase' | 'dayFraction'>) {
+export const Landscape = memo(function Landscape({
+  skyPhase,
+  dayFraction,
+}: Pick<Daylight, 'skyPhase' | 'dayFraction'>) {
   const colors = SKY_COLORS[skyPhase];
   const { sun, moon } = CELESTIAL_COLORS;
   const sunPoint = dayFraction === null ? null : getArcPoint(dayFraction);
@@ -103,6 +107,6 @@ export function Landscape({ skyPhase, dayFraction }: Pick<Daylight, 'skyPhase' |
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ landscape: { width: '100%', aspectRatio: WIDTH / HEIGHT } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { calculateDaylight } from '../../domain/daylight';
 import { calculateMoonPhase } from '../../domain/moon';
@@ -40,7 +41,7 @@ function SunEvent({ name, time, twilightTime }: SunEventProps) {
   );
 }
 
-function MoonSummary({ nowMs }: { nowMs: number }) {
+const MoonSummary = memo(function MoonSummary({ nowMs }: { nowMs: number }) {
   const { t, formatPercent } = useLocale();
   const phase = calculateMoonPhase(nowMs);
   return (
@@ -56,7 +57,7 @@ function MoonSummary({ nowMs }: { nowMs: number }) {
       </Column>
     </Row>
   );
-}
+});
 
 interface SkyCardProps {
   nowMs: number;

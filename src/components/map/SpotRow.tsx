@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Spot } from '../../domain/spot';
 import { useTabLinks } from '../../hooks/useAppNavigation';
@@ -17,7 +18,7 @@ interface SpotRowProps {
   catchCount: number;
 }
 
-export function SpotRow({ spot, waterName, catchCount }: SpotRowProps) {
+export const SpotRow = memo(function SpotRow({ spot, waterName, catchCount }: SpotRowProps) {
   const { openMap } = useTabLinks();
   const locale = useLocale();
   const { t } = locale;
@@ -45,7 +46,7 @@ export function SpotRow({ spot, waterName, catchCount }: SpotRowProps) {
       <Icon name="chevron-right" size={22} color="onSurfaceMuted" />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.sm },
