@@ -2,7 +2,6 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { MemoryFileStore } from '../../dev/standIns/memoryFileStore';
 import { interpretPredictions } from '../../src/domain/scanResult';
-import type { AppServices } from '../../src/platform/appServices';
 import { createClassifier } from '../../src/platform/classifier/createClassifier';
 import { preparePhoto } from '../../src/services/photoFiles';
 import { readSpeciesContent } from '../content/speciesContent';
@@ -36,8 +35,7 @@ function createFileClassifier() {
   const classifier = createClassifier({ runtime: createNodeTensorRuntime(), imageResizer, files });
   return async (filePath: string) => {
     const sourcePath = files.writeTemporaryFile('jpg', new Uint8Array(readFileSync(filePath)));
-    const services: Partial<AppServices> = { files, imageResizer };
-    const photo = await preparePhoto(services as AppServices, sourcePath).catch(() => null);
+    const photo = await preparePhoto({ files, imageResizer }, sourcePath).catch(() => null);
     const predictions = photo ? await classifier.classify(photo.photoPath) : [];
     files.contents.clear();
     return predictions;

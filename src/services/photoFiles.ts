@@ -34,14 +34,17 @@ export function discardPhoto(files: FileStore, photo: PreparedPhoto): Promise<vo
 
 /** Consumes the temporary file at `sourcePath`, which can still carry GPS metadata. */
 export async function preparePhoto(
-  { files, imageResizer }: AppServices,
+  { files, imageResizer }: Pick<AppServices, 'files' | 'imageResizer'>,
   sourcePath: string,
 ): Promise<PreparedPhoto> {
+  const photoPath = await imageResizer
+    .resize(sourcePath, PHOTO_OPTIONS)
+    .finally(() => discardFiles(files, [sourcePath]));
   try {
-    const photoPath = await imageResizer.resize(sourcePath, PHOTO_OPTIONS);
     return { photoPath, thumbnailPath: await imageResizer.resize(photoPath, THUMBNAIL_OPTIONS) };
-  } finally {
-    await discardFiles(files, [sourcePath]);
+  } catch (error) {
+    await discardFiles(files, [photoPath]);
+    throw error;
   }
 }
 
