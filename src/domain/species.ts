@@ -56,7 +56,7 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/ß/g, 'ss')
-    .replace(/[^a-z0-9]/g, '')
+    .replace(/[\u0300-\u036f]|[\s.,()'’-]/g, '')
     .replace(/([aou])e/g, '$1');
 }
 

@@ -20,3 +20,11 @@ export function filterSpecies(
       (statuses.length === 0 || statuses.some(status => status === getStatus(species.id))),
   );
 }
+
+/** The statuses whose species the filter omits although they can be closed today too. */
+export function listOmittedStatuses({ statuses }: SpeciesFilter): ('protected' | 'unknown')[] {
+  if (statuses.length === 0) {
+    return [];
+  }
+  return statuses.includes('protected') ? ['unknown'] : ['protected', 'unknown'];
+}

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { PreparedPhoto } from '../domain/catchForm';
 import { interpretPredictions } from '../domain/scanResult';
-import { discardPhoto, preparePhoto } from '../services/photoFiles';
+import { discardFiles, discardPhoto, preparePhoto } from '../services/photoFiles';
 import { recordUsage } from '../services/recordUsage';
-import { useDataQuery } from './useData';
+import { useDataAction, useDataQuery } from './useData';
 import { useRuntime } from './useRuntime';
 
 type ScanPhotoState =
@@ -16,26 +16,46 @@ export function useScanPhoto() {
   const runtime = useRuntime();
   const [state, setState] = useState<ScanPhotoState>({ status: 'none' });
   const preparationRef = useRef<Promise<PreparedPhoto | null>>(null);
+  const isMountedRef = useRef(false);
 
   const discardOwnedPhoto = useCallback(() => {
     void preparationRef.current?.then(photo => photo && discardPhoto(runtime.files, photo));
     preparationRef.current = null;
   }, [runtime]);
-  useEffect(() => discardOwnedPhoto, [discardOwnedPhoto]);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      discardOwnedPhoto();
+    };
+  }, [discardOwnedPhoto]);
+
+  /** Consumes the temporary file at `sourcePath`. */
+  async function prepare(sourcePath: string) {
+    if (!isMountedRef.current) {
+      return discardFiles(runtime.files, [sourcePath]);
+    }
+    discardOwnedPhoto();
+    const preparation = preparePhoto(runtime, sourcePath).catch(() => null);
+    preparationRef.current = preparation;
+    setState({ status: 'preparing' });
+    const photo = await preparation;
+    if (preparationRef.current === preparation) {
+      setState({ status: 'prepared', photo });
+    }
+  }
+
+  const galleryPick = useDataAction([], async ({ imagePicker }) => {
+    const sourcePath = await imagePicker.pickImage();
+    if (sourcePath !== null) {
+      void prepare(sourcePath);
+    }
+  });
 
   return {
     state,
-    /** Consumes the temporary file at `sourcePath`. */
-    async prepare(sourcePath: string) {
-      discardOwnedPhoto();
-      const preparation = preparePhoto(runtime, sourcePath).catch(() => null);
-      preparationRef.current = preparation;
-      setState({ status: 'preparing' });
-      const photo = await preparation;
-      if (preparationRef.current === preparation) {
-        setState({ status: 'prepared', photo });
-      }
-    },
+    prepare,
+    galleryPick,
     reset() {
       discardOwnedPhoto();
       setState({ status: 'none' });

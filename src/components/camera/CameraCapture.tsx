@@ -130,7 +130,11 @@ export function CameraCapture(props: CameraCaptureProps) {
         label={t('common.camera.gallery')}
         onPress={props.onPickFromGallery}
       />
-      {!isUnavailable && <PermissionButton kind="camera" />}
+      {isUnavailable ? (
+        <Button icon="refresh" label={t('common.retry')} onPress={() => setIsUnavailable(false)} />
+      ) : (
+        <PermissionButton kind="camera" />
+      )}
     </EmptyState>
   );
 }

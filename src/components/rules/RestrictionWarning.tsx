@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { StateCode } from '../../domain/region';
 import { isProtectedOrClosed } from '../../domain/speciesRule';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuleStatuses } from '../../hooks/useRules';
 import { useSpeciesNames } from '../../hooks/useSpecies';
 import { formatInState } from '../../i18n/phrases';
+import { SPACING } from '../../theme/tokens';
 import { Callout } from '../common/Callout';
+import { Column } from '../common/Stack';
 
 interface RestrictionWarningProps {
   title: string;
@@ -26,16 +29,23 @@ export function RestrictionWarning({
   const getName = useSpeciesNames();
   const getStatus = useRuleStatuses(stateCode);
   const inState = formatInState(locale, stateCode);
-  const restrictions = speciesIds.flatMap(speciesId => {
-    const status = getStatus(speciesId);
-    return isProtectedOrClosed(status) ? [{ speciesId, status }] : [];
+  const restrictedIds = speciesIds.filter(speciesId => isProtectedOrClosed(getStatus(speciesId)));
+  if (restrictedIds.length === 0) {
+    return null;
+  }
+  const lines = (['protected', 'closed'] as const).flatMap(status => {
+    const names = restrictedIds
+      .filter(id => getStatus(id) === status)
+      .map(getName)
+      .join(', ');
+    return names ? [locale.t(`species.warning.${status}`, { names, inState })] : [];
   });
-  const sentences = restrictions.map(({ speciesId, status }) =>
-    locale.t(`species.warning.${status}`, { species: getName(speciesId), inState }),
-  );
-  return restrictions.length === 0 ? null : (
-    <Callout tone="warning" title={title} message={sentences.join(' ')}>
-      {renderLinks?.(restrictions.map(({ speciesId }) => speciesId))}
+  return (
+    <Callout tone="warning" title={title} message={lines.join('\n')}>
+      {renderLinks && <Column style={styles.links}>{renderLinks(restrictedIds)}</Column>}
     </Callout>
   );
 }
+
+// The last touch target reaches into the callout's padding.
+const styles = StyleSheet.create({ links: { marginBottom: -SPACING.md } });

@@ -1,47 +1,69 @@
-import { StyleSheet } from 'react-native';
-import { getRuleStatus, type SpeciesRule } from '../../domain/speciesRule';
 import type { LocalDate } from '../../domain/localTime';
+import { getRuleStatus, type SpeciesRule } from '../../domain/speciesRule';
 import { useLocale } from '../../hooks/useLocale';
 import type { Locale } from '../../i18n/locale';
+import { joinParts } from '../../i18n/phrases';
 import { formatSizeLimits } from '../../i18n/speciesPhrases';
-import { Badge } from '../common/Badge';
+import { AppText } from '../common/AppText';
 import { Row } from '../common/Stack';
-import { RuleCaveatBadges, RuleStatusBadge } from './RuleBadges';
+import { hasRuleCaveats, RuleCaveatBadges, RuleStatusBadge } from './RuleBadges';
 
-interface RuleSummaryProps {
+interface DatedRule {
   rule: SpeciesRule | null;
   today: LocalDate;
 }
 
-/** What `RuleSummary` shows, for the accessible name of a control that contains it. */
-export function describeRuleSummary(locale: Locale, { rule, today }: RuleSummaryProps): string {
+function listLimits(locale: Locale, rule: SpeciesRule | null) {
   const { t, formatSeason } = locale;
   return [
-    t(`rules.status.${getRuleStatus(rule, today)}`),
     rule && formatSizeLimits(locale, rule),
     rule?.closedSeason && `${t('rules.closedSeason')} ${formatSeason(rule.closedSeason)}`,
+  ];
+}
+
+/** The whole rule, for the accessible name of a control that shows it. */
+export function describeRuleSummary(locale: Locale, { rule, today }: DatedRule): string {
+  const { t, language } = locale;
+  return [
+    t(`rules.status.${getRuleStatus(rule, today)}`),
+    ...listLimits(locale, rule),
     rule?.regionalScope && t(`rules.regional.${rule.regionalScope}`),
     rule?.confidence === 'conflict' && t('rules.conflict'),
+    rule?.note?.[language],
   ]
     .filter(Boolean)
     .join(', ');
 }
 
-/** A rule as badges. While limits apply, the limits stand in place of the status. */
-export function RuleSummary({ rule, today }: RuleSummaryProps) {
-  const locale = useLocale();
+/** The status and caveats as badges. The status `regulated` has none: its limits are shown instead. */
+export function RuleBadgeRow({ rule, today }: DatedRule) {
   const status = getRuleStatus(rule, today);
-  const sizeLimits = rule && formatSizeLimits(locale, rule);
-  return (
-    <Row isWrapping gap="xs" style={styles.badges}>
+  const hasCaveats = hasRuleCaveats(rule);
+  return status === 'regulated' && !hasCaveats ? null : (
+    <Row isWrapping gap="xs">
       {status !== 'regulated' && <RuleStatusBadge status={status} />}
-      {sizeLimits && <Badge icon="ruler" label={sizeLimits} />}
-      {rule?.closedSeason && (
-        <Badge icon="calendar-remove-outline" label={locale.formatSeason(rule.closedSeason)} />
-      )}
-      <RuleCaveatBadges rule={rule} />
+      {hasCaveats && <RuleCaveatBadges rule={rule} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexShrink: 1 } });
+interface RuleSummaryProps extends DatedRule {
+  /** Omits the note, except of an unrestricted species, where it is the only restriction. */
+  isAbridged?: boolean;
+}
+
+/** A rule's badges, limits and note. Put it in a column. */
+export function RuleSummary({ rule, today, isAbridged }: RuleSummaryProps) {
+  const locale = useLocale();
+  const limits = joinParts(listLimits(locale, rule));
+  const note = isAbridged && rule?.status !== 'unrestricted' ? null : rule?.note;
+  return (
+    <>
+      <RuleBadgeRow rule={rule} today={today} />
+      {limits !== '' && (
+        <AppText variant={isAbridged ? 'captionStrong' : 'label'}>{limits}</AppText>
+      )}
+      {note && <AppText variant="caption">{note[locale.language]}</AppText>}
+    </>
+  );
+}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { LocalDate } from '../../domain/localTime';
 import { STATE_CODES, type StateCode } from '../../domain/region';
-import { getRuleStatus, type SpeciesRule } from '../../domain/speciesRule';
+import type { SpeciesRule } from '../../domain/speciesRule';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -12,13 +12,11 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
-import { hasRuleCaveats, RuleCaveatBadges, RuleStatusBadge } from './RuleBadges';
-import { describeRuleSummary } from './RuleSummary';
+import { describeRuleSummary, RuleBadgeRow } from './RuleSummary';
 
 function RuleCells({ rule, today }: { rule: SpeciesRule | null; today: LocalDate }) {
   const styles = useStyles();
   const locale = useLocale();
-  const status = getRuleStatus(rule, today);
   return (
     <Column gap="xs" style={styles.ruleColumns}>
       {rule?.status === 'regulated' && (
@@ -31,12 +29,7 @@ function RuleCells({ rule, today }: { rule: SpeciesRule | null; today: LocalDate
           </AppText>
         </Row>
       )}
-      {(status !== 'regulated' || hasRuleCaveats(rule)) && (
-        <Row isWrapping gap="xs">
-          {status !== 'regulated' && <RuleStatusBadge status={status} />}
-          <RuleCaveatBadges rule={rule} />
-        </Row>
-      )}
+      <RuleBadgeRow rule={rule} today={today} />
     </Column>
   );
 }
@@ -72,9 +65,7 @@ export function StateRuleTable({ speciesId, selectedCode, onSelect }: StateRuleT
             key={stateCode}
             role="radio"
             aria-checked={isSelected}
-            aria-label={[name, describeRuleSummary(locale, { rule, today }), note]
-              .filter(Boolean)
-              .join(', ')}
+            aria-label={`${name}, ${describeRuleSummary(locale, { rule, today })}`}
             onPress={() => onSelect(stateCode)}
             style={styles.row}
           >

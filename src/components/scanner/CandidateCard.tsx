@@ -1,9 +1,9 @@
+import type { StateCode } from '../../domain/region';
 import type { ScanCandidate } from '../../domain/scanResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useGermanHomeState } from '../../hooks/useSettings';
 import { useSpeciesNames } from '../../hooks/useSpecies';
 import type { Locale } from '../../i18n/locale';
 import { createThemedStyles } from '../../theme/themeContext';
@@ -25,18 +25,24 @@ function formatConfidence({ formatPercent }: Locale, confidence: number): string
 interface CandidateCardProps {
   candidate: ScanCandidate;
   candidateIds: string[];
+  stateCode: StateCode | null;
   emphasis: 'best' | 'normal' | 'subdued';
   onUse(): void;
 }
 
-export function CandidateCard({ candidate, candidateIds, emphasis, onUse }: CandidateCardProps) {
+export function CandidateCard({
+  candidate,
+  candidateIds,
+  stateCode,
+  emphasis,
+  onUse,
+}: CandidateCardProps) {
   const { speciesId, confidence } = candidate;
   const styles = useStyles();
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { t } = locale;
   const { catalog } = useRuntime();
-  const stateCode = useGermanHomeState();
   const today = useToday();
   const name = useSpeciesNames()(speciesId);
   const isBest = emphasis === 'best';
@@ -66,18 +72,28 @@ export function CandidateCard({ candidate, candidateIds, emphasis, onUse }: Cand
             label={t('scanner.confidence', { species: name })}
             color={isBest ? 'primary' : 'onSurfaceMuted'}
           />
-          {stateCode && <RuleSummary rule={catalog.findRule(speciesId, stateCode)} today={today} />}
         </Column>
       </Row>
       {stateCode && (
-        <CandidateWarning speciesId={speciesId} candidateIds={candidateIds} stateCode={stateCode} />
+        <>
+          <Column gap="xs">
+            <RuleSummary rule={catalog.findRule(speciesId, stateCode)} today={today} />
+          </Column>
+          <CandidateWarning
+            speciesId={speciesId}
+            candidateIds={candidateIds}
+            stateCode={stateCode}
+          />
+        </>
       )}
       <Row isWrapping>
         <Button
           isFlexible
           label={t('scanner.details')}
           accessibilityLabel={t('scanner.speciesDetails', { species: name })}
-          onPress={() => navigation.navigate('SpeciesDetail', { speciesId })}
+          onPress={() =>
+            navigation.navigate('SpeciesDetail', { speciesId, stateCode: stateCode ?? undefined })
+          }
           style={styles.button}
         />
         <Button
@@ -102,5 +118,5 @@ const useStyles = createThemedStyles(colors => ({
   subduedPicture: { opacity: 0.7 },
   nameRow: { justifyContent: 'space-between', rowGap: 0 },
   name: { flexShrink: 1 },
-  button: { flexBasis: '45%', minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.xs },
+  button: { minWidth: '35%', minHeight: TOUCH_TARGET },
 }));

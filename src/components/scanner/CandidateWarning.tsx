@@ -33,7 +33,12 @@ export function CandidateWarning({ speciesId, candidateIds, stateCode }: Candida
       stateCode={stateCode}
       renderLinks={restrictedIds =>
         selectComparisons(restrictedIds).map(lookalikeId => (
-          <CompareLink key={lookalikeId} speciesId={speciesId} otherSpeciesId={lookalikeId} />
+          <CompareLink
+            key={lookalikeId}
+            speciesId={speciesId}
+            otherSpeciesId={lookalikeId}
+            stateCode={stateCode}
+          />
         ))
       }
     />

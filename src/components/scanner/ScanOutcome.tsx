@@ -1,54 +1,53 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PreparedPhoto } from '../../domain/catchForm';
+import type { StateCode } from '../../domain/region';
 import type { ScanResult } from '../../domain/scanResult';
 import { useLocale } from '../../hooks/useLocale';
 import { useScanResult } from '../../hooks/useScanner';
-import { useGermanHomeState } from '../../hooks/useSettings';
-import { formatInState, joinParts } from '../../i18n/phrases';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Section } from '../common/Section';
+import { NoStateNotice } from '../rules/NoStateNotice';
+import { StateHeading } from '../rules/StateHeading';
 import { CandidateCard } from './CandidateCard';
 import { ScanProgress } from './ScanProgress';
 
-interface CandidateListProps {
+interface StateSelection {
+  stateCode: StateCode | null;
+  onChangeState(stateCode: StateCode): void;
+}
+
+interface CandidateListProps extends StateSelection {
   result: ScanResult;
   onUse(speciesId: string): void;
 }
 
-function CandidateList({ result: { verdict, candidates }, onUse }: CandidateListProps) {
-  const locale = useLocale();
-  const { t } = locale;
-  const stateCode = useGermanHomeState();
-  const isIdentified = verdict === 'identified';
+function CandidateList({ result, stateCode, onChangeState, onUse }: CandidateListProps) {
+  const { t } = useLocale();
+  const isIdentified = result.verdict === 'identified';
+  const candidateIds = result.candidates.map(({ speciesId }) => speciesId);
   return (
-    <Section
-      title={joinParts([
-        t(`scanner.candidates.${isIdentified ? 'identified' : 'uncertain'}`),
-        stateCode && t('scanner.rulesInState', { inState: formatInState(locale, stateCode) }),
-      ])}
-    >
-      {stateCode === null && (
-        <Callout
-          tone="info"
-          title={t('rules.check.noStateTitle')}
-          message={t('rules.check.noStateMessage')}
-        />
-      )}
-      {candidates.map((candidate, index) => (
+    <>
+      <StateHeading
+        title={t(`scanner.candidates.${isIdentified ? 'identified' : 'uncertain'}`)}
+        stateCode={stateCode}
+        onChangeState={onChangeState}
+      />
+      {stateCode === null && <NoStateNotice />}
+      {result.candidates.map((candidate, index) => (
         <CandidateCard
           key={candidate.speciesId}
           candidate={candidate}
-          candidateIds={candidates.map(({ speciesId }) => speciesId)}
+          candidateIds={candidateIds}
+          stateCode={stateCode}
           emphasis={!isIdentified ? 'subdued' : index === 0 ? 'best' : 'normal'}
           onUse={() => onUse(candidate.speciesId)}
         />
       ))}
-    </Section>
+    </>
   );
 }
 
-interface ScanOutcomeProps {
+interface ScanOutcomeProps extends StateSelection {
   /** Null for an unreadable image. */
   photo: PreparedPhoto | null;
   /** Uses this species at once. */
@@ -58,7 +57,13 @@ interface ScanOutcomeProps {
   onPickManually(): void;
 }
 
-export function ScanOutcome({ photo, chosenSpeciesId, onUse, onPickManually }: ScanOutcomeProps) {
+export function ScanOutcome({
+  photo,
+  chosenSpeciesId,
+  onUse,
+  onPickManually,
+  ...stateSelection
+}: ScanOutcomeProps) {
   const { t } = useLocale();
   const { data: result, isFetching, refetch } = useScanResult(photo);
 
@@ -95,7 +100,7 @@ export function ScanOutcome({ photo, chosenSpeciesId, onUse, onPickManually }: S
         <Button icon="refresh" label={t('common.retry')} onPress={refetch} />
       )}
       {result && result.candidates.length > 0 && (
-        <CandidateList result={result} onUse={selectSpecies} />
+        <CandidateList {...stateSelection} result={result} onUse={selectSpecies} />
       )}
       {verdict === 'identified' && (
         <Button icon="magnify" label={t('scanner.otherSpecies')} onPress={onPickManually} />

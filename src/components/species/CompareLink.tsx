@@ -27,13 +27,11 @@ export function CompareLink(params: Routes['SpeciesCompare']) {
 }
 
 const styles = StyleSheet.create({
-  // The touch target reaches into the padding around it.
   link: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    marginTop: -SPACING.xs,
-    marginBottom: -SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   label: { flexShrink: 1 },
 });

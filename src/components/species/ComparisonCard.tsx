@@ -49,7 +49,6 @@ export function ComparisonCard({ speciesId, otherSpeciesId, stateCode }: Compari
         {query.data && <AppText>{query.data.differences[otherSpeciesId]?.[language]}</AppText>}
         {query.isError && <QueryFallback query={query} />}
         {stateCode && <RuleSummary rule={rule} today={today} />}
-        {rule?.note && <AppText variant="caption">{rule.note[language]}</AppText>}
       </Column>
     </Card>
   );

@@ -26,6 +26,7 @@ export function LookalikeSection({ species, profile, stateCode }: ProfileSection
             stateCode={stateCode}
             today={today}
             onOpen={speciesId => navigation.push('SpeciesDetail', { speciesId, ...stateParams })}
+            style={styles.row}
           />
           <AppText variant="secondary">
             <AppText variant="label">
@@ -40,4 +41,7 @@ export function LookalikeSection({ species, profile, stateCode }: ProfileSection
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 0 },
+  row: { marginBottom: SPACING.sm },
+});

@@ -36,13 +36,11 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesRowProps) {
     >
       <SpeciesPicture speciesId={species.id} style={styles.picture} />
       <Column isFlexible gap="xs">
-        <Column>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {joinParts([species.latin, otherNames.join(', ')])}
-          </AppText>
-        </Column>
-        {summary && <RuleSummary {...summary} />}
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="caption" numberOfLines={1} style={styles.otherNames}>
+          {joinParts([species.latin, otherNames.join(', ')])}
+        </AppText>
+        {summary && <RuleSummary isAbridged {...summary} />}
       </Column>
     </Touchable>
   );
@@ -50,5 +48,6 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  otherNames: { marginTop: -SPACING.xs },
   picture: { width: '27%', height: 64 },
 });

@@ -45,3 +45,7 @@ test('an empty query lists every species, with Äsche under A', () => {
   expect(names).toHaveLength(62);
   expect(names.indexOf('Äsche')).toBeLessThan(names.indexOf('Bachforelle'));
 });
+
+test.each(['щука', '🐟'])('"%s" matches no species, although it has no Latin letter', query => {
+  expect(searchIds(query)).toEqual([]);
+});

@@ -2,13 +2,17 @@ export const en = {
   title: 'Species',
   search: 'Search by name',
   count: { single: '1 species', multiple: '{{total}} species' },
-  protectedCount: 'protected all year: {{total}} more',
+  omittedCount: {
+    protected: 'protected all year: {{total}} more',
+    unknown: 'rule unknown: {{total}} more',
+  },
   filter: { closed: 'Closed now', protected: 'Protected', family: 'Family' },
   noMatch: {
     title: 'No species found',
     message: 'Try a German, English, Latin or regional name, or scan the fish.',
     action: 'Show all species',
   },
+  filteredOut: { title: 'No species fits these filters', action: 'Clear filters' },
   noState: {
     title: 'Choose a German state',
     message: 'Uferbuch knows only the rules of the German states.',
@@ -68,8 +72,8 @@ export const en = {
     },
   },
   warning: {
-    protected: '{{species}} is protected {{inState}}.',
-    closed: '{{species}} is in its closed season {{inState}}.',
+    protected: 'Protected {{inState}}: {{names}}.',
+    closed: 'Closed now {{inState}}: {{names}}.',
     releaseTitle: 'Release closed or protected fish',
     lookalikeTitle: 'Risk of confusion',
   },
@@ -90,7 +94,10 @@ export const de: typeof en = {
   title: 'Arten',
   search: 'Art suchen',
   count: { single: '1 Art', multiple: '{{total}} Arten' },
-  protectedCount: 'ganzjährig geschützt: {{total}} weitere',
+  omittedCount: {
+    protected: 'ganzjährig geschützt: {{total}} weitere',
+    unknown: 'Regel unbekannt: {{total}} weitere',
+  },
   filter: { closed: 'Jetzt geschont', protected: 'Geschützt', family: 'Familie' },
   noMatch: {
     title: 'Keine Art gefunden',
@@ -98,6 +105,7 @@ export const de: typeof en = {
       'Versuch es mit dem deutschen, englischen, lateinischen oder regionalen Namen oder scanne den Fisch.',
     action: 'Alle Arten zeigen',
   },
+  filteredOut: { title: 'Keine Art passt zu diesen Filtern', action: 'Filter entfernen' },
   noState: {
     title: 'Wähle ein Bundesland',
     message: 'Uferbuch kennt nur die Regeln der deutschen Bundesländer.',
@@ -158,8 +166,8 @@ export const de: typeof en = {
     },
   },
   warning: {
-    protected: '{{species}} ist {{inState}} geschützt.',
-    closed: '{{species}} hat {{inState}} gerade Schonzeit.',
+    protected: 'Geschützt {{inState}}: {{names}}.',
+    closed: 'Jetzt geschont {{inState}}: {{names}}.',
     releaseTitle: 'Geschonte Fische zurücksetzen',
     lookalikeTitle: 'Verwechslungsgefahr',
   },

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CameraCapture } from '../../components/camera/CameraCapture';
 import { Button } from '../../components/common/Button';
@@ -10,9 +11,9 @@ import { FramingGuide } from '../../components/scanner/FramingGuide';
 import { ScannedPhoto } from '../../components/scanner/ScannedPhoto';
 import { ScanOutcome } from '../../components/scanner/ScanOutcome';
 import { ScanProgress } from '../../components/scanner/ScanProgress';
-import { useDataAction } from '../../hooks/useData';
 import { useLocale } from '../../hooks/useLocale';
 import { useScanPhoto } from '../../hooks/useScanner';
+import { useGermanHomeState } from '../../hooks/useSettings';
 import type { CatchEditorParams, ScreenProps } from '../../navigation/routes';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { SPACING } from '../../theme/tokens';
@@ -20,15 +21,12 @@ import { SPACING } from '../../theme/tokens';
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const { t } = useLocale();
   const isFocused = useIsFocused();
-  const { state, prepare, reset, releaseOwnership } = useScanPhoto();
-  const gallery = useDataAction([], ({ imagePicker }) => imagePicker.pickImage());
+  const { state, prepare, galleryPick, reset, releaseOwnership } = useScanPhoto();
   const photo = state.status === 'prepared' ? state.photo : null;
+  const [stateCode, setStateCode] = useState(useGermanHomeState());
 
   function pickFromGallery() {
-    gallery.run(undefined, {
-      onSuccess: imagePath => imagePath && prepare(imagePath),
-      onError: () => showSnackbar(t('scanner.galleryFailed')),
-    });
+    galleryPick.run(undefined, { onError: () => showSnackbar(t('scanner.galleryFailed')) });
   }
 
   /** The editor replaces the scanner, so that saving returns to where the scan began. */
@@ -60,7 +58,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     return (
       <Screen header={header}>
         <CameraCapture
-          isActive={isFocused && !gallery.isPending}
+          isActive={isFocused && !galleryPick.isPending}
           guide={<FramingGuide />}
           onCapture={prepare}
           onPickFromGallery={pickFromGallery}
@@ -81,6 +79,8 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
             {photo && <ScannedPhoto photo={photo} />}
             <ScanOutcome
               photo={photo}
+              stateCode={stateCode}
+              onChangeState={setStateCode}
               chosenSpeciesId={route.params?.chosenSpeciesId}
               onUse={(speciesId, scannerConfidence) => openEditor({ speciesId, scannerConfidence })}
               onPickManually={() => openEditor({ shouldPickSpecies: true })}

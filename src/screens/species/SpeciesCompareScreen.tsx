@@ -1,17 +1,12 @@
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { RegionPicker } from '../../components/common/RegionPicker';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
-import { Row } from '../../components/common/Stack';
 import { NoStateNotice } from '../../components/rules/NoStateNotice';
 import { RestrictionWarning } from '../../components/rules/RestrictionWarning';
+import { StateHeading } from '../../components/rules/StateHeading';
 import { ComparisonCard } from '../../components/species/ComparisonCard';
-import { STATE_CODES } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/tokens';
 
 export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'SpeciesCompare'>) {
   const { speciesId, otherSpeciesId } = route.params;
@@ -33,14 +28,11 @@ export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'Species
         ) : (
           <NoStateNotice />
         )}
-        <Row style={styles.stateRow}>
-          <AppText variant="overline">{t('species.rule.title')}</AppText>
-          <RegionPicker
-            codes={STATE_CODES}
-            value={stateCode}
-            onChange={selectedCode => navigation.setParams({ stateCode: selectedCode })}
-          />
-        </Row>
+        <StateHeading
+          title={t('species.rule.title')}
+          stateCode={stateCode}
+          onChangeState={selectedCode => navigation.setParams({ stateCode: selectedCode })}
+        />
         <ComparisonCard
           speciesId={speciesId}
           otherSpeciesId={otherSpeciesId}
@@ -55,7 +47,3 @@ export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'Species
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  stateRow: { justifyContent: 'space-between', marginVertical: -SPACING.xs },
-});

@@ -1,26 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
 import { Column, Row } from '../../components/common/Stack';
 import { RuleStatusBadge } from '../../components/rules/RuleBadges';
 import { RuleCard } from '../../components/rules/RuleCard';
-import { LookalikeSection } from '../../components/species/LookalikeSection';
 import { LookalikeWarning } from '../../components/species/LookalikeWarning';
-import {
-  AnglingSection,
-  BiologySection,
-  FeatureSection,
-} from '../../components/species/ProfileSections';
+import { ProfileDetails } from '../../components/species/ProfileDetails';
 import { SpeciesPlate } from '../../components/species/SpeciesPlate';
 import { listOtherNames } from '../../domain/species';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuleStatuses } from '../../hooks/useRules';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useGermanHomeState } from '../../hooks/useSettings';
-import { useSpeciesProfile } from '../../hooks/useSpecies';
 import { joinParts } from '../../i18n/phrases';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -31,8 +24,6 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
   const stateCode = route.params.stateCode ?? homeState;
   const species = useRuntime().catalog.getSpecies(speciesId);
   const status = useRuleStatuses(stateCode)(speciesId);
-  const query = useSpeciesProfile(speciesId);
-  const sectionProps = query.data && { species, profile: query.data, stateCode };
   const otherNames = listOtherNames(species, language);
 
   /** Above a scan, the scanner opens the editor, because it has the photo. */
@@ -83,16 +74,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           label={t('species.detail.logCatch')}
           onPress={logCatch}
         />
-        {sectionProps ? (
-          <>
-            <FeatureSection {...sectionProps} />
-            <LookalikeSection {...sectionProps} />
-            <AnglingSection {...sectionProps} />
-            <BiologySection {...sectionProps} />
-          </>
-        ) : (
-          <QueryFallback query={query} />
-        )}
+        <ProfileDetails species={species} stateCode={stateCode} />
       </ScrollContent>
     </Screen>
   );

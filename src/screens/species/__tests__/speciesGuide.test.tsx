@@ -41,6 +41,40 @@ describe('the list', () => {
     expect(screen.getByText(/protected all year: \d+ more/)).toBeOnTheScreen();
   });
 
+  test('a status filter counts the species whose rule is unknown', async () => {
+    await openGuide({ settings: { homeState: 'BE' } });
+
+    await press('Protected', 'checkbox');
+
+    expect(screen.getByText(/rule unknown: \d+ more/)).toBeOnTheScreen();
+  });
+
+  test('a filter that hides every match can be cleared without losing the query', async () => {
+    await openGuide();
+    await press('Protected', 'checkbox');
+    await enterText('Search by name', 'Esox');
+
+    await press('Clear filters');
+
+    expect(getListedIds()).toEqual(['pike']);
+  });
+
+  test('a row names its dates as the closed season', async () => {
+    await openGuide();
+
+    await enterText('Search by name', 'Esox');
+
+    expect(screen.getByText('min. 50 cm · Closed season 15 Feb – 30 Apr')).toBeOnTheScreen();
+  });
+
+  test('a row without a state limit shows the restriction in its note', async () => {
+    await openGuide({ settings: { homeState: 'NI' } });
+
+    await enterText('Search by name', 'Alosa alosa');
+
+    expect(screen.getByText('Protected all year in coastal waters.')).toBeOnTheScreen();
+  });
+
   test('the status and family filters combine', async () => {
     await openGuide();
 
@@ -141,5 +175,5 @@ test('the comparison shows both differences and warns of the protected species',
 
   expect(await screen.findByText(/^Dorsal fin.*silver/)).toBeOnTheScreen();
   expect(await screen.findByText(/^Dorsal fin.*golden/)).toBeOnTheScreen();
-  expect(screen.getByText('Crucian carp is protected in Bavaria.')).toBeOnTheScreen();
+  expect(screen.getByText('Protected in Bavaria: Crucian carp.')).toBeOnTheScreen();
 });
