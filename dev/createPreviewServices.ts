@@ -15,6 +15,7 @@ import { FIXED_SHOP_SOURCE, FIXED_WEATHER_SOURCE, OFFLINE_SOURCES } from './stan
 import { IframePageView } from './standIns/IframePageView';
 import { INTERVAL_TIMER } from './standIns/intervalTimer';
 import { createLiteRtRuntime } from './standIns/liteRtRuntime';
+import { createSqlJsDatabase } from './standIns/sqlJsDatabase';
 import { createSqlJsDatabaseProvider } from './standIns/sqlJsDatabaseProvider';
 
 export type PreviewServices = AppServices & { files: BrowserFileStore };
@@ -45,10 +46,16 @@ export async function createPreviewServices(
     BrowserFileStore.open({ shouldReset }),
     fetch('/bundled/content.db').then(response => response.arrayBuffer()),
   ]);
+  const databases = createSqlJsDatabaseProvider(sqlJs, files, new Uint8Array(contentBuffer));
+  if (parameters.scenario === 'large') {
+    // sql.js can only save the whole file, which would add megabytes of copying to each write.
+    const memoryDatabase = createSqlJsDatabase(new sqlJs.Database());
+    databases.openUserDatabase = async () => memoryDatabase;
+  }
   const imageResizer = createCanvasImageResizer(files);
   return {
     ...NETWORK_SOURCES[parameters.network ?? 'online'],
-    databases: createSqlJsDatabaseProvider(sqlJs, files, new Uint8Array(contentBuffer)),
+    databases,
     settingsStorage: {
       read: async () => localStorage.getItem(SETTINGS_KEY),
       write: async serializedSettings => localStorage.setItem(SETTINGS_KEY, serializedSettings),

@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { selectLanguage } from '../domain/language';
-import { FORMATTERS } from '../i18n/formatter';
+import { createContext, useContext } from 'react';
 import type { Locale } from '../i18n/locale';
 
+export const LocaleContext = createContext<Locale | null>(null);
+
 export function useLocale(): Locale {
-  const { t, i18n } = useTranslation();
-  const language = selectLanguage([i18n.language]);
-  return useMemo(() => ({ ...FORMATTERS[language], language, t }), [language, t]);
+  const locale = useContext(LocaleContext);
+  if (!locale) {
+    throw new Error('useLocale needs a LocaleContext above it');
+  }
+  return locale;
 }

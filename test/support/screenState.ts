@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createI18n } from '../../src/i18n/createI18n';
+import { createLocale } from '../../src/i18n/locale';
 import { openPreview } from './preview';
 
 /**
@@ -8,7 +8,7 @@ import { openPreview } from './preview';
  */
 export async function openScreenState(page, state, { lang, ...displayParameters }) {
   await openPreview(page, { scenario: 'sample', ...state.parameters, ...displayParameters, lang });
-  await state.open?.(page, createI18n(lang).t, lang);
+  await state.open?.(page, createLocale(lang).t, lang);
   await expect(page.locator('[aria-busy=true]')).toHaveCount(state.isBusy ? 1 : 0);
   await page.waitForFunction(() => [...document.images].every(image => image.complete));
   // Sheets and tabs finish their transitions.

@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import type { Language } from '../../domain/language';
-import { createI18n } from '../../i18n/createI18n';
+import { LocaleContext } from '../../hooks/useLocale';
+import { createLocale } from '../../i18n/locale';
 import type { ThemeName } from '../../theme/colors';
 import { createPaperTheme } from '../../theme/libraryThemes';
 import { ThemeContext } from '../../theme/themeContext';
@@ -18,16 +18,16 @@ interface AppearanceProviderProps {
 }
 
 export function AppearanceProvider({ themeName, language, children }: AppearanceProviderProps) {
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const locale = useMemo(() => createLocale(language), [language]);
   const paperTheme = useMemo(() => createPaperTheme(themeName), [themeName]);
   return (
-    <I18nextProvider i18n={i18n}>
+    <LocaleContext value={locale}>
       <ThemeContext value={themeName}>
         <StatusBar barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'} />
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           {children}
         </PaperProvider>
       </ThemeContext>
-    </I18nextProvider>
+    </LocaleContext>
   );
 }

@@ -1,9 +1,8 @@
 import { KM_PER_DEGREE } from '../../domain/geography';
-import { createI18n } from '../createI18n';
-import { FORMATTERS } from '../formatter';
+import { createLocale } from '../locale';
 import { formatDistance } from '../mapPhrases';
 
-const GERMAN = { ...FORMATTERS.de, t: createI18n('de').t };
+const GERMAN = createLocale('de');
 
 test.each([
   [0.347, '350\u00a0m entfernt'],
