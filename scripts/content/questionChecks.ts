@@ -31,7 +31,7 @@ function checkIdsAndOptions(questions: PracticeQuestion[]): void {
 }
 
 /** Rare words weigh more (inverse document frequency), so a shared phrasing alone is no match. */
-function weighWords(questions: PracticeQuestion[]) {
+function calculateWordWeights(questions: PracticeQuestion[]) {
   const entries = questions.map(question => ({
     question,
     words: new Set(splitWords(`${question.text} ${question.answer}`)),
@@ -50,7 +50,7 @@ function weighWords(questions: PracticeQuestion[]) {
   });
 }
 
-type WeightedQuestion = ReturnType<typeof weighWords>[number];
+type WeightedQuestion = ReturnType<typeof calculateWordWeights>[number];
 
 function calculateSimilarity(first: WeightedQuestion, second: WeightedQuestion): number {
   const sharedWeight = first.weights.reduce(
@@ -60,7 +60,7 @@ function calculateSimilarity(first: WeightedQuestion, second: WeightedQuestion):
   return sharedWeight / (first.totalWeight + second.totalWeight - sharedWeight);
 }
 
-function canBeConfused(first: PracticeQuestion, second: PracticeQuestion): boolean {
+function shouldCompare(first: PracticeQuestion, second: PracticeQuestion): boolean {
   const isInSamePool =
     !first.stateCode || !second.stateCode || first.stateCode === second.stateCode;
   // Generated questions share their wording, but each species' rule is a fact of its own.
@@ -70,7 +70,9 @@ function canBeConfused(first: PracticeQuestion, second: PracticeQuestion): boole
 }
 
 function checkDuplicates(questions: PracticeQuestion[]): void {
-  const entries = weighWords(questions).sort((a, b) => a.totalWeight - b.totalWeight);
+  const entries = calculateWordWeights(questions).sort(
+    (first, second) => first.totalWeight - second.totalWeight,
+  );
   for (const [index, first] of entries.entries()) {
     for (const second of entries.slice(index + 1)) {
       // The similarity cannot exceed the ratio of the total weights, which only falls from here.
@@ -78,7 +80,7 @@ function checkDuplicates(questions: PracticeQuestion[]): void {
         break;
       }
       if (
-        canBeConfused(first.question, second.question) &&
+        shouldCompare(first.question, second.question) &&
         calculateSimilarity(first, second) >= NEAR_DUPLICATE_SIMILARITY
       ) {
         throw new ContentError(

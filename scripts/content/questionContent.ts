@@ -121,10 +121,11 @@ export function createQuestionTable(
   );
   return {
     name: 'question',
-    // The id alone is no key: a catalog can list one question in two areas.
+    // The id alone is no key: a catalog can list one question in two areas. The second
+    // constraint is a covering index for `listQuestionRefs`, which then reads no question text.
     columnDefinitions: `id TEXT NOT NULL, origin TEXT, state TEXT, area INTEGER, official_area TEXT,
       topic TEXT, text TEXT, options TEXT, correct_index INTEGER, explanation TEXT, image_ref TEXT,
-      UNIQUE (id, state, official_area)`,
+      UNIQUE (id, state, official_area), UNIQUE (origin, area, official_area, state, id)`,
     rows: [...practiceRows, ...catalogRows],
   };
 }

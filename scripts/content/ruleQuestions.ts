@@ -66,7 +66,7 @@ export function generateRuleQuestions(
         .filter(({ rule: other }) => other.stateCode === stateCode)
         .filter(({ rule: other }) => other.status !== 'protected' && !other.note)
         .map(entry => entry.species),
-      mix: values => shuffle([...new Set(values)], random),
+      shuffleDistinct: values => shuffle([...new Set(values)], random),
     };
     const drafts = {
       'min-size': draftMinSizeQuestion(context),

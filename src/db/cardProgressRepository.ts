@@ -1,32 +1,28 @@
 import type { CardProgress, ProgressById } from '../domain/exam/cardProgress';
 import type { SqlExecutor } from '../platform/database';
-import { insertRows, queryRow, selectFields } from './rows';
+import { insertRows, queryRow } from './rows';
 
-// prettier-ignore
-const PROGRESS_FIELDS = selectFields('card_progress', [
-  'questionId', 'box', 'lastSeen', 'correctCount', 'wrongCount',
-]);
+type ProgressTuple = [
+  questionId: string,
+  box: number,
+  lastSeen: string,
+  correctCount: number,
+  wrongCount: number,
+];
 
 export async function getProgressById(executor: SqlExecutor): Promise<ProgressById> {
-  // One JSON value is faster to pass from SQLite to JavaScript than a thousand rows.
-  const { cards } = await queryRow<{ cards: string }>(
+  // One JSON value without keys is faster to pass from SQLite to JavaScript than a thousand rows.
+  const { tuples } = await queryRow<{ tuples: string }>(
     executor,
-    `SELECT json_group_array(json_object('questionId', question_id, 'box', box,
-       'lastSeen', last_seen, 'correctCount', correct_count, 'wrongCount', wrong_count)) AS cards
-     FROM card_progress`,
+    `SELECT json_group_array(json_array(question_id, box, last_seen, correct_count, wrong_count))
+       AS tuples FROM card_progress`,
   );
-  return new Map((JSON.parse(cards) as CardProgress[]).map(card => [card.questionId, card]));
-}
-
-export async function findCardProgress(
-  executor: SqlExecutor,
-  questionId: string,
-): Promise<CardProgress | null> {
-  const [row] = await executor.execute<CardProgress>(
-    `SELECT ${PROGRESS_FIELDS} FROM card_progress WHERE question_id = ?`,
-    [questionId],
-  );
-  return row ?? null;
+  const progressById = new Map<string, CardProgress>();
+  for (const tuple of JSON.parse(tuples) as ProgressTuple[]) {
+    const [questionId, box, lastSeen, correctCount, wrongCount] = tuple;
+    progressById.set(questionId, { questionId, box, lastSeen, correctCount, wrongCount });
+  }
+  return progressById;
 }
 
 export function upsertCardProgress(executor: SqlExecutor, cards: CardProgress[]): Promise<void> {

@@ -1,19 +1,25 @@
 import { useState } from 'react';
+import type { CardFilter } from '../domain/exam/cardProgress';
+import type { ExamSelection } from '../domain/exam/question';
 import {
   answerCard,
   loadRound,
   undoCardAnswer,
   type CardAnswer,
-  type RoundRequest,
 } from '../services/exam/flashcards';
 import { useDataAction, useDataQuery } from './useData';
 
-export function useFlashcards(request: RoundRequest) {
-  const [round, setRound] = useState<{ number: number; questionIds?: string[] }>({ number: 1 });
+export function useFlashcards({
+  stateCode,
+  prefersPractice,
+  ...filter
+}: ExamSelection & CardFilter) {
+  const selection = { stateCode, prefersPractice };
+  const [round, setRound] = useState({ number: 1, filter });
   const [answers, setAnswers] = useState<CardAnswer[]>([]);
   // Outside the exam scope, because a reload after each answer would select other cards.
-  const roundQuery = useDataQuery(['content', 'flashcardRound', request, round], runtime =>
-    loadRound(runtime, { ...request, questionIds: round.questionIds }),
+  const roundQuery = useDataQuery(['content', 'flashcardRound', selection, round], runtime =>
+    loadRound(runtime, selection, round.filter),
   );
   const answerAction = useDataAction(['exam'], answerCard);
   const undoAction = useDataAction(['exam'], undoCardAnswer);
@@ -29,7 +35,7 @@ export function useFlashcards(request: RoundRequest) {
     markCard(isKnown: boolean) {
       if (card && !undoAction.isPending) {
         answerAction.run(
-          { questionId: card.id, isKnown },
+          { card, isKnown },
           { onSuccess: answer => setAnswers([...answers, answer]) },
         );
       }
@@ -42,7 +48,7 @@ export function useFlashcards(request: RoundRequest) {
     /** With `questionIds` the round repeats those cards. */
     startRound(questionIds?: string[]) {
       setAnswers([]);
-      setRound({ number: round.number + 1, questionIds });
+      setRound({ number: round.number + 1, filter: questionIds ? { questionIds } : filter });
     },
   };
 }

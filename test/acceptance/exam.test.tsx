@@ -86,6 +86,27 @@ test('submitting with gaps asks first and names their count', async () => {
   expect(await screen.findByText(/^59 questions are unanswered/)).toBeOnTheScreen();
 });
 
+test('the question before submitting names the flagged questions', async () => {
+  await openExam();
+  await startSimulation();
+  await press('Flag question', 'switch');
+
+  await press('Question overview');
+  await press('Submit');
+
+  expect(await screen.findByText(/1 question is still flagged\.$/)).toBeOnTheScreen();
+});
+
+test('practising from a result offers its unanswered questions too', async () => {
+  const app = await openExam();
+  await startSimulation();
+  app.device.time = new Date(app.device.time.getTime() + 60 * 60_000);
+
+  await press('Practise mistakes');
+
+  expect(await screen.findByText('Card 1 of 10')).toBeOnTheScreen();
+});
+
 test('leaving a simulation after the confirmation lists it as abandoned', async () => {
   await openExam();
   await startSimulation();

@@ -86,6 +86,32 @@ describe('the generated law questions', () => {
     expect(generateAnswers({ minSizeCm: 63, regionalScope: 'season' })).toEqual(['63 cm']);
   });
 
+  test('never offer a value that the note names for some waters', () => {
+    const note = { de: 'Im Main vom 1.2. bis 30.4. geschont, 45 cm oder kein Maß.' };
+    const otherRule = { minSizeCm: 45, closedSeason: { from: '02-01', to: '04-30' } };
+    const closedSeason = { from: '10-01', to: '12-31' };
+
+    const distractors = STATE_CODES.flatMap(stateCode =>
+      generateRuleQuestions(allSpecies, [
+        { ...pikeRule, stateCode, note, closedSeason },
+        { ...pikeRule, stateCode, ...otherRule, note: null },
+      ]).slice(0, 2),
+    ).flatMap(question => question.distractors);
+
+    expect(distractors).toContain('55 cm');
+    for (const option of ['45 cm', 'Kein Mindestmaß', '1. Februar bis 30. April']) {
+      expect(distractors).not.toContain(option);
+    }
+  });
+
+  test('never answer "no limit" for a rule whose note describes exceptions', () => {
+    const rulesWithNotes = rules.map(rule => ({ ...rule, note: { de: 'An der Küste verboten.' } }));
+
+    const answers = generateRuleQuestions(allSpecies, rulesWithNotes).map(({ answer }) => answer);
+
+    expect(answers.filter(answer => answer.startsWith('Kein'))).toEqual([]);
+  });
+
   test('have two distractors each', () => {
     expect(ruleQuestions.filter(({ distractors }) => distractors.length !== 2)).toEqual([]);
   });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
 
@@ -11,12 +12,14 @@ interface AreaBarProps {
   value: string;
   fraction: number;
   color: ColorName;
+  /** Marks an area that opens on a tap. */
+  hasChevron?: boolean;
   children?: ReactNode;
 }
 
-export function AreaBar({ name, value, fraction, color, children }: AreaBarProps) {
+export function AreaBar({ name, value, fraction, color, hasChevron, children }: AreaBarProps) {
   return (
-    <Column gap="sm" style={styles.area}>
+    <Column gap="sm" style={[styles.area, hasChevron && styles.areaWithChevron]}>
       <Row isWrapping style={styles.labels}>
         <AppText variant="bodyStrong" style={styles.name}>
           {name}
@@ -25,7 +28,12 @@ export function AreaBar({ name, value, fraction, color, children }: AreaBarProps
           {value}
         </AppText>
       </Row>
-      <ProgressBar fraction={fraction} label={name} color={color} />
+      <Row gap="xs">
+        <Column isFlexible>
+          <ProgressBar fraction={fraction} label={name} color={color} />
+        </Column>
+        {hasChevron && <Icon name="chevron-right" size={22} color="onSurfaceMuted" />}
+      </Row>
       {children}
     </Column>
   );
@@ -33,6 +41,8 @@ export function AreaBar({ name, value, fraction, color, children }: AreaBarProps
 
 const styles = StyleSheet.create({
   area: { paddingVertical: SPACING.md },
+  // The chevron is taller than the bar and supplies the space around it.
+  areaWithChevron: { gap: 0, paddingBottom: SPACING.xs },
   labels: { alignItems: 'flex-end', rowGap: 0 },
   name: { flexGrow: 1, flexBasis: '55%' },
   value: { fontVariant: ['tabular-nums'] },

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   getOutcome,
+  listMistakes,
   listPaperQuestions,
   type ExamAnswers,
   type ExamAttempt,
@@ -52,7 +53,7 @@ export function AttemptReview({ attempt }: { attempt: ExamAttempt }) {
   const { t } = useLocale();
   const { paper, answers } = attempt;
   const questions = useMemo(() => listPaperQuestions(paper), [paper]);
-  const mistakes = questions.filter(question => getOutcome(question, answers) !== 'correct');
+  const mistakes = useMemo(() => listMistakes(paper, answers), [paper, answers]);
   const [isShowingAll, setIsShowingAll] = useState(mistakes.length === 0);
   return (
     <FlashList

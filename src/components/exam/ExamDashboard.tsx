@@ -29,7 +29,7 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
   const { t, formatNumber } = useLocale();
   const navigation = useAppNavigation();
   // The sections below the fold follow after the first frame.
-  const isComplete = useDeferredValue(true, false);
+  const isFirstFrameDrawn = useDeferredValue(true, false);
   const selection = { stateCode, prefersPractice };
   const { total, source, catalogSource } = overview;
   const openFlashcards = (filter: CardFilter = {}) =>
@@ -69,7 +69,7 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
       </Row>
       <NextStepSection overview={overview} onStudy={openFlashcards} />
       <AreaSection overview={overview} onStudy={openFlashcards} />
-      {isComplete && (
+      {isFirstFrameDrawn && (
         <>
           <AttemptSection attempts={overview.attempts} />
           <Section title={t('exam.home.questions')}>
@@ -114,6 +114,7 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
       onPreferPractice={setPrefersPractice}
     />
   ) : (
-    <QueryFallback query={overviewQuery} />
+    // The overview loads within a few frames, so a spinner would only flicker and delay it.
+    overviewQuery.isError && <QueryFallback query={overviewQuery} />
   );
 }

@@ -1,25 +1,33 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { listPaperQuestions, type ExamAttempt } from '../../domain/exam/attempt';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { useRunningAttempt } from '../../hooks/useSimulation';
-import { formatShare } from '../../i18n/examPhrases';
-import { SPACING } from '../../theme/tokens';
+import type { Locale } from '../../i18n/locale';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { IconButton } from '../common/IconButton';
 import { SaveErrorNotice } from '../common/SaveErrorNotice';
 import { Screen, ScrollContent } from '../common/Screen';
-import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
 import { Countdown } from './Countdown';
 import { OptionList } from './OptionList';
-import { QuestionGrid } from './QuestionGrid';
+import { QuestionOverviewSheet } from './QuestionOverviewSheet';
 import { QuestionStem } from './QuestionStem';
 import { RoundHeader } from './RoundHeader';
+
+function formatSubmitMessage({ t }: Locale, unansweredCount: number, flaggedCount: number): string {
+  return [
+    unansweredCount > 0
+      ? t('exam.simulation.unansweredCount', { count: unansweredCount })
+      : t('exam.simulation.allAnswered'),
+    flaggedCount > 0 && t('exam.simulation.flaggedCount', { count: flaggedCount }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 export function SimulationRun({ attempt }: { attempt: ExamAttempt }) {
   const locale = useLocale();
@@ -37,7 +45,6 @@ export function SimulationRun({ attempt }: { attempt: ExamAttempt }) {
     throw new Error(`attempt "${attempt.id}" has no question at index ${index}`);
   }
   const answeredCount = Object.keys(run.answers).length;
-  const gapCount = questions.length - answeredCount;
   const shouldOfferSubmit = index === questions.length - 1 || run.hasSubmitFailed;
 
   function submitAttempt() {
@@ -104,40 +111,26 @@ export function SimulationRun({ attempt }: { attempt: ExamAttempt }) {
           onChoose={optionIndex => run.chooseOption(question.id, optionIndex)}
         />
       </ScrollContent>
-      <Sheet
-        title={t('exam.simulation.answeredCount', {
-          share: formatShare(locale, answeredCount, questions.length),
-        })}
-        {...overviewSheet.modalProps}
-      >
-        <ScrollContent>
-          <QuestionGrid
-            questions={questions}
-            answers={run.answers}
-            flaggedIds={run.flaggedIds}
-            currentId={question.id}
-            onSelect={({ number }) => {
-              setIndex(number - 1);
-              overviewSheet.close();
-            }}
-          />
-        </ScrollContent>
-        <View style={styles.sheetFooter}>
-          <Button
-            variant="primary"
-            label={t('exam.simulation.submit')}
-            onPress={() => overviewSheet.close(submitDialog.open)}
-          />
-        </View>
-      </Sheet>
+      <QuestionOverviewSheet
+        modalProps={overviewSheet.modalProps}
+        questions={questions}
+        answers={run.answers}
+        flaggedIds={run.flaggedIds}
+        currentId={question.id}
+        onSelect={({ number }) => {
+          setIndex(number - 1);
+          overviewSheet.close();
+        }}
+        onSubmit={() => overviewSheet.close(submitDialog.open)}
+      />
       <ConfirmDialog
         {...submitDialog.modalProps}
         title={t('exam.simulation.submitTitle')}
-        message={
-          gapCount > 0
-            ? t('exam.simulation.gaps', { count: gapCount })
-            : t('exam.simulation.noGaps')
-        }
+        message={formatSubmitMessage(
+          locale,
+          questions.length - answeredCount,
+          run.flaggedIds.length,
+        )}
         confirmVariant="primary"
         confirmLabel={t('exam.simulation.submitConfirm')}
         cancelLabel={t('exam.simulation.keepGoing')}
@@ -154,7 +147,3 @@ export function SimulationRun({ attempt }: { attempt: ExamAttempt }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sheetFooter: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});

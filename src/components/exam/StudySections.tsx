@@ -3,10 +3,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { formatAreaName, formatProgress, formatShare } from '../../i18n/examPhrases';
 import { joinParts } from '../../i18n/phrases';
 import type { ExamOverview } from '../../services/exam/examOverview';
-import { Icon } from '../common/Icon';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
-import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { AreaBar } from './AreaBar';
 
@@ -64,17 +62,13 @@ export function AreaSection({ overview, onStudy }: StudySectionProps) {
               aria-label={`${name}, ${value}`}
               onPress={() => onStudy({ areaKey })}
             >
-              <Row>
-                <Column isFlexible>
-                  <AreaBar
-                    name={name}
-                    value={value}
-                    fraction={area.learnedFraction}
-                    color={area === weakestArea ? 'warning' : 'success'}
-                  />
-                </Column>
-                <Icon name="chevron-right" size={22} color="onSurfaceMuted" />
-              </Row>
+              <AreaBar
+                hasChevron
+                name={name}
+                value={value}
+                fraction={area.learnedFraction}
+                color={area === weakestArea ? 'warning' : 'success'}
+              />
             </Touchable>
           );
         })}

@@ -49,10 +49,9 @@ export function getOutcome(question: Question, answers: ExamAnswers) {
   return chosenIndex === question.correctIndex ? 'correct' : 'wrong';
 }
 
-export function listMistakeIds(paper: ExamPaper, answers: ExamAnswers): string[] {
-  return listPaperQuestions(paper)
-    .filter(question => getOutcome(question, answers) === 'wrong')
-    .map(question => question.id);
+/** The questions that are answered wrongly or not at all. */
+export function listMistakes(paper: ExamPaper, answers: ExamAnswers): PaperQuestion[] {
+  return listPaperQuestions(paper).filter(question => getOutcome(question, answers) !== 'correct');
 }
 
 export interface AreaScore {

@@ -1,4 +1,4 @@
-import type { QuestionRef } from './question';
+import { deduplicateRefs, type QuestionRef } from './question';
 import { shuffle, type RandomSource } from './random';
 
 export interface CardProgress {
@@ -58,7 +58,7 @@ export function summarizeProgress(
   progressById: ProgressById,
   now: Date,
 ): ProgressSummary {
-  const seenCards = refs.flatMap(ref => progressById.get(ref.id) ?? []);
+  const seenCards = refs.map(ref => progressById.get(ref.id)).filter(card => card !== undefined);
   const learnedCount = seenCards.filter(card => card.box >= LEARNED_BOX).length;
   return {
     cardCount: refs.length,
@@ -85,6 +85,7 @@ export function findWeakestArea<Area extends ProgressSummary>(areas: Area[]): Ar
 export interface CardFilter {
   areaKey?: string;
   isMistakesOnly?: boolean;
+  questionIds?: string[];
 }
 
 /** Due cards come first, then new ones, then all others; within each group the low boxes lead. */
@@ -104,12 +105,14 @@ export function selectRoundIds(
     return isDue(progress) ? progress.box : newCardRank + 1 + progress.box;
   }
 
-  const ids = refs
-    .filter(ref => filter.areaKey === undefined || ref.areaKey === filter.areaKey)
-    .map(ref => ref.id)
-    .filter(id => !filter.isMistakesOnly || isOpenMistake(progressById.get(id)));
-  return shuffle([...new Set(ids)], random)
-    .map(id => ({ id, rank: getRank(id) }))
+  const matchingRefs = refs.filter(
+    ({ id, areaKey }) =>
+      (filter.areaKey === undefined || areaKey === filter.areaKey) &&
+      (!filter.questionIds || filter.questionIds.includes(id)) &&
+      (!filter.isMistakesOnly || isOpenMistake(progressById.get(id))),
+  );
+  return shuffle(deduplicateRefs(matchingRefs), random)
+    .map(({ id }) => ({ id, rank: getRank(id) }))
     .sort((first, second) => first.rank - second.rank)
     .slice(0, ROUND_SIZE)
     .map(card => card.id);

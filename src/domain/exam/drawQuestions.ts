@@ -1,5 +1,5 @@
 import type { ExamFormat, OfficialArea } from './examFormat';
-import type { QuestionRef, QuestionSource } from './question';
+import { deduplicateRefs, type QuestionRef, type QuestionSource } from './question';
 import { shuffle, type RandomSource } from './random';
 
 interface DrawPool {
@@ -22,10 +22,12 @@ export function drawQuestionIds(
   { source, refs }: DrawPool,
   random: RandomSource,
 ): string[][] {
+  // With one area per question, an earlier area cannot take a question that a later one needs.
+  const uniqueRefs = deduplicateRefs(refs);
   const drawnIds = new Set<string>();
   return format.areas.map(area => {
     const areaIds = listQuotas(area, source).flatMap(({ areaKey, count }) => {
-      const candidates = refs.filter(ref => ref.areaKey === areaKey && !drawnIds.has(ref.id));
+      const candidates = uniqueRefs.filter(ref => ref.areaKey === areaKey && !drawnIds.has(ref.id));
       const ids = shuffle(candidates, random)
         .slice(0, count)
         .map(ref => ref.id);
@@ -36,11 +38,9 @@ export function drawQuestionIds(
   });
 }
 
-/** The names of the official areas that the pool cannot fill in every draw. */
-export function listUnfilledAreas(format: ExamFormat, { source, refs }: DrawPool): string[] {
-  // A catalog may list a question in two areas, where an earlier area can use it up.
-  const uniqueRefs = [...new Map(refs.map(ref => [ref.id, ref])).values()];
-  const idsByArea = drawQuestionIds(format, { source, refs: uniqueRefs }, () => 0);
+/** The names of the official areas that the pool cannot fill. */
+export function listUnfilledAreas(format: ExamFormat, pool: DrawPool): string[] {
+  const idsByArea = drawQuestionIds(format, pool, () => 0);
   return format.areas
     .filter((area, index) => idsByArea[index]?.length !== area.questionCount)
     .map(area => area.name);

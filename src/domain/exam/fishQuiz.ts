@@ -4,20 +4,31 @@ import { shuffle, type RandomSource } from './random';
 
 const ROUND_SIZE = 10;
 const DISTRACTOR_COUNT = 3;
+/** Forms of one species that differ in habitat, so a picture cannot separate them. */
+const INDISTINGUISHABLE_IDS = ['sea-trout', 'lake-trout'];
 
 export interface QuizQuestion {
   speciesId: string;
   optionIds: string[];
 }
 
+function areDistinguishable(firstId: string, secondId: string): boolean {
+  return (
+    firstId !== secondId && ![firstId, secondId].every(id => INDISTINGUISHABLE_IDS.includes(id))
+  );
+}
+
 /** Look-alikes come first, then the same family; other species only fill what is left. */
 function selectDistractorIds(species: Species, allSpecies: Species[], random: RandomSource) {
-  const getRank = (other: Species) =>
-    [species.lookalikeIds.includes(other.id), other.familyId === species.familyId, true].indexOf(
-      true,
-    );
+  function getRank(other: Species): number {
+    if (species.lookalikeIds.includes(other.id)) {
+      return 0;
+    }
+    return other.familyId === species.familyId ? 1 : 2;
+  }
+
   return shuffle(allSpecies, random)
-    .filter(other => other.id !== species.id)
+    .filter(other => areDistinguishable(species.id, other.id))
     .sort((first, second) => getRank(first) - getRank(second))
     .slice(0, DISTRACTOR_COUNT)
     .map(other => other.id);

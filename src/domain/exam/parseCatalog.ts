@@ -23,14 +23,23 @@ type ImageResolver = (fileName: string) => string | null;
 
 /** Options A to C must be filled where the header has them; later ones may be left out. */
 const REQUIRED_OPTION_COUNT = 3;
+const NO_IMAGE_PLACEHOLDER = /^([-–0]|nein|no|keine?s?|none)$/i;
 const SECOND_HASH_MULTIPLIER = 0x5bd1e995;
+
+/** Removes "a) ", "b) " and so on, which would contradict the letters of shuffled options. */
+function removeOptionLabels(options: string[]): string[] {
+  const hasLabels = options.every((option, index) =>
+    new RegExp(`^\\(?${OPTION_LETTERS[index]}[).:] `, 'i').test(option),
+  );
+  return hasLabels ? options.map(option => option.slice(option.indexOf(' ') + 1)) : options;
+}
 
 function readOptions({ cells }: CatalogRow): string[] {
   const options = OPTION_COLUMNS.map(column => cells[column]);
   const lastIndex = options
     .map((option, index) => (index < REQUIRED_OPTION_COUNT ? option !== undefined : !!option))
     .lastIndexOf(true);
-  return options.slice(0, lastIndex + 1).map(option => option ?? '');
+  return removeOptionLabels(options.slice(0, lastIndex + 1).map(option => option ?? ''));
 }
 
 /** Reads "B", "b)", "Antwort 2", "2.0" or lists such as "A, C"; anything else gives no index. */
@@ -73,11 +82,12 @@ function createQuestionId({ text, options, correctIndex, imageRef }: Omit<Questi
 }
 
 function readQuestion(row: CatalogRow, resolveImage: ImageResolver): Question | SkipCause {
-  const { question: text, area: areaKey, image, explanation } = row.cells;
+  const { question: text, area: areaKey, explanation } = row.cells;
   if (row.hasExtraCells) return 'extraCells';
   if (!text) return 'noText';
   if (!areaKey) return 'noArea';
 
+  const image = row.cells.image?.replace(NO_IMAGE_PLACEHOLDER, '');
   const imageRef = image ? resolveImage(image) : null;
   if (image && !imageRef) return 'missingImage';
 

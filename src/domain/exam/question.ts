@@ -35,6 +35,18 @@ export function shuffleOptions(question: Question, random: RandomSource): Questi
   };
 }
 
+/** An option such as "A und B" is true only in the original order of the options. */
+export function hasOptionReference({ options }: Question): boolean {
+  return options.some(option => /(^|\s)[a-f]\)? (und|oder|and|or) [a-f]([\s.)]|$)/i.test(option));
+}
+
+/** A catalog may list a question in two areas. Keeps the last entry of each id. */
+export function deduplicateRefs(refs: QuestionRef[]): QuestionRef[] {
+  const refsById = new Map<string, QuestionRef>();
+  refs.forEach(ref => refsById.set(ref.id, ref));
+  return [...refsById.values()];
+}
+
 export function listAreaKeys(questions: QuestionRef[]): string[] {
   return [...new Set(questions.map(question => question.areaKey))];
 }

@@ -76,9 +76,9 @@ export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'
   }
 
   const boxLabel =
-    card.box === null
+    card.progress === null
       ? t('exam.flashcards.newCard')
-      : t('exam.flashcards.box', { box: card.box, total: MAX_BOX });
+      : t('exam.flashcards.box', { box: card.progress.box, total: MAX_BOX });
   return (
     <FlashcardView
       card={card}
@@ -89,7 +89,7 @@ export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'
           title={t('exam.flashcards.position', { number: answers.length + 1, total: cards.length })}
           fraction={answers.length / cards.length}
           overline={formatAreaName(locale, card.areaKey, source)}
-          status={<Badge label={boxLabel} tone={card.box === null ? 'info' : 'neutral'} />}
+          status={<Badge label={boxLabel} tone={card.progress ? 'neutral' : 'info'} />}
           actions={undoButton}
         />
       }

@@ -3,7 +3,7 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
 import { AttemptReview } from '../../components/exam/AttemptReview';
-import { listMistakeIds } from '../../domain/exam/attempt';
+import { listMistakes } from '../../domain/exam/attempt';
 import { useAttempt } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,8 +13,9 @@ export function SimulationResultScreen({ navigation, route }: ScreenProps<'Simul
   const attemptQuery = useAttempt(route.params.attemptId);
   // Right after submitting, the cache still holds the running attempt.
   const attempt = attemptQuery.data?.status === 'finished' ? attemptQuery.data : null;
+  const mistakes = attempt ? listMistakes(attempt.paper, attempt.answers) : [];
 
-  const footer = attempt && listMistakeIds(attempt.paper, attempt.answers).length > 0 && (
+  const footer = attempt && mistakes.length > 0 && (
     <Button
       variant="primary"
       icon="repeat"
@@ -23,7 +24,7 @@ export function SimulationResultScreen({ navigation, route }: ScreenProps<'Simul
         navigation.navigate('Flashcards', {
           stateCode: attempt.stateCode,
           prefersPractice: attempt.source === 'practice',
-          isMistakesOnly: true,
+          questionIds: mistakes.map(question => question.id),
         })
       }
     />

@@ -4,6 +4,7 @@ import { getExamFormat } from '../../db/questionRepository';
 import type { AttemptSummary } from '../../domain/exam/attempt';
 import { summarizeProgress, type ProgressSummary } from '../../domain/exam/cardProgress';
 import {
+  deduplicateRefs,
   listAreaKeys,
   STUDY_AREAS,
   type ExamSelection,
@@ -50,7 +51,7 @@ export async function loadExamOverview(
   return {
     source,
     catalogSource: catalogPool?.source ?? null,
-    total: summarizeProgress(refs, progressById, now),
+    total: summarizeProgress(deduplicateRefs(refs), progressById, now),
     areas,
     attempts,
   };

@@ -1,6 +1,5 @@
 import {
   deleteCardProgress,
-  findCardProgress,
   getProgressById,
   upsertCardProgress,
 } from '../../db/cardProgressRepository';
@@ -16,18 +15,13 @@ import { recordUsage } from '../recordUsage';
 import { loadQuestionPool } from './questionPool';
 
 interface Flashcard extends Question {
-  /** Null for a card that was never answered. */
-  box: number | null;
+  /** As it was when the round began. Null for a card that was never answered. */
+  progress: CardProgress | null;
 }
 
 interface FlashcardRound {
   source: QuestionSource;
   cards: Flashcard[];
-}
-
-export interface RoundRequest extends ExamSelection, CardFilter {
-  /** Repeats these cards in place of a new selection. */
-  questionIds?: string[];
 }
 
 export interface CardAnswer {
@@ -38,29 +32,29 @@ export interface CardAnswer {
 
 export async function loadRound(
   runtime: AppRuntime,
-  request: RoundRequest,
+  selection: ExamSelection,
+  filter: CardFilter,
 ): Promise<FlashcardRound> {
-  const pool = await loadQuestionPool(runtime, request);
+  const pool = await loadQuestionPool(runtime, selection);
   const progressById = await getProgressById(runtime.userDatabase);
-  const ids =
-    request.questionIds ??
-    selectRoundIds(pool.refs, progressById, {
-      filter: request,
-      now: runtime.clock.now(),
-      random: Math.random,
-    });
+  const ids = selectRoundIds(pool.refs, progressById, {
+    filter,
+    now: runtime.clock.now(),
+    random: Math.random,
+  });
   const cards = (await pool.loadQuestions(ids)).map(question => ({
     ...question,
-    box: progressById.get(question.id)?.box ?? null,
+    progress: progressById.get(question.id) ?? null,
   }));
   return { source: pool.source, cards };
 }
 
+/** Idempotent: it starts from `card.progress`, so a repeated call moves the card by one box. */
 export async function answerCard(
   runtime: AppRuntime,
-  { questionId, isKnown }: { questionId: string; isKnown: boolean },
+  { card, isKnown }: { card: Flashcard; isKnown: boolean },
 ): Promise<CardAnswer> {
-  const previous = await findCardProgress(runtime.userDatabase, questionId);
+  const { id: questionId, progress: previous } = card;
   const current = applyCardAnswer(previous, { questionId, isKnown, now: runtime.clock.now() });
   await upsertCardProgress(runtime.userDatabase, [current]);
   await recordUsage(runtime, 'cardAnswered');

@@ -1,6 +1,7 @@
 import { findImportedCatalog } from '../../db/importedCatalogRepository';
 import { listQuestionRefs, listQuestions } from '../../db/questionRepository';
 import {
+  hasOptionReference,
   shuffleOptions,
   type ExamSelection,
   type Question,
@@ -23,7 +24,9 @@ function prepareQuestions(questions: Question[], ids: string[]): Question[] {
   const questionsById = new Map(questions.map(question => [question.id, question]));
   return ids
     .flatMap(id => questionsById.get(id) ?? [])
-    .map(question => shuffleOptions(question, Math.random));
+    .map(question =>
+      hasOptionReference(question) ? question : shuffleOptions(question, Math.random),
+    );
 }
 
 export async function loadBundledPool(

@@ -8,7 +8,7 @@ import { getProgressById, upsertCardProgress } from '../../db/cardProgressReposi
 import { getExamFormat } from '../../db/questionRepository';
 import {
   gradePaper,
-  listMistakeIds,
+  listMistakes,
   type ExamAnswers,
   type ExamAttempt,
 } from '../../domain/exam/attempt';
@@ -112,10 +112,12 @@ export async function finishSimulation(
       { ...attempt, status: 'finished', answers, score, isPassed, finishedAt, updatedAt },
     ]);
     const progressById = await getProgressById(transaction);
-    const mistakes = listMistakeIds(attempt.paper, answers).map(questionId =>
-      applyCardAnswer(progressById.get(questionId) ?? null, { questionId, isKnown: false, now }),
-    );
-    await upsertCardProgress(transaction, mistakes);
+    const resetCards = listMistakes(attempt.paper, answers)
+      .filter(question => answers[question.id] !== undefined)
+      .map(({ id: questionId }) =>
+        applyCardAnswer(progressById.get(questionId) ?? null, { questionId, isKnown: false, now }),
+      );
+    await upsertCardProgress(transaction, resetCards);
     return true;
   });
   if (wasRunning) {

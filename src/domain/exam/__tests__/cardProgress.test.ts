@@ -85,6 +85,10 @@ test('a round for one area holds only its cards', () => {
   expect(selectIds(['1a', '2a', '1b'], [], { areaKey: '2' })).toEqual(['2a']);
 });
 
+test('a round for given questions holds only those that the pool has', () => {
+  expect(selectIds(['1a', '2a', '1b'], [], { questionIds: ['1b', 'removed'] })).toEqual(['1b']);
+});
+
 test('a round of mistakes leaves out cards that have been learned since', () => {
   const cards = [
     buildProgress('open', 2, { wrongCount: 1 }),

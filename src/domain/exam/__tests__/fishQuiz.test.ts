@@ -35,3 +35,17 @@ test('the deciding feature separates the species from the chosen look-alike', ()
 test('without a look-alike among the options, the leading features decide', () => {
   expect(findDecidingFeatures(PROFILE, { optionIds: ['eel'] }, 'eel')).toEqual(['a', 'b']);
 });
+
+test.each([
+  ['sea-trout', 'lake-trout'],
+  ['lake-trout', 'sea-trout'],
+])('the picture of %s never offers %s', (speciesId, otherId) => {
+  const trouts = [
+    { id: speciesId, familyId: 'salmonidae', lookalikeIds: [otherId] },
+    { id: otherId, familyId: 'salmonidae', lookalikeIds: [speciesId] },
+  ];
+
+  const round = createQuizRound([...ALL_SPECIES, ...trouts], createSeededRandom('quiz'));
+
+  expect(round.find(question => question.speciesId === speciesId).optionIds).not.toContain(otherId);
+});

@@ -41,6 +41,8 @@ test.each([
   ['answers as decorated letters', createText({ rows: mapAnswers([' b)', 'Antwort A']) })],
   ['areas in another case', createText().replace('Gewässerkunde', ' GEWAESSERKUNDE')],
   ['areas as numbers', createText().replace('Gewässerkunde', '2')],
+  ['lettered options', createText().replace(/(Mit Lungen),(.+?),/, 'a) $1,b) $2,c) ')],
+  ['a dash or "nein" for no image', createText().replace(',B,', ',B,-').replace(',A,', ',A,Nein')],
   ['an unused fourth option', createText({ header: `${CATALOG_HEADER},optionD` })],
 ])('a file with %s gives the same result as a clean one', (_name, text) => {
   expect(parseText(text)).toEqual(parseText(createText()));

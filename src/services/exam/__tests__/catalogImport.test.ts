@@ -1,6 +1,7 @@
 import {
   BAVARIAN_AREAS,
   buildCatalogText,
+  CATALOG_HEADER,
   offerDocument,
 } from '../../../../test/support/examCatalog';
 import { createTestRuntime } from '../../../../test/support/testRuntime';
@@ -9,7 +10,7 @@ import { deleteImportedCatalog } from '../../../db/importedCatalogRepository';
 import { listPaperQuestions } from '../../../domain/exam/attempt';
 import { importCatalog, previewCatalog } from '../catalogImport';
 import { loadExamOverview } from '../examOverview';
-import { answerCard } from '../flashcards';
+import { answerCard, loadRound } from '../flashcards';
 import { planSimulation, startSimulation } from '../simulation';
 
 const SELECTION = { stateCode: 'BY', prefersPractice: false };
@@ -47,8 +48,8 @@ test.each([
 
 test('unchanged questions keep their progress when the catalog is replaced', async () => {
   const { runtime, questions } = await createRuntimeWithCatalog();
-  for (const { id } of questions.slice(0, 2)) {
-    await answerCard(runtime, { questionId: id, isKnown: true });
+  for (const question of questions.slice(0, 2)) {
+    await answerCard(runtime, { card: { ...question, progress: null }, isKnown: true });
   }
 
   await importText(runtime, buildCatalogText({ countPerArea: 13 }).replace('1.1?', '1.1 noch?'));
@@ -56,6 +57,30 @@ test('unchanged questions keep their progress when the catalog is replaced', asy
   const { total } = await loadExamOverview(runtime, SELECTION);
   expect(total).toMatchObject({ cardCount: 65, seenCount: 1 });
 });
+
+test('a question that is listed in two areas counts once in the total', async () => {
+  const runtime = await createTestRuntime();
+  const rows = ['Fischkunde', 'Gewässerkunde'].map(area => `${area},Wer?,Aal,Wels,Hecht,A,`);
+  await importText(runtime, [CATALOG_HEADER, ...rows].join('\n'));
+  const { cards } = await loadRound(runtime, SELECTION, {});
+
+  await answerCard(runtime, { card: cards[0], isKnown: false });
+
+  const { total } = await loadExamOverview(runtime, SELECTION);
+  expect(total).toMatchObject({ cardCount: 1, dueCount: 1, mistakeCount: 1 });
+});
+
+test.each(['A und B', 'Richtig sind a) und b).'])(
+  'the option "%s" keeps the order of the options',
+  async option => {
+    const runtime = await createTestRuntime();
+    await importText(runtime, buildCatalogText().replaceAll('Selten', option));
+
+    const { cards } = await loadRound(runtime, SELECTION, {});
+
+    expect(cards.map(card => card.options)).toEqual(Array(10).fill(['Ja', 'Nein', option]));
+  },
+);
 
 test('a simulation shuffles the options and keeps the right answer', async () => {
   const { runtime } = await createRuntimeWithCatalog();
