@@ -49,3 +49,23 @@ test('the fish quiz offers 4 names and then marks the right one', async ({ page 
 
   await expect(page.getByText('Right answer', { exact: true })).toBeVisible();
 });
+
+test('on a small screen, revealing a long explanation keeps the first option in view', async ({
+  page,
+}) => {
+  const rows = [
+    'Fachgebiet,Frage,A,B,Richtig,Erklärung',
+    `1,Wer?,Aal,Wels,A,${'Darum. '.repeat(150)}`,
+  ];
+  await tap(page, 'Import question catalog');
+  await chooseFile(page, 'Choose file', createCatalogFile(rows.join('\n')));
+  await tap(page, 'Import 1 question');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tap(page, 'Flashcards');
+
+  await tap(page, 'Show answer');
+
+  await expect(getControl(page, 'Wer?', 'heading')).not.toBeInViewport();
+  await expect(page.getByText('Aal', { exact: true })).toBeInViewport();
+  await expect(page.getByText('Wels', { exact: true })).toBeInViewport();
+});

@@ -6,15 +6,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExamOverview } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
 import type { ExamOverview } from '../../services/exam/examOverview';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ListCard, ListRow } from '../common/ListRow';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollContent } from '../common/Screen';
-import { Section } from '../common/Section';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { Row } from '../common/Stack';
 import { AttemptSection } from './AttemptSection';
+import { QuestionSourceSection } from './QuestionSourceSection';
 import { ReadinessCard } from './ReadinessCard';
 import { AreaSection, NextStepSection } from './StudySections';
 
@@ -31,7 +28,7 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
   // The sections below the fold follow after the first frame.
   const isFirstFrameDrawn = useDeferredValue(true, false);
   const selection = { stateCode, prefersPractice };
-  const { total, source, catalogSource } = overview;
+  const { total } = overview;
   const openFlashcards = (filter: CardFilter = {}) =>
     navigation.navigate('Flashcards', { ...selection, ...filter });
 
@@ -72,31 +69,11 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
       {isFirstFrameDrawn && (
         <>
           <AttemptSection attempts={overview.attempts} />
-          <Section title={t('exam.home.questions')}>
-            {catalogSource && (
-              <SegmentedControl
-                label={t('exam.home.questions')}
-                options={[
-                  { value: false, label: t(`exam.sources.${catalogSource}`) },
-                  { value: true, label: t('exam.sources.practice') },
-                ]}
-                value={prefersPractice}
-                onChange={onPreferPractice}
-              />
-            )}
-            {source === 'practice' && (
-              <AppText variant="secondary">{t('exam.home.practiceNote')}</AppText>
-            )}
-            <ListCard>
-              <ListRow
-                icon="file-import-outline"
-                title={t(
-                  catalogSource === 'imported' ? 'exam.home.manageCatalog' : 'exam.catalog.import',
-                )}
-                onPress={openCatalog}
-              />
-            </ListCard>
-          </Section>
+          <QuestionSourceSection
+            overview={overview}
+            onPreferPractice={onPreferPractice}
+            onOpenCatalog={openCatalog}
+          />
         </>
       )}
     </ScrollContent>

@@ -9,7 +9,6 @@ import { Screen } from '../common/Screen';
 import { Row } from '../common/Stack';
 import { OptionList } from './OptionList';
 import { QuestionPage } from './QuestionPage';
-import { QuestionStem } from './QuestionStem';
 
 interface FlashcardViewProps {
   header: ReactNode;
@@ -53,8 +52,7 @@ export function FlashcardView({ header, card, hasWriteError, onMark }: Flashcard
 
   return (
     <Screen header={header} footer={footer}>
-      <QuestionPage key={card.id} isRevealed={reveal !== undefined}>
-        <QuestionStem question={card} />
+      <QuestionPage key={card.id} question={card} isRevealed={reveal !== undefined}>
         <OptionList
           options={card.options}
           chosenIndex={reveal?.chosenIndex}

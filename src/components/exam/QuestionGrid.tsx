@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   answered: { borderColor: colors.onSurfaceVariant, backgroundColor: colors.onSurfaceVariant },
-  current: { borderWidth: 3, borderColor: colors.primary },
+  current: { borderWidth: 3, borderColor: colors.primaryText },
   flag: {
     position: 'absolute',
     top: -6,

@@ -1,11 +1,16 @@
+import { StyleSheet } from 'react-native';
 import type { QuizQuestion } from '../../domain/exam/fishQuiz';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesNames } from '../../hooks/useSpecies';
 import { formatProgress, formatShare } from '../../i18n/examPhrases';
-import { ListCard, ListRow } from '../common/ListRow';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
 import { ScrollContent } from '../common/Screen';
 import { Section } from '../common/Section';
+import { Row } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+import { useIsCompactLayout } from '../home/useIsCompactLayout';
 import { SpeciesPicture } from '../species/SpeciesPicture';
 import { ScoreCard } from './ScoreCard';
 
@@ -15,6 +20,7 @@ export function QuizSummary({ round, chosenIds }: { round: QuizQuestion[]; chose
   const { t } = locale;
   const navigation = useAppNavigation();
   const getName = useSpeciesNames();
+  const isCompact = useIsCompactLayout();
   const mistakes = round
     .map(({ speciesId }, index) => ({ speciesId, chosenId: chosenIds[index] ?? speciesId }))
     .filter(({ speciesId, chosenId }) => chosenId !== speciesId);
@@ -33,19 +39,30 @@ export function QuizSummary({ round, chosenIds }: { round: QuizQuestion[]; chose
       />
       {mistakes.length > 0 && (
         <Section title={t('exam.flashcards.toReview')}>
-          <ListCard>
+          <Row isWrapping style={styles.grid}>
             {mistakes.map(({ speciesId, chosenId }) => (
-              <ListRow
+              <Touchable
                 key={speciesId}
-                leading={<SpeciesPicture speciesId={speciesId} />}
-                title={getName(speciesId)}
-                subtitle={t('exam.quiz.mistakenFor', { name: getName(chosenId) })}
                 onPress={() => navigation.navigate('SpeciesDetail', { speciesId })}
-              />
+                style={[styles.tile, isCompact && styles.fullWidth]}
+              >
+                <SpeciesPicture speciesId={speciesId} variant="detail" style={styles.picture} />
+                <AppText variant="bodyStrong">{getName(speciesId)}</AppText>
+                <AppText variant="secondary">
+                  {t('exam.quiz.mistakenFor', { name: getName(chosenId) })}
+                </AppText>
+              </Touchable>
             ))}
-          </ListCard>
+          </Row>
         </Section>
       )}
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start', justifyContent: 'space-between', rowGap: SPACING.lg },
+  tile: { width: '48%' },
+  fullWidth: { width: '100%' },
+  picture: { marginBottom: SPACING.xs },
+});

@@ -32,7 +32,6 @@ export function ReadinessCard({ overview }: { overview: ExamOverview }) {
           value: formatShare(locale, total.learnedCount, total.cardCount),
         },
         { label: t('exam.home.seen'), value: formatNumber(total.seenCount) },
-        { label: t('exam.home.due'), value: formatNumber(total.dueCount) },
       ]}
     >
       <AppText variant="secondary">

@@ -47,7 +47,6 @@ export const en = {
     learnedRule: 'Known three times in a row means learned.',
     learned: 'Learned',
     seen: 'Seen',
-    due: 'Due',
     flashcardsDue: 'Flashcards · {{number}} due',
     nextStep: 'Next step',
     weakestArea: 'Your weakest area',
@@ -289,7 +288,6 @@ export const de: typeof en = {
     learnedRule: 'Dreimal in Folge gewusst heißt gelernt.',
     learned: 'Gelernt',
     seen: 'Gesehen',
-    due: 'Fällig',
     flashcardsDue: 'Karteikarten · {{number}} fällig',
     nextStep: 'Nächster Schritt',
     weakestArea: 'Dein schwächstes Gebiet',
@@ -339,7 +337,7 @@ export const de: typeof en = {
   intro: {
     questions: 'Fragen',
     time: 'Zeit',
-    passMark: 'Bestanden ab',
+    passMark: 'Nötig',
     totalRule: 'Du bestehst mit mindestens {{total}} richtigen Antworten.',
     areaRule:
       'Du bestehst mit mindestens {{total}} richtigen Antworten, davon mindestens {{area}} in jedem Gebiet.',

@@ -32,6 +32,7 @@ export function ExamHomeScreen() {
     <Screen
       header={<TabHeader title={t('exam.title')} actions={stateCode && statePicker} />}
       notice={t('exam.notice')}
+      footer={!stateCode && statePicker}
     >
       {stateCode ? (
         <ExamDashboard key={stateCode} stateCode={stateCode} />
@@ -40,9 +41,7 @@ export function ExamHomeScreen() {
           picture={<SpeciesMedallion speciesId="grayling" />}
           title={t('exam.chooseState.title')}
           message={t('exam.chooseState.message')}
-        >
-          {statePicker}
-        </EmptyState>
+        />
       )}
     </Screen>
   );

@@ -3,7 +3,6 @@ import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { OptionList } from '../../components/exam/OptionList';
 import { QuestionPage } from '../../components/exam/QuestionPage';
-import { QuestionStem } from '../../components/exam/QuestionStem';
 import { QuizFeedback } from '../../components/exam/QuizFeedback';
 import { QuizSummary } from '../../components/exam/QuizSummary';
 import { RoundHeader } from '../../components/exam/RoundHeader';
@@ -63,13 +62,14 @@ export function FishQuizScreen() {
         )
       }
     >
-      <QuestionPage key={speciesId} isRevealed={chosenId !== undefined}>
-        <QuestionStem
-          question={{
-            text: t('exam.quiz.question'),
-            imageRef: getSpeciesPicturePath(speciesId, 'detail'),
-          }}
-        />
+      <QuestionPage
+        key={speciesId}
+        question={{
+          text: t('exam.quiz.question'),
+          imageRef: getSpeciesPicturePath(speciesId, 'detail'),
+        }}
+        isRevealed={chosenId !== undefined}
+      >
         <OptionList
           options={optionIds.map(getName)}
           chosenIndex={chosenId ? optionIds.indexOf(chosenId) : undefined}
