@@ -75,7 +75,7 @@ test('a double tap on Known moves one card by one box', async () => {
   expect([...(await getProgressById(userDatabase)).values()].map(card => card.box)).toEqual([1]);
 });
 
-test('submitting with gaps asks first and names their count', async () => {
+test('submitting with unanswered questions asks first and names their count', async () => {
   await openExam();
   await startSimulation();
   fireEvent.press(screen.getAllByRole('radio')[0]);
@@ -86,7 +86,7 @@ test('submitting with gaps asks first and names their count', async () => {
   expect(await screen.findByText(/^59 questions are unanswered/)).toBeOnTheScreen();
 });
 
-test('the question before submitting names the flagged questions', async () => {
+test('the confirmation before submitting names the flagged questions', async () => {
   await openExam();
   await startSimulation();
   await press('Flag question', 'switch');

@@ -9,6 +9,10 @@ import type { ScreenProps } from '../../navigation/routes';
 export function SimulationScreen({ route }: ScreenProps<'Simulation'>) {
   const { t } = useLocale();
   const attemptQuery = useAttempt(route.params.attemptId);
+  // One row loads within a frame or two, so a loading screen would only flicker and delay it.
+  if (attemptQuery.isPending) {
+    return null;
+  }
   return attemptQuery.data ? (
     <SimulationRun attempt={attemptQuery.data} />
   ) : (
