@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLocale } from '../hooks/useLocale';
 import { SPACING } from '../theme/tokens';
 import type { TabRoutes } from './routes';
@@ -27,6 +28,7 @@ function getTabColor(isFocused: boolean) {
 export function TabNavigator() {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
   return (
     <Tab.Navigator
       initialRouteName="HomeTab"
@@ -53,7 +55,7 @@ export function TabNavigator() {
                 color={getTabColor(focused)}
                 maxFontSizeMultiplier={1.3}
                 isCentered
-                style={styles.label}
+                style={[styles.label, isCompact && styles.compactLabel]}
               >
                 {t(`common.tabs.${labelKey}`)}
               </AppText>
@@ -66,4 +68,4 @@ export function TabNavigator() {
 }
 
 // Wider than the tab's padded content, so that large text stays on one line.
-const styles = StyleSheet.create({ label: { width: 80 } });
+const styles = StyleSheet.create({ label: { width: 80 }, compactLabel: { letterSpacing: -0.6 } });

@@ -10,7 +10,7 @@ import { ScrollContent } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
-import { useIsCompactLayout } from '../home/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SpeciesPicture } from '../species/SpeciesPicture';
 import { ScoreCard } from './ScoreCard';
 

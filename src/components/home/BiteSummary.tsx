@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Gauge } from '../common/Gauge';
 import { Column, Row } from '../common/Stack';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 interface BiteLayoutProps {
   gauge: ReactNode;

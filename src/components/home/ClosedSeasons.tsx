@@ -20,7 +20,7 @@ import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { hasRuleCaveats, RuleCaveatBadges } from '../rules/RuleBadges';
 import { SpeciesPicture } from '../species/SpeciesPicture';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 function SeasonRow({ rule, description }: { rule: SpeciesRule; description: string }) {
   const navigation = useAppNavigation();

@@ -2,7 +2,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 export function HomeActions() {
   const navigation = useAppNavigation();
