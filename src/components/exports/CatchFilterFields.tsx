@@ -71,7 +71,7 @@ export function CatchFilterFields({ filter, onChange }: CatchFilterFieldsProps) 
         <ListRow
           icon="fish"
           title={t('catches.fields.species')}
-          trailing={
+          picker={
             <OptionPicker
               label={t('catches.fields.species')}
               options={[{ value: ALL_SPECIES, label: t('exports.allSpecies') }, ...speciesOptions]}

@@ -21,3 +21,13 @@ test('no part of a text starts a formula, wherever a wrong delimiter splits it',
     ),
   );
 });
+
+test.each(['#DIV/0!', '12:30', '5 pm', '3Mai', '1-2', '50 %', '5 EUR', '2026-05-03T12:00'])(
+  'the convertible text %j gets an apostrophe',
+  text => expect(protectSpreadsheetText(text)).toBe(`'${text}`),
+);
+
+test.each(['#3 Spinner', '#4', 'A3', 'P 2', 'E1', 'Ø 12', 'Озеро 3', '🐟 2', 'km 12,5', '18 g'])(
+  'the ordinary name %j stays unchanged',
+  text => expect(protectSpreadsheetText(text)).toBe(text),
+);

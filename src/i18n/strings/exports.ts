@@ -68,7 +68,7 @@ export const de: typeof en = {
   title: 'Exportieren',
   period: 'Zeitraum',
   allDates: 'Gesamter Zeitraum',
-  customRange: 'Daten wählen',
+  customRange: 'Zeitraum wählen',
   from: 'Von',
   to: 'Bis',
   allSpecies: 'Alle Arten',
