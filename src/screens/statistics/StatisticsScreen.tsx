@@ -1,26 +1,18 @@
 import { useState } from 'react';
-import { CatchRow } from '../../components/catches/CatchRow';
 import { Button } from '../../components/common/Button';
-import { Callout } from '../../components/common/Callout';
 import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
 import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
-import { ExpandableSection } from '../../components/statistics/ExpandableSection';
-import { StatisticsCharts } from '../../components/statistics/StatisticsCharts';
-import { TotalsCard } from '../../components/statistics/TotalsCard';
-import { useToday } from '../../hooks/useClock';
+import { StatisticsSections } from '../../components/statistics/StatisticsSections';
 import { useLocale } from '../../hooks/useLocale';
 import { useCatchStatistics, useCatchYears } from '../../hooks/useStatistics';
 import type { ScreenProps } from '../../navigation/routes';
 
-const INITIAL_BEST_CATCH_COUNT = 3;
-
 export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
   const { t } = useLocale();
-  const today = useToday();
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const yearsQuery = useCatchYears();
   const years = yearsQuery.data;
@@ -58,28 +50,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
               />
             ))}
           </ChipRow>
-          <TotalsCard statistics={statistics} />
-          <ExpandableSection
-            title={
-              statistics.year === null
-                ? t('statistics.bests')
-                : t('statistics.bestsOfYear', { year: statistics.year })
-            }
-            items={statistics.bestCatches}
-            initialCount={INITIAL_BEST_CATCH_COUNT}
-            renderItems={records =>
-              records.map(record => <CatchRow key={record.id} record={record} today={today} />)
-            }
-          />
-          {statistics.bestCatches.length === 0 && (
-            <Callout
-              tone="neutral"
-              icon="trophy-outline"
-              title={t('statistics.noBests.title')}
-              message={t('statistics.noBests.message')}
-            />
-          )}
-          <StatisticsCharts statistics={statistics} />
+          <StatisticsSections statistics={statistics} />
         </ScrollContent>
       )}
     </Screen>
