@@ -1,4 +1,10 @@
-import type { Catch, CatchFilter, CatchSummary, LoggedCatch } from '../domain/catch';
+import type {
+  Catch,
+  CatchFilter,
+  CatchHistoryEntry,
+  CatchSummary,
+  LoggedCatch,
+} from '../domain/catch';
 import { addDays, type DateRange } from '../domain/localTime';
 import type { SqlExecutor, SqlValue } from '../platform/database';
 import { insertRows, queryRow, selectFields } from './rows';
@@ -115,11 +121,9 @@ export async function listCaughtSpeciesIds(executor: SqlExecutor): Promise<strin
   return rows.map(row => row.speciesId);
 }
 
-export function listCatchHistory(
-  executor: SqlExecutor,
-): Promise<Pick<Catch, 'speciesId' | 'bait' | 'spotId'>[]> {
+export function listCatchHistory(executor: SqlExecutor): Promise<CatchHistoryEntry[]> {
   return executor.execute(
-    `SELECT ${selectFields('catch', ['speciesId', 'bait', 'spotId'])} FROM catch
+    `SELECT ${selectFields('catch', ['speciesId', 'bait', 'spotId', 'stateCode', 'caughtAt'])} FROM catch
      ${NEWEST_FIRST} LIMIT ${HISTORY_ROW_COUNT}`,
   );
 }

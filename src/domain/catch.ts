@@ -27,6 +27,12 @@ export interface LoggedCatch extends Catch {
   isPersonalBest: boolean;
 }
 
+/** What the editor's suggestions need of an earlier catch. */
+export type CatchHistoryEntry = Pick<
+  Catch,
+  'speciesId' | 'bait' | 'spotId' | 'stateCode' | 'caughtAt'
+>;
+
 export interface CatchFilter {
   speciesId?: string;
   spotId?: string;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { Language } from './language';
-import { getCatchZonedTime, type Catch } from './catch';
-import { toZonedTime, type ZonedTime } from './localTime';
+import { getCatchZonedTime, type Catch, type CatchHistoryEntry } from './catch';
+import { HOUR_MS, toZonedTime, type ZonedTime } from './localTime';
 import { parseLengthInput, parseWeightInput, type ParsedMeasurement } from './measurementInput';
-import type { StateCode } from './region';
+import type { Jurisdiction } from './region';
 import type { Spot } from './spot';
 
 export const BAIT_MAX_LENGTH = 60;
+const SAME_TRIP_MS = 6 * HOUR_MS;
 
 /** Resized files in the cache directory that no catch owns yet. */
 export interface PreparedPhoto {
@@ -54,22 +55,32 @@ type CatchFormSchema = ReturnType<typeof createCatchFormSchema>;
 export type CatchFormInput = z.input<CatchFormSchema>;
 export type CatchFormOutput = z.output<CatchFormSchema>;
 
-export function createEmptyLocation(homeState: StateCode | null): CatchLocation {
-  return { spotId: null, spotName: null, lat: null, lon: null, stateCode: homeState };
+export function createEmptyLocation(stateCode: Jurisdiction | null): CatchLocation {
+  return { spotId: null, spotName: null, lat: null, lon: null, stateCode };
 }
 
 export function createSpotLocation({ id, name, lat, lon, stateCode }: Spot): CatchLocation {
   return { spotId: id, spotName: name, lat, lon, stateCode };
 }
 
-export function createEmptyCatchForm(now: Date, homeState: StateCode | null): CatchFormInput {
+/** The state of `latestCatch` if it belongs to the current trip, whose rules then still apply. */
+export function findTripJurisdiction(
+  latestCatch: CatchHistoryEntry | undefined,
+  now: Date,
+): Jurisdiction | null {
+  return latestCatch && now.getTime() - Date.parse(latestCatch.caughtAt) < SAME_TRIP_MS
+    ? latestCatch.stateCode
+    : null;
+}
+
+export function createEmptyCatchForm(now: Date, stateCode: Jurisdiction | null): CatchFormInput {
   return {
     speciesId: '',
     photo: null,
     lengthCm: '',
     weightG: '',
     bait: '',
-    location: createEmptyLocation(homeState),
+    location: createEmptyLocation(stateCode),
     time: toZonedTime(now),
     isKept: null,
     scannerConfidence: null,

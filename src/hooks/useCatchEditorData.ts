@@ -1,24 +1,41 @@
 import { findCatch, listCatchHistory } from '../db/catchRepository';
 import { findSpot } from '../db/spotRepository';
+import type { CatchHistoryEntry } from '../domain/catch';
 import {
   createEmptyCatchForm,
   createFormFromCatch,
   createSpotLocation,
+  findTripJurisdiction,
   type CatchFormInput,
 } from '../domain/catchForm';
-import type { StateCode } from '../domain/region';
+import type { Jurisdiction } from '../domain/region';
+import type { Spot } from '../domain/spot';
 import type { CatchEditorParams } from '../navigation/routes';
 import type { AppRuntime } from '../services/appRuntime';
 import { useDataQuery } from './useData';
 import { useLocale } from './useLocale';
 import { useGermanHomeState } from './useSettings';
 
+const RECENT_SPOT_COUNT = 3;
+
+/** Newest first, without deleted spots. */
+async function listRecentSpots(
+  { userDatabase }: AppRuntime,
+  history: CatchHistoryEntry[],
+): Promise<Spot[]> {
+  const spotIds = [...new Set(history.flatMap(entry => entry.spotId ?? []))];
+  const spots = await Promise.all(
+    spotIds.slice(0, RECENT_SPOT_COUNT).map(spotId => findSpot(userDatabase, spotId)),
+  );
+  return spots.filter(spot => spot !== null);
+}
+
 async function createPrefilledForm(
   { userDatabase, clock }: AppRuntime,
   { speciesId, spotId, photo, scannerConfidence }: CatchEditorParams,
-  homeState: StateCode | null,
+  stateCode: Jurisdiction | null,
 ): Promise<CatchFormInput> {
-  const emptyForm = createEmptyCatchForm(clock.now(), homeState);
+  const emptyForm = createEmptyCatchForm(clock.now(), stateCode);
   const spot = spotId ? await findSpot(userDatabase, spotId) : null;
   return {
     ...emptyForm,
@@ -35,9 +52,16 @@ export function useCatchEditorData(editorKey: string, params: CatchEditorParams)
   const homeState = useGermanHomeState();
   return useDataQuery(['device', 'catchEditor', editorKey], async runtime => {
     const original = params.catchId ? await findCatch(runtime.userDatabase, params.catchId) : null;
+    const history = await listCatchHistory(runtime.userDatabase);
+    const stateCode = findTripJurisdiction(history[0], runtime.clock.now()) ?? homeState;
     const defaultValues = original
       ? createFormFromCatch(original, language)
-      : await createPrefilledForm(runtime, params, homeState);
-    return { original, defaultValues, history: await listCatchHistory(runtime.userDatabase) };
+      : await createPrefilledForm(runtime, params, stateCode);
+    return {
+      original,
+      defaultValues,
+      history,
+      recentSpots: await listRecentSpots(runtime, history),
+    };
   });
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { suggestBaits } from '../../domain/baitSuggestions';
-import type { Catch } from '../../domain/catch';
+import type { CatchHistoryEntry } from '../../domain/catch';
 import type { CatchFormControl } from '../../hooks/useCatchForm';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesProfile } from '../../hooks/useSpecies';
@@ -12,7 +12,7 @@ import { useFieldError } from './useFieldError';
 
 interface BaitFieldProps {
   control: CatchFormControl;
-  history: Pick<Catch, 'speciesId' | 'bait'>[];
+  history: CatchHistoryEntry[];
 }
 
 export function BaitField({ control, history }: BaitFieldProps) {
@@ -51,7 +51,7 @@ export function BaitField({ control, history }: BaitFieldProps) {
               key={bait}
               label={bait}
               isSelected={bait === value}
-              onPress={() => onChange(bait === value ? '' : bait)}
+              onPress={() => (bait === value ? changeText('') : onChange(bait))}
             />
           ))}
         </ChipRow>

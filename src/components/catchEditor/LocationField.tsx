@@ -19,6 +19,7 @@ import { formatCoordinates } from '../../i18n/phrases';
 import { findJurisdiction } from '../../services/findJurisdiction';
 import { SpotPickerSheet } from '../catches/SpotPickerSheet';
 import { Divider } from '../common/Card';
+import { Chip, ChipRow } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
 import { ListCard, ListRow } from '../common/ListRow';
 import { PermissionNotice } from '../common/PermissionNotice';
@@ -28,11 +29,12 @@ import { FieldError } from '../common/TextField';
 
 interface LocationFieldProps {
   control: CatchFormControl;
+  recentSpots: Spot[];
   /** A spot that the user has just created for this catch. */
   createdSpotId: string | undefined;
 }
 
-export function LocationField({ control, createdSpotId }: LocationFieldProps) {
+export function LocationField({ control, recentSpots, createdSpotId }: LocationFieldProps) {
   const navigation = useAppNavigation();
   const runtime = useRuntime();
   const { t } = useLocale();
@@ -51,6 +53,7 @@ export function LocationField({ control, createdSpotId }: LocationFieldProps) {
   }
 
   const selectSpot = (spot: Spot) => selectLocation(createSpotLocation(spot));
+  const clearLocation = () => selectLocation(createEmptyLocation(homeState));
 
   async function selectCurrentPosition() {
     const currentPosition = await positionRequest.requestPosition();
@@ -80,6 +83,19 @@ export function LocationField({ control, createdSpotId }: LocationFieldProps) {
 
   return (
     <Column gap="sm">
+      {recentSpots.length > 0 && (
+        <ChipRow>
+          {recentSpots.map(spot => (
+            <Chip
+              key={spot.id}
+              icon="map-marker-outline"
+              label={spot.name}
+              isSelected={spot.id === location.spotId}
+              onPress={() => (spot.id === location.spotId ? clearLocation() : selectSpot(spot))}
+            />
+          ))}
+        </ChipRow>
+      )}
       <ListCard>
         <Row gap="xs">
           <Column isFlexible>
@@ -141,7 +157,7 @@ export function LocationField({ control, createdSpotId }: LocationFieldProps) {
               icon="map-marker-off-outline"
               title={t('catches.spotPicker.none')}
               isSelected={locationName === undefined}
-              onPress={() => selectLocation(createEmptyLocation(homeState))}
+              onPress={clearLocation}
             />
             <Divider />
           </>

@@ -22,7 +22,8 @@ export function CatchEditorScreen({ route }: ScreenProps<'CatchEditor'>) {
         />
       }
     >
-      <QueryFallback query={query} />
+      {/* The read takes a few milliseconds, in which a spinner would only flash. */}
+      {query.isError && <QueryFallback query={query} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildCatch } from '../../../../test/support/builders';
+import { buildCatch, buildSpot } from '../../../../test/support/builders';
 import { enterText, press, renderApp } from '../../../../test/support/renderApp';
 import { listFileNames } from '../../../../test/support/testRuntime';
 import { listCatches } from '../../../db/catchRepository';
@@ -13,7 +13,7 @@ async function openEditorWithPike(options) {
 }
 
 async function waitUntilEditorCloses() {
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen());
 }
 
 async function saveAndListCatches({ userDatabase }) {
@@ -187,5 +187,36 @@ describe('current position', () => {
     await screen.findByText('No access to your location');
 
     expect(await saveAndListCatches(app)).toMatchObject([{ lat: null, lon: null }]);
+  });
+});
+
+describe('the next fish of a trip', () => {
+  const spot = buildSpot({ name: 'Elbe groyne', stateCode: 'HH' });
+
+  function openEditorAfterCatch(caughtAt) {
+    const record = buildCatch({ spotId: spot.id, stateCode: 'HH', bait: 'Spoon', caughtAt });
+    return openEditorWithPike({ spots: [spot], catches: [record] });
+  }
+
+  test('keeps the state, but neither the spot nor the bait', async () => {
+    const app = await openEditorAfterCatch('2026-09-12T07:00:00.000Z');
+
+    const [record] = await saveAndListCatches(app);
+
+    expect(record).toMatchObject({ stateCode: 'HH', spotId: null, lat: null, bait: null });
+  });
+
+  test('starts in the home state on the next day', async () => {
+    const app = await openEditorAfterCatch('2026-09-11T16:00:00.000Z');
+
+    expect((await saveAndListCatches(app))[0].stateCode).toBe('BY');
+  });
+
+  test('gets the last spot with one tap', async () => {
+    const app = await openEditorAfterCatch('2026-09-11T16:00:00.000Z');
+
+    await press('Elbe groyne', 'checkbox');
+
+    expect((await saveAndListCatches(app))[0]).toMatchObject({ spotId: spot.id, stateCode: 'HH' });
   });
 });
