@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { BackupStatus } from '../../components/backup/BackupStatus';
 import { RestoreSheet } from '../../components/backup/RestoreSheet';
 import { AppText } from '../../components/common/AppText';
@@ -18,9 +18,13 @@ import { useLocale } from '../../hooks/useLocale';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
 
+/** On a shorter screen, the picture would push the states out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 640;
+
 function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
   const { t } = useLocale();
   const updateSettings = useUpdateSettings();
+  const { height } = useWindowDimensions();
   const restore = useRestore({
     shouldRestoreSettings: true,
     // Whoever has made a backup has accepted the notices before.
@@ -53,7 +57,9 @@ function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
       }
     >
       <ScrollContent>
-        <SpeciesPicture speciesId="pike" variant="detail" style={styles.hero} />
+        {height >= MIN_HEIGHT_FOR_PICTURE && (
+          <SpeciesPicture speciesId="pike" variant="detail" style={styles.hero} />
+        )}
         <Column gap="xs">
           <AppText role="heading" variant="display" color="primaryText">
             {t('common.appName')}
