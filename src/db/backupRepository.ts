@@ -38,13 +38,13 @@ export function replaceRecords(
 }
 
 /** A null `instant` counts all catches. */
-export async function countCatchesCreatedAfter(
+export async function countCatchesChangedAfter(
   executor: SqlExecutor,
   instant: string | null,
 ): Promise<number> {
   const { catchCount } = await queryRow<{ catchCount: number }>(
     executor,
-    'SELECT count(*) AS catchCount FROM catch WHERE created_at > ?',
+    'SELECT count(*) AS catchCount FROM catch WHERE updated_at > ?',
     [instant ?? ''],
   );
   return catchCount;

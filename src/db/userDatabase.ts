@@ -9,8 +9,7 @@ export async function openUserDatabase(provider: DatabaseProvider): Promise<Data
   return database;
 }
 
-/** Empties every table and rewrites the file, so that no deleted row stays readable. */
-export async function wipeUserDatabase(database: Database): Promise<void> {
+export async function deleteAllRows(database: Database): Promise<void> {
   await database.runTransaction(async transaction => {
     const tables = await transaction.execute<{ name: string }>(
       "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
@@ -19,5 +18,9 @@ export async function wipeUserDatabase(database: Database): Promise<void> {
       await transaction.execute(`DELETE FROM ${name}`);
     }
   });
+}
+
+/** Rewrites the file without its free pages, which needs free storage. */
+export async function compactDatabase(database: Database): Promise<void> {
   await database.execute('VACUUM');
 }

@@ -1,6 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { countCatchesCreatedAfter } from '../db/backupRepository';
+import { countCatchesChangedAfter } from '../db/backupRepository';
 import { getDeviceDate } from '../domain/localTime';
 import { createBackup } from '../services/backup/createBackup';
 import { closeBackup } from '../services/backup/openBackup';
@@ -19,23 +18,17 @@ import { useSetting } from './useSettings';
 const REMINDER_CATCH_COUNT = 25;
 
 export function useCatchCountSince(instant: string | null): number | undefined {
-  return useDataQuery(['catches', 'createdAfter', instant], ({ userDatabase }) =>
-    countCatchesCreatedAfter(userDatabase, instant),
+  return useDataQuery(['catches', 'changedAfter', instant], ({ userDatabase }) =>
+    countCatchesChangedAfter(userDatabase, instant),
   ).data;
 }
 
-/** Due after 25 new catches since the last backup, or since the reminder was dismissed. */
+/** Due after 25 new or edited catches since the last backup, or since the reminder was dismissed. */
 export function useIsBackupReminderDue(): boolean {
   const lastBackupAt = useSetting('lastBackupAt');
   const dismissedAt = useSetting('backupReminderDismissedAt');
   const laterInstant = (lastBackupAt ?? '') > (dismissedAt ?? '') ? lastBackupAt : dismissedAt;
   return (useCatchCountSince(laterInstant) ?? 0) >= REMINDER_CATCH_COUNT;
-}
-
-/** Keeps the user on the screen, so that no edit or deletion overlaps a backup or a restore. */
-export function useBusyGuard(isBusy: boolean): void {
-  const { t } = useLocale();
-  usePreventRemove(isBusy, () => showSnackbar(t('backup.busy')));
 }
 
 export function useBackupCreation() {
@@ -93,6 +86,13 @@ export function useRestore({ shouldRestoreSettings, onRestored }: RestoreOptions
     );
   }
 
+  /** The first choice stands: the second tap of a double tap can land on the backdrop. */
+  function closeSheet(nextAction: () => void) {
+    if (sheet.modalProps.isVisible) {
+      sheet.close(nextAction);
+    }
+  }
+
   function start() {
     if (!restoration.isPending) {
       inspection.run(undefined, { onSuccess: showPreview, onError: setError });
@@ -109,8 +109,8 @@ export function useRestore({ shouldRestoreSettings, onRestored }: RestoreOptions
       ...sheet.modalProps,
       preview,
       shouldRestoreSettings,
-      onConfirm: () => sheet.close(() => restore(preview)),
-      onClose: () => sheet.close(() => void closeBackup(runtime, preview.backup)),
+      onConfirm: () => closeSheet(() => restore(preview)),
+      onClose: () => closeSheet(() => void closeBackup(runtime, preview.backup)),
     },
   };
 }

@@ -8,8 +8,7 @@ import { createSpeciesCatalog } from '../domain/speciesCatalog';
 import type { AppServices } from '../platform/appServices';
 import { loadSettingsStore } from '../stores/settingsStore';
 import type { AppRuntime } from './appRuntime';
-import { clearDirectory } from './clearDirectory';
-import { getPhotoDirectory, removeOrphanPhotos } from './photoFiles';
+import { discardFiles, getPhotoDirectory, removeOrphanPhotos } from './photoFiles';
 
 export type StartupResult =
   | { status: 'ready'; runtime: AppRuntime }
@@ -19,7 +18,9 @@ async function createRuntime(services: AppServices): Promise<AppRuntime> {
   const { files, databases } = services;
   await files.createDirectory(files.dataDirectory);
   await files.createDirectory(getPhotoDirectory(files));
-  await clearDirectory(files, files.cacheDirectory);
+  // A cached file that cannot be removed must not lock the user out of the log.
+  await discardFiles(files, [files.cacheDirectory]);
+  await files.createDirectory(files.cacheDirectory);
 
   const [settings, userDatabase, contentDatabase] = await Promise.all([
     loadSettingsStore(services.settingsStorage),

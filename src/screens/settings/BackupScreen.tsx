@@ -9,25 +9,27 @@ import { StackHeader } from '../../components/common/ScreenHeader';
 import { Section } from '../../components/common/Section';
 import {
   useBackupCreation,
-  useBusyGuard,
   useCatchCountSince,
   useLastBackupLabel,
   useRestore,
 } from '../../hooks/useBackup';
+import { useBusyGuard } from '../../hooks/useBusyGuard';
 import { useLocale } from '../../hooks/useLocale';
 import { useSetting } from '../../hooks/useSettings';
 
 function LastBackupNotice() {
   const { t } = useLocale();
   const lastBackupAt = useSetting('lastBackupAt');
-  const newCatchCount = useCatchCountSince(lastBackupAt);
-  const isCurrent = lastBackupAt !== null && newCatchCount === 0;
+  const changedCatchCount = useCatchCountSince(lastBackupAt);
+  const isCurrent = lastBackupAt !== null && changedCatchCount === 0;
   return (
     <Callout
       tone={isCurrent ? 'success' : 'neutral'}
       icon={isCurrent ? 'check-circle-outline' : 'archive-alert-outline'}
       title={useLastBackupLabel()}
-      message={newCatchCount ? t('backup.unsavedCatches', { count: newCatchCount }) : undefined}
+      message={
+        changedCatchCount ? t('backup.unsavedCatches', { count: changedCatchCount }) : undefined
+      }
     />
   );
 }

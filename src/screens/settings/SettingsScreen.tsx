@@ -7,6 +7,7 @@ import { Section } from '../../components/common/Section';
 import { PreferenceSections } from '../../components/settings/PreferenceSections';
 import { UsageCard } from '../../components/settings/UsageCard';
 import { useLastBackupLabel } from '../../hooks/useBackup';
+import { useBusyGuard } from '../../hooks/useBusyGuard';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { useDeleteAllData } from '../../hooks/useUserData';
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const deletion = useDeleteAllData();
   const deleteDialog = useModal();
   const lastBackupLabel = useLastBackupLabel();
+  useBusyGuard(deletion.isPending);
 
   function deleteAllData() {
     deletion.run(undefined, {

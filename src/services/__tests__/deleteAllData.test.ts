@@ -1,7 +1,8 @@
-import { buildSpot } from '../../../test/support/builders';
+import { buildCatch, buildSpot } from '../../../test/support/builders';
 import { createTestRuntime, listFileNames } from '../../../test/support/testRuntime';
 import { listUsageCounters } from '../../db/usageRepository';
 import { deleteAllData } from '../deleteAllData';
+import { getPhotoDirectory } from '../photoFiles';
 import { recordUsage } from '../recordUsage';
 
 test('deleted rows are not readable in the database file', async () => {
@@ -30,4 +31,13 @@ test('usage counters are deleted', async () => {
   await deleteAllData(runtime);
 
   expect(await listUsageCounters(runtime.userDatabase)).toEqual([]);
+});
+
+test('the photos are deleted even if the database file cannot be rewritten', async () => {
+  const runtime = await createTestRuntime({ catches: [buildCatch({ photoFileName: 'a.jpg' })] });
+  jest.spyOn(runtime.userDatabase, 'execute').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await expect(deleteAllData(runtime)).rejects.toThrow('SQLITE_FULL');
+
+  expect(await listFileNames(runtime.files, getPhotoDirectory(runtime.files))).toEqual([]);
 });

@@ -55,3 +55,10 @@ test('a database of a newer version is refused', async () => {
 
   expect(await startApp(runtime)).toMatchObject({ status: 'failed', cause: 'newerDatabase' });
 });
+
+test('a cache that cannot be removed does not prevent the start', async () => {
+  const runtime = await createTestRuntime();
+  jest.spyOn(runtime.files, 'remove').mockRejectedValue(new Error('EACCES'));
+
+  expect(await startApp(runtime)).toMatchObject({ status: 'ready' });
+});

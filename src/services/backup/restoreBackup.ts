@@ -1,4 +1,9 @@
-import { getCatchIdsByPhoto, getRecordTimesByKey, replaceRecords } from '../../db/backupRepository';
+import {
+  countCatchesChangedAfter,
+  getCatchIdsByPhoto,
+  getRecordTimesByKey,
+  replaceRecords,
+} from '../../db/backupRepository';
 import { getPhotoPath } from '../../domain/backup/archiveLayout';
 import { BackupError } from '../../domain/backup/backupError';
 import {
@@ -93,6 +98,7 @@ export async function restoreBackup(
     await userDatabase.runTransaction(async transaction => {
       // The log can have changed since the preview.
       const { merges, fileNames } = await planRestore(transaction, files, backup);
+      const wasLogEmpty = (await countCatchesChangedAfter(transaction, null)) === 0;
       await forEachWithProgress(fileNames, onProgress, async name => {
         const targetPath = `${getPhotoDirectory(files)}/${name}`;
         addedPaths.push(targetPath);
@@ -108,11 +114,14 @@ export async function restoreBackup(
           noticesAccepted: originalSettings.noticesAccepted,
           lastBackupAt: backup.manifest.createdAt,
         });
+      } else if (wasLogEmpty) {
+        // The backup holds the whole log, so no reminder is due.
+        await updateSettings({ lastBackupAt: backup.manifest.createdAt });
       }
     });
   } catch (error) {
     await discardFiles(files, addedPaths);
-    if (shouldRestoreSettings && settings.getState().values !== originalSettings) {
+    if (settings.getState().values !== originalSettings) {
       await updateSettings(originalSettings);
     }
     throw error;

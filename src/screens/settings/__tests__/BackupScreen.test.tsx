@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FIXTURE_CATCHES, FIXTURE_SETTINGS } from '../../../../test/fixtures/fixtureData';
 import { readBackupFixture } from '../../../../test/support/backupArchive';
 import { buildCatch } from '../../../../test/support/builders';
@@ -81,6 +81,25 @@ test('a restore shows what it will add, and then updates the log', async () => {
 
   await openTab('Log');
   expect(await screen.findByRole('button', { name: /^Pike, 78.5/ })).toBeOnTheScreen();
+});
+
+test('a second tap that closes the preview does not cancel a confirmed restore', async () => {
+  await pickArchive(await openBackupScreen());
+  const closeButton = await screen.findByRole('button', { name: 'Close' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Restore now' }));
+  fireEvent.press(closeButton);
+
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+});
+
+test('a catch that was edited after the last backup counts as not backed up', async () => {
+  await openBackupScreen({
+    catches: [buildCatch({ updatedAt: '2026-09-03T00:00:00.000Z' })],
+    settings: { lastBackupAt: '2026-09-02T00:00:00.000Z' },
+  });
+
+  expect(await screen.findByText('1 catch is not backed up yet.')).toBeOnTheScreen();
 });
 
 test('closing the preview restores nothing and empties the cache', async () => {

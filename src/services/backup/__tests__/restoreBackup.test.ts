@@ -99,12 +99,24 @@ test('the preview counts the changes and makes none', async () => {
 });
 
 test('settings stay unless their restore is requested', async () => {
-  const runtime = await createTestRuntime();
+  const runtime = await createTestRuntime({ catches: [buildCatch()] });
   const expectedSettings = runtime.settings.getState().values;
 
   await restoreArchive(runtime, readBackupFixture());
 
   expect(runtime.settings.getState().values).toEqual(expectedSettings);
+});
+
+test('a restore into an empty log counts the file as the last backup', async () => {
+  const runtime = await createTestRuntime();
+  const originalSettings = runtime.settings.getState().values;
+
+  await restoreArchive(runtime, readBackupFixture());
+
+  expect(runtime.settings.getState().values).toEqual({
+    ...originalSettings,
+    lastBackupAt: '2026-09-12T07:41:00.000Z',
+  });
 });
 
 test('a restore leaves nothing in the cache', async () => {
