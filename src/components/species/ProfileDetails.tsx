@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useSpeciesProfile } from '../../hooks/useSpecies';
 import { QueryFallback } from '../common/QueryFallback';
 import { LookalikeSection } from './LookalikeSection';
@@ -9,10 +8,10 @@ import {
   type ProfileSectionProps,
 } from './ProfileSections';
 
-/** The long texts of a profile. They lie below the fold, so they render after the rule. */
+/** The long texts of a profile. They load below the fold, so no spinner is shown. */
 export function ProfileDetails(props: Omit<ProfileSectionProps, 'profile'>) {
   const query = useSpeciesProfile(props.species.id);
-  const profile = useDeferredValue(query.data ?? null, null);
+  const profile = query.data;
   if (!profile) {
     return query.isError && <QueryFallback query={query} />;
   }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { StateCode } from '../../domain/region';
 import type { Species } from '../../domain/species';
 import {
@@ -23,27 +23,19 @@ import { NoStateNotice } from '../rules/NoStateNotice';
 import { SpeciesFilterChips } from './SpeciesFilterChips';
 import { SpeciesMedallion } from './SpeciesPicture';
 import { SpeciesRow } from './SpeciesRow';
+import { SpeciesSearchBar } from './SpeciesSearchBar';
 
 /** About one row: every keystroke renders the rows within this distance of the viewport anew. */
 const DRAW_DISTANCE = 100;
 
-interface SpeciesListProps {
-  stateCode: StateCode | null;
-  query: string;
-  onClearQuery(): void;
-}
-
-/** The guide's filters and rows. */
-export const SpeciesList = memo(function SpeciesList({
-  stateCode,
-  query,
-  onClearQuery,
-}: SpeciesListProps) {
+/** The guide's search field, filters and rows. */
+export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { t } = useLocale();
   const today = useToday();
   const getStatus = useRuleStatuses(stateCode);
+  const [query, setQuery] = useState('');
   const [selectedFilter, setFilter] = useState(EMPTY_SPECIES_FILTER);
   const filter = stateCode ? selectedFilter : { ...selectedFilter, statuses: [] };
   const matches = useSpeciesSearch(query);
@@ -81,48 +73,55 @@ export const SpeciesList = memo(function SpeciesList({
   function widenSelection() {
     setFilter(EMPTY_SPECIES_FILTER);
     if (emptyCause === 'noMatch') {
-      onClearQuery();
+      setQuery('');
     }
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="speciesList"
-      data={listedSpecies}
-      keyExtractor={species => species.id}
-      renderItem={renderItem}
-      ListHeaderComponent={
-        <Column gap="sm" style={styles.listHeader}>
-          <SpeciesFilterChips filter={filter} hasState={stateCode !== null} onChange={setFilter} />
-          {stateCode === null && <NoStateNotice />}
-          <AppText variant="overline" aria-live="polite">
-            {joinParts([
-              t(`species.count.${listedSpecies.length === 1 ? 'single' : 'multiple'}`, {
-                total: listedSpecies.length,
-              }),
-              ...omittedCounts,
-            ])}
-          </AppText>
-        </Column>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          picture={<SpeciesMedallion speciesId="tench" />}
-          title={t(`species.${emptyCause}.title`)}
-          message={emptyCause === 'noMatch' ? t('species.noMatch.message') : undefined}
-        >
-          <Button label={t(`species.${emptyCause}.action`)} onPress={widenSelection} />
-        </EmptyState>
-      }
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.list}
-    />
+    <>
+      <SpeciesSearchBar query={query} onChangeQuery={setQuery} />
+      <FlashList
+        ref={listRef}
+        testID="speciesList"
+        data={listedSpecies}
+        keyExtractor={species => species.id}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <Column gap="sm" style={styles.listHeader}>
+            <SpeciesFilterChips
+              filter={filter}
+              hasState={stateCode !== null}
+              onChange={setFilter}
+            />
+            {stateCode === null && <NoStateNotice />}
+            <AppText variant="overline" aria-live="polite">
+              {joinParts([
+                t(`species.count.${listedSpecies.length === 1 ? 'single' : 'multiple'}`, {
+                  total: listedSpecies.length,
+                }),
+                ...omittedCounts,
+              ])}
+            </AppText>
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            picture={<SpeciesMedallion speciesId="tench" />}
+            title={t(`species.${emptyCause}.title`)}
+            message={emptyCause === 'noMatch' ? t('species.noMatch.message') : undefined}
+          >
+            <Button label={t(`species.${emptyCause}.action`)} onPress={widenSelection} />
+          </EmptyState>
+        }
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+      />
+    </>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },

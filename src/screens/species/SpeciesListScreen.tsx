@@ -1,29 +1,13 @@
-import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RegionPicker } from '../../components/common/RegionPicker';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { SpeciesList } from '../../components/species/SpeciesList';
-import { SpeciesSearchBar } from '../../components/species/SpeciesSearchBar';
-import { STATE_CODES, type StateCode } from '../../domain/region';
+import { STATE_CODES } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
-
-/** A component of its own, so that a keystroke does not render the header. */
-function SearchableList({ stateCode }: { stateCode: StateCode | null }) {
-  const [query, setQuery] = useState('');
-  // The typed character appears first, and fast typing skips the lists in between.
-  const deferredQuery = useDeferredValue(query);
-  const clearQuery = useCallback(() => setQuery(''), []);
-  return (
-    <>
-      <SpeciesSearchBar query={query} onChangeQuery={setQuery} />
-      <SpeciesList stateCode={stateCode} query={deferredQuery} onClearQuery={clearQuery} />
-    </>
-  );
-}
 
 export function SpeciesListScreen({ navigation, route }: ScreenProps<'SpeciesList'>) {
   const { t } = useLocale();
@@ -43,7 +27,7 @@ export function SpeciesListScreen({ navigation, route }: ScreenProps<'SpeciesLis
       header={<TabHeader title={t('species.title')} actions={statePicker} />}
       notice={t('rules.authorityNotice')}
     >
-      <SearchableList stateCode={stateCode} />
+      <SpeciesList stateCode={stateCode} />
     </Screen>
   );
 }
