@@ -39,6 +39,11 @@ export interface CatchFilter {
   dateRange?: DateRange;
 }
 
+/** The filter chips of the log. */
+export interface LogFilter extends Omit<CatchFilter, 'dateRange'> {
+  year?: number | null;
+}
+
 export interface CatchSummary {
   catchCount: number;
   speciesCount: number;

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LogFilter } from '../domain/catch';
 import type { PreparedPhoto } from '../domain/catchForm';
 import type { CardFilter } from '../domain/exam/cardProgress';
 import type { ExamSelection } from '../domain/exam/question';
@@ -12,7 +13,7 @@ type DetailRoutes = {
   SpeciesCompare: { speciesId: string; otherSpeciesId: string; stateCode?: StateCode };
 };
 
-type LogRoutes = { CatchList: { speciesId?: string; spotId?: string } | undefined };
+type LogRoutes = { CatchList: LogFilter | undefined };
 type SpeciesRoutes = { SpeciesList: { stateCode?: StateCode } | undefined };
 type MapRoutes = { Map: { spotId?: string } | undefined };
 

@@ -7,7 +7,7 @@ import { renderCatchLogHtml } from '../../src/services/pdf/catchLogHtml';
 import { renderYearlyReportHtml } from '../../src/services/pdf/yearlyReportHtml';
 import { buildCatch } from '../support/builders';
 import { drawFishPhoto } from '../support/preview';
-import { createLocale } from '../support/testLocale';
+import { createLocale } from '../../src/i18n/locale';
 
 const PX_PER_MM = 96 / 25.4;
 /** A4 is 297 mm high. The rest is a margin for printers and for the phones' other fonts. */

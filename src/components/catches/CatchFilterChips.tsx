@@ -1,4 +1,4 @@
-import type { CatchFilter } from '../../domain/catch';
+import type { LogFilter } from '../../domain/catch';
 import { useCaughtSpeciesIds } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
@@ -10,13 +10,13 @@ import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
 import { SpotPickerSheet } from './SpotPickerSheet';
 
 interface CatchFilterChipsProps {
-  filter: CatchFilter;
-  onChange(filter: CatchFilter): void;
+  filter: LogFilter;
+  onChange(filter: LogFilter): void;
 }
 
 export function CatchFilterChips({ filter, onChange }: CatchFilterChipsProps) {
   const { t } = useLocale();
-  const { speciesId, spotId } = filter;
+  const { speciesId, spotId, year } = filter;
   const getSpeciesName = useSpeciesNames();
   const spot = useSpot(spotId).data;
   const speciesSheet = useModal();
@@ -40,7 +40,7 @@ export function CatchFilterChips({ filter, onChange }: CatchFilterChipsProps) {
       <ChipRow>
         <Chip
           label={t('common.all')}
-          isSelected={!speciesId && !spotId}
+          isSelected={!speciesId && !spotId && !year}
           onPress={() => onChange({})}
         />
         <Chip
@@ -55,6 +55,14 @@ export function CatchFilterChips({ filter, onChange }: CatchFilterChipsProps) {
           isSelected={Boolean(spotId)}
           onPress={spotSheet.open}
         />
+        {year ? (
+          <Chip
+            icon="close"
+            label={String(year)}
+            isSelected
+            onPress={() => onChange({ ...filter, year: null })}
+          />
+        ) : null}
       </ChipRow>
       <SpeciesPickerSheet
         {...speciesSheet.modalProps}

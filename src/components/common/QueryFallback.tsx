@@ -1,13 +1,21 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
+import { useColors } from '../../theme/themeContext';
 import { SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function LoadingState() {
+  const colors = useColors();
   const { t } = useLocale();
-  return <ActivityIndicator aria-label={t('common.loading')} size={32} style={styles.indicator} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      size="large"
+      color={colors.primaryText}
+      style={styles.indicator}
+    />
+  );
 }
 
 /** Stands in for a query that has no data: its loading state, or its error with a retry. */

@@ -5,7 +5,13 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesNames } from '../../hooks/useSpecies';
 import { BarChart } from './BarChart';
 
-const RankingCharts = memo(function RankingCharts({ statistics }: { statistics: CatchStatistics }) {
+interface RankingChartsProps {
+  statistics: CatchStatistics;
+  /** Null for all time. */
+  year: number | null;
+}
+
+const RankingCharts = memo(function RankingCharts({ statistics, year }: RankingChartsProps) {
   const { t } = useLocale();
   const { openLog } = useTabLinks();
   const getSpeciesName = useSpeciesNames();
@@ -18,7 +24,7 @@ const RankingCharts = memo(function RankingCharts({ statistics }: { statistics: 
           label: getSpeciesName(speciesId),
           catchCount,
         }))}
-        onSelect={speciesId => openLog({ speciesId })}
+        onSelect={speciesId => openLog({ speciesId, year })}
       />
       <BarChart
         title={t('statistics.byBait')}
@@ -35,14 +41,14 @@ const RankingCharts = memo(function RankingCharts({ statistics }: { statistics: 
           label: spotName ?? t('catches.fields.spot'),
           catchCount,
         }))}
-        onSelect={spotId => openLog({ spotId })}
+        onSelect={spotId => openLog({ spotId, year })}
       />
     </>
   );
 });
 
 /** The rankings lie below the first screenful, so they render after it. */
-export function DeferredRankingCharts({ statistics }: { statistics: CatchStatistics }) {
+export function DeferredRankingCharts({ statistics, year }: RankingChartsProps) {
   const deferredStatistics = useDeferredValue<CatchStatistics | null>(statistics, null);
-  return deferredStatistics && <RankingCharts statistics={deferredStatistics} />;
+  return deferredStatistics && <RankingCharts statistics={deferredStatistics} year={year} />;
 }

@@ -11,21 +11,28 @@ import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { Column } from '../../components/common/Stack';
 import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
-import type { CatchFilter } from '../../domain/catch';
+import type { LogFilter } from '../../domain/catch';
+import { getYearRange } from '../../domain/localTime';
 import { useCatchPages, useCatchSummary } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>) {
   const { t } = useLocale();
-  const filter = { speciesId: route.params?.speciesId, spotId: route.params?.spotId };
+  const logFilter = route.params ?? {};
+  const filter = {
+    speciesId: logFilter.speciesId,
+    spotId: logFilter.spotId,
+    dateRange: logFilter.year ? getYearRange(logFilter.year) : undefined,
+  };
   const pagesQuery = useCatchPages(filter);
-  const summary = useCatchSummary(filter).data;
+  const summaryQuery = useCatchSummary(filter);
+  const summary = summaryQuery.data;
   const isLogEmpty = useCatchSummary({}).data?.catchCount === 0;
 
   const openEditor = () => navigation.navigate('CatchEditor');
-  const setFilter = ({ speciesId, spotId }: CatchFilter) =>
-    navigation.setParams({ speciesId, spotId });
+  const setFilter = ({ speciesId, spotId, year }: LogFilter) =>
+    navigation.setParams({ speciesId, spotId, year });
 
   function loadNextPage() {
     if (pagesQuery.hasNextPage && !pagesQuery.isFetching) {
@@ -72,7 +79,7 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
               <Column gap="sm">
                 <CatchSummaryCard summary={summary} />
                 <BackupReminder />
-                <CatchFilterChips filter={filter} onChange={setFilter} />
+                <CatchFilterChips filter={logFilter} onChange={setFilter} />
               </Column>
             }
             emptyState={
@@ -88,7 +95,7 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
           <FloatingButton icon="plus" label={t('catches.newCatch')} onPress={openEditor} />
         </>
       ) : (
-        <QueryFallback query={pagesQuery} />
+        <QueryFallback query={pagesQuery.data ? summaryQuery : pagesQuery} />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { buildCatch } from '../../../test/support/builders';
-import { createLocale } from '../../../test/support/testLocale';
+import { createLocale } from '../../i18n/locale';
 import { createTestRuntime } from '../../../test/support/testRuntime';
 import { getYearRange } from '../../domain/localTime';
 import { exportCatchCsv } from '../exportCatchCsv';

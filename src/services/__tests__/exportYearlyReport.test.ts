@@ -1,6 +1,6 @@
 import { buildCatch, buildSpot } from '../../../test/support/builders';
 import { readTableRows } from '../../../test/support/printedHtml';
-import { createLocale } from '../../../test/support/testLocale';
+import { createLocale } from '../../i18n/locale';
 import { createTestRuntime } from '../../../test/support/testRuntime';
 import { getDefaultReportYear } from '../../domain/yearlyReport';
 import { exportYearlyReport } from '../exportYearlyReport';

@@ -52,6 +52,17 @@ test.each([
   expect(screen.getByRole('button', { name: expectedRowName })).toBeOnTheScreen();
 });
 
+test('the filtered log keeps the chosen year', async () => {
+  await openStatistics([...CATCHES, buildCatch({ speciesId: 'carp' })]);
+  await press('2025', 'checkbox');
+  await screen.findByLabelText('By month. May: 1');
+
+  await press('Carp, 1 catch');
+
+  await screen.findByRole('checkbox', { name: 'All', checked: false });
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Carp,/ })).toHaveLength(1));
+});
+
 test('a long chart shows its first bars, and the others on request', async () => {
   await openStatistics([...'abcdefg'].map(letter => buildCatch({ bait: `Bait ${letter}` })));
   expect(await screen.findAllByText(/^Bait /)).toHaveLength(5);

@@ -1,1 +1,0 @@
-export { createLocale } from '../../src/i18n/locale';
