@@ -45,7 +45,7 @@ export const StatisticsSections = memo(function StatisticsSections({
         />
       )}
       <TimeCharts statistics={statistics} />
-      <DeferredRankingCharts statistics={statistics} year={year} />
+      <DeferredRankingCharts statistics={statistics} year={statistics.year} />
     </>
   );
 });

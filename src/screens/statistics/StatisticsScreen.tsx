@@ -50,7 +50,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
               />
             ))}
           </ChipRow>
-          <StatisticsSections statistics={statistics} year={year} />
+          <StatisticsSections statistics={statistics} />
         </ScrollContent>
       )}
     </Screen>
