@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { PermissionKind } from '../../platform/system';
+import { SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { Callout } from './Callout';
 
@@ -30,7 +32,11 @@ export function PermissionNotice({ kind }: { kind: PermissionKind }) {
       title={t(`common.permission.${kind}.title`)}
       message={t(`common.permission.${kind}.message`)}
     >
-      <PermissionButton kind={kind} />
+      <View style={styles.action}>
+        <PermissionButton kind={kind} />
+      </View>
     </Callout>
   );
 }
+
+const styles = StyleSheet.create({ action: { marginTop: SPACING.sm } });

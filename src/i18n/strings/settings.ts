@@ -129,7 +129,7 @@ export const de: typeof en = {
       cardAnswered: 'Karten beantwortet',
       simulationFinished: 'Simulationen beendet',
       logExported: 'Exporte',
-      backupCreated: 'Sicherungen',
+      backupCreated: 'Backups',
     },
   },
   deleteAll: {
@@ -161,7 +161,7 @@ export const de: typeof en = {
     device: {
       title: 'Deine Daten bleiben auf dem Handy',
       message:
-        'Es gibt kein Konto, keine Werbung und kein Tracking. Fänge, Fotos, Angelplätze und Lernstand landen auch in keinem Cloud-Backup. Erstelle deshalb vor einem Handywechsel eine Sicherung.',
+        'Es gibt kein Konto, keine Werbung und kein Tracking. Fänge, Fotos, Angelplätze und Lernstand landen auch in keinem Cloud-Backup. Erstelle deshalb vor einem Handywechsel ein Backup.',
     },
     location: {
       title: 'Standort',
@@ -175,7 +175,7 @@ export const de: typeof en = {
     sharing: {
       title: 'Teilen',
       message:
-        'Eine Datei verlässt dein Handy nur, wenn du sie teilst. PDFs enthalten keine Koordinaten. Eine Sicherung enthält alles und ist nicht verschlüsselt.',
+        'Eine Datei verlässt dein Handy nur, wenn du sie teilst. PDFs enthalten keine Koordinaten. Ein Backup enthält alles und ist nicht verschlüsselt.',
     },
   },
   licences: {
