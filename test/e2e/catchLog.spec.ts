@@ -50,6 +50,7 @@ test('species and length take 3 taps from Home', async ({ page }) => {
 
   await tap(page, 'New catch');
   await tap(page, 'Pike', 'radio');
+  await expect(getControl(page, 'Length', 'textbox')).toBeFocused();
   await page.keyboard.type('72');
   await tap(page, 'Save');
 

@@ -97,7 +97,7 @@ export function RuleCard({ speciesId, stateCode, onChangeState }: RuleCardProps)
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.heading}>
+      <Row isWrapping style={styles.heading}>
         <AppText role="heading" variant="heading">
           {t('species.rule.title')}
         </AppText>
