@@ -11,7 +11,7 @@ import { deleteCatch } from '../services/saveCatch';
 import { useDataAction, useDataQuery } from './useData';
 import { useRuntime } from './useRuntime';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 20;
 
 export function useCatchPages(filter: CatchFilter) {
   const { userDatabase } = useRuntime();

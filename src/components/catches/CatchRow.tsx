@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Image, StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { getCatchDateTime, type Catch, type LoggedCatch } from '../../domain/catch';
 import { getDatePart, type LocalDate } from '../../domain/localTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -29,6 +30,15 @@ interface CatchRowProps {
   today: LocalDate;
   /** Defaults to opening the catch. */
   onPress?(): void;
+}
+
+/** A write reloads every record, so the rows compare their values instead of their identity. */
+function arePropsEqual(previous: CatchRowProps, next: CatchRowProps): boolean {
+  return (
+    shallow(previous.record, next.record) &&
+    previous.today === next.today &&
+    previous.onPress === next.onPress
+  );
 }
 
 export const CatchRow = memo(function CatchRow({ record, today, onPress }: CatchRowProps) {
@@ -69,7 +79,7 @@ export const CatchRow = memo(function CatchRow({ record, today, onPress }: Catch
       </Column>
     </Card>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: {
