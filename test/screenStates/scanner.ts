@@ -49,9 +49,7 @@ export const SCANNER_STATES = [
     currentTime: '2027-03-10T09:41:00+01:00',
   }),
   createResultState('no-state', () => drawFishPhoto('perch'), { state: 'AT' }),
-  createResultState('blurred-photo', () =>
-    drawFishPhoto('dace').resize(800, 600, { fit: 'contain', background: '#7d8f62' }).blur(16),
-  ),
+  createResultState('blurred-photo', () => drawFishPhoto('dace').blur(60)),
   {
     name: 'scanner-unreadable',
     open: (page, t) =>
