@@ -58,7 +58,7 @@ export function PositionField({ control, waters }: { control: SpotFormControl; w
           <ListRow
             icon="scale-balance"
             title={t('map.editor.rulesOf')}
-            trailing={
+            picker={
               <RegionPicker
                 codes={JURISDICTIONS}
                 value={location.stateCode}
