@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { Conditions } from './conditions';
 import type { MoonPhaseName } from './moon';
 
@@ -44,6 +45,6 @@ export function calculateBiteScore(
     .filter(([, isMet]) => isMet)
     .map(([name]) => ({ name, points: FACTOR_POINTS[name] }));
   const total = factors.reduce((sum, factor) => sum + factor.points, BASE_POINTS);
-  const score = Math.min(100, Math.max(0, total));
+  const score = clamp(total, 0, 100);
   return { score, rating: rateScore(score), factors };
 }

@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 export interface Size {
   width: number;
   height: number;
@@ -16,10 +18,6 @@ export interface Zoom extends Offset {
 
 export const FITTED_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 export const MAX_ZOOM_SCALE = 6;
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Multiplies the scale by `factor`; the part of the image at `focus` stays where it is. */
 export function scaleZoom(zoom: Zoom, factor: number, focus: Offset): Zoom {

@@ -18,6 +18,12 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** The first day of each month in a common year, for month names and axes. */
+export const MONTH_STARTS: LocalDate[] = Array.from(
+  { length: 12 },
+  (_, index) => `2001-${String(index + 1).padStart(2, '0')}-01`,
+);
+
 /** Records `date` in the device's time zone. */
 export function toZonedTime(date: Date): ZonedTime {
   return { instant: date.toISOString(), utcOffsetMinutes: 0 - date.getTimezoneOffset() };

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { calculateDistanceKm, type Coordinates } from './geography';
 import type { RegionCode } from './region';
 import { getWaterRegion, type Water } from './water';
@@ -32,7 +33,7 @@ export function calculateRegionView(waters: Water[], regionCode: RegionCode): Ma
   const fittingZoom = Math.round(Math.log2(SCREEN_SPAN_DEGREES / longitudes.span));
   return {
     center: { lat: latitudes.midpoint, lon: longitudes.midpoint },
-    zoom: Math.min(MAX_REGION_ZOOM, Math.max(MIN_REGION_ZOOM, fittingZoom)),
+    zoom: clamp(fittingZoom, MIN_REGION_ZOOM, MAX_REGION_ZOOM),
   };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import { KM_PER_DEGREE, toRadians, type Coordinates } from './geography';
 import { toStateCode, type Jurisdiction, type RegionCode } from './region';
 
@@ -38,7 +39,7 @@ function calculateBorderDistanceKm(outline: RegionOutline, { lat, lon }: Coordin
     const [startX, startY] = [(lon1 - lon) * lonScale, lat1 - lat];
     const [deltaX, deltaY] = [(lon2 - lon1) * lonScale, lat2 - lat1];
     const projection = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2 || 1);
-    const fraction = Math.min(1, Math.max(0, projection));
+    const fraction = clamp(projection, 0, 1);
     const degrees = Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY);
     return Math.min(minimumKm, degrees * KM_PER_DEGREE);
   }, Infinity);

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback } from 'react';
 import type { PermissionKind, PermissionStatus } from '../platform/system';
 import { useDataQuery } from './useData';
+import { useOnForeground } from './useOnForeground';
 import { useRuntime } from './useRuntime';
 
 interface Permission {
@@ -23,14 +23,7 @@ export function usePermission(kind: PermissionKind): Permission {
     return wasBlocked && checkedStatus === 'requestable' ? 'blocked' : checkedStatus;
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        void refetch();
-      }
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useOnForeground(() => void refetch());
 
   const request = useCallback(async () => {
     const requestedStatus = await permissions.request(kind);

@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 import { roundToGridCell } from '../domain/geography';
 import { MINUTE_MS } from '../domain/localTime';
 import { REGION_CAPITALS } from '../domain/region';
@@ -8,6 +7,7 @@ import type { WeatherLocation } from '../domain/weather';
 import { refreshWeather } from '../services/refreshWeather';
 import { useDataQuery } from './useData';
 import { usePermission } from './usePermission';
+import { useOnForeground } from './useOnForeground';
 import { useRuntime } from './useRuntime';
 import { useSetting } from './useSettings';
 
@@ -60,14 +60,11 @@ export function useWeatherRefresh(nowMs: number): WeatherRefresh {
     enabled: isConfigured && !isLocating,
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active' && status === 'error') {
-        void refetch();
-      }
-    });
-    return () => subscription.remove();
-  }, [status, refetch]);
+  useOnForeground(() => {
+    if (status === 'error') {
+      void refetch();
+    }
+  });
 
   return {
     location,

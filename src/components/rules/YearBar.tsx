@@ -1,5 +1,5 @@
 import { View, type DimensionValue } from 'react-native';
-import type { LocalDate } from '../../domain/localTime';
+import { MONTH_STARTS, type LocalDate } from '../../domain/localTime';
 import {
   getSeasonSegments,
   getYearFraction,
@@ -11,11 +11,6 @@ import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Stack';
-
-const MONTH_STARTS = Array.from(
-  { length: 12 },
-  (_, index) => `2001-${String(index + 1).padStart(2, '0')}-01`,
-);
 
 function toPercentage(fraction: number): DimensionValue {
   return `${fraction * 100}%`;

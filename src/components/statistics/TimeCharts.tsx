@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { MONTH_STARTS } from '../../domain/localTime';
 import type { CatchStatistics } from '../../domain/statistics';
 import { useLocale } from '../../hooks/useLocale';
 import { ColumnChart } from './ColumnChart';
@@ -15,9 +16,7 @@ export const TimeCharts = memo(function TimeCharts({
   statistics: CatchStatistics;
 }) {
   const { t, formatDate } = useLocale();
-  const monthNames = statistics.countsByMonth.map((_, index) =>
-    formatDate(`2001-${String(index + 1).padStart(2, '0')}-01`, 'month'),
-  );
+  const monthNames = MONTH_STARTS.map(date => formatDate(date, 'month'));
   return (
     <>
       <ColumnChart
