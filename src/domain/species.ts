@@ -1,4 +1,5 @@
 import type { Language, Localized } from './language';
+import { normalizeSearchText } from './nameSearch';
 
 export interface Species {
   id: string;
@@ -48,16 +49,6 @@ export const COMMON_SPECIES_IDS = [
 /** The German and regional names, without the one that `language` displays. */
 export function listOtherNames({ name, regionalNames }: Species, language: Language): string[] {
   return [name.de, ...regionalNames].filter(otherName => otherName !== name[language]);
-}
-
-/** Lower case without diacritics or separators; "ä", "ae" and "a" all become "a". */
-export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/ß/g, 'ss')
-    .replace(/[\u0300-\u036f]|[\s.,()'’-]/g, '')
-    .replace(/([aou])e/g, '$1');
 }
 
 interface SpeciesSearchEntry {

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { normalizeSearchText } from '../species';
+import { normalizeSearchText } from '../nameSearch';
 import { CatalogError, MAX_CATALOG_ROW_COUNT } from './catalogError';
 import { OPTION_LETTERS } from './question';
 

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../species';
+import { normalizeSearchText } from '../nameSearch';
 import { CatalogError, MAX_CATALOG_AREA_COUNT } from './catalogError';
 import { OPTION_COLUMNS, parseCatalogTable, type CatalogRow } from './catalogTable';
 import type { ExamFormat } from './examFormat';
