@@ -6,6 +6,10 @@ test.each([
   ['Berlin, which lies inside Brandenburg', 52.52, 13.405, 'BE'],
   ['Brandenburg an der Havel', 52.41, 12.55, 'BB'],
   ['the Baltic Sea off Warnemünde', 54.24, 12.05, 'MV'],
+  ['the Jade Bight', 53.45, 8.2, 'NI'],
+  ['the North Sea off Sylt', 54.9, 8.24, 'SH'],
+  ['Rødbyhavn in Denmark, 19 km from Fehmarn', 54.654, 11.35, 'ABROAD'],
+  ['Eemshaven in the Netherlands', 53.45, 6.83, 'ABROAD'],
   ['Vienna', 48.208, 16.373, 'ABROAD'],
   ['Roermond in the Netherlands', 51.19, 5.96, 'ABROAD'],
 ])('suggests the rules for %s', async (_name, lat, lon, expectedJurisdiction) => {
