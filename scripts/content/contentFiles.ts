@@ -22,7 +22,9 @@ export function allowEmptyCell<Schema extends z.ZodType>(schema: Schema) {
 function validateContent<Value>(location: string, schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (!result.success) {
-    const causes = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
+    const causes = result.error.issues.map(
+      issue => `${z.core.toDotPath(issue.path) || '(root)'}: ${issue.message}`,
+    );
     throw new ContentError(location, causes.join('; '));
   }
   return result.data;

@@ -54,6 +54,10 @@ function createRuleRowSchema(speciesIds: string[], sourceIds: string[], notes: s
       path: ['closedTo'],
       message: 'closedFrom and closedTo must both be set or both be empty',
     })
+    .refine(row => (row.minSizeCm ?? 0) < (row.maxSizeCm ?? Infinity), {
+      path: ['maxSizeCm'],
+      message: 'must exceed minSizeCm',
+    })
     .refine(
       row =>
         (row.status === 'regulated') === Boolean(row.closedFrom ?? row.minSizeCm ?? row.maxSizeCm),

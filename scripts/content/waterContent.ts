@@ -1,18 +1,23 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { REGION_CODES } from '../../src/domain/region';
+import { REGION_CODES, toStateCode } from '../../src/domain/region';
 import { numberCellSchema, readCsvFile, readYamlFile, textSchema } from './contentFiles';
 import type { ContentTable } from './contentTable';
 
-const waterSchema = z.object({
-  id: textSchema,
-  name: textSchema,
-  country: z.enum(['DE', 'AT', 'CH']),
-  region: textSchema,
-  type: z.enum(['river', 'lake', 'canal', 'pond']),
-  lat: numberCellSchema.pipe(z.number().min(45).max(56)),
-  lon: numberCellSchema.pipe(z.number().min(5).max(18)),
-});
+const waterSchema = z
+  .object({
+    id: textSchema,
+    name: textSchema,
+    country: z.enum(['DE', 'AT', 'CH']),
+    region: textSchema,
+    type: z.enum(['river', 'lake', 'canal', 'pond']),
+    lat: numberCellSchema.pipe(z.number().min(45).max(56)),
+    lon: numberCellSchema.pipe(z.number().min(5).max(18)),
+  })
+  .refine(water => water.country !== 'DE' || toStateCode(water.region) !== null, {
+    path: ['region'],
+    message: 'must be a state code when country is DE',
+  });
 
 const ringsSchema = z.array(z.array(z.tuple([z.number(), z.number()])).min(3)).min(1);
 

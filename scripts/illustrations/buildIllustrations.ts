@@ -1,9 +1,11 @@
+import path from 'node:path';
+import { BUILD_DIRECTORY, BUNDLED_DIRECTORY, CONTENT_DIRECTORY } from '../paths';
 import { updateImages } from './updateImages';
 
 updateImages({
-  contentDirectory: 'content',
-  outputDirectory: 'build/assets/bundled/species',
-  cacheDirectory: 'build/cache/illustrations',
+  contentDirectory: CONTENT_DIRECTORY,
+  outputDirectory: path.join(BUNDLED_DIRECTORY, 'species'),
+  cacheDirectory: path.join(BUILD_DIRECTORY, 'cache', 'illustrations'),
 }).then(
   speciesIds => {
     console.log(`Illustrations: rendered ${speciesIds.length} species`);

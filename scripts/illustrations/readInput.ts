@@ -1,8 +1,7 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseDocument } from 'yaml';
 import { z } from 'zod';
+import { readYamlFile } from '../content/contentFiles';
 
 import { MAXIMUM_MARKER_COUNT } from './markers/drawMarkers';
 import { type Anchor, anchorSchema, type Drawing, drawingSchema } from './schema/drawingSchema';
@@ -17,18 +16,6 @@ export interface IllustrationInput {
 const speciesSchema = z.object({
   features: z.array(z.object({ anchor: anchorSchema })).max(MAXIMUM_MARKER_COUNT),
 });
-
-function readYamlFile<T>(filePath: string, schema: z.ZodType<T>): T {
-  const document = parseDocument(readFileSync(filePath, 'utf8'));
-  const [syntaxError] = document.errors;
-  if (syntaxError) throw new Error(`${filePath}: ${syntaxError.message}`);
-  const result = schema.safeParse(document.toJS());
-  if (result.success) return result.data;
-  const messages = result.error.issues.map(
-    issue => `${filePath}: ${z.core.toDotPath(issue.path) || '(root)'}: ${issue.message}`,
-  );
-  throw new Error(messages.join('\n'));
-}
 
 export function getInputPaths(contentDirectory: string, speciesId: string) {
   return {

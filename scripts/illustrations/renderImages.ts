@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
 
 import sharp from 'sharp';
+import type { SpeciesPictureVariant } from '../../src/domain/species';
 
 import { createFish } from './geometry/fish';
 import { fitViewport, IMAGE_HEIGHT, IMAGE_WIDTH, toPixel } from './geometry/viewport';
@@ -11,10 +12,6 @@ import type { Point } from './math/point';
 import type { IllustrationInput } from './readInput';
 import { renderFish } from './renderFish';
 
-export const IMAGE_VARIANTS = ['list', 'detail', 'features'] as const;
-
-type ImageVariant = (typeof IMAGE_VARIANTS)[number];
-
 const LIST_WIDTH = 420;
 const RAW_FORMAT = { width: IMAGE_WIDTH, height: IMAGE_HEIGHT, channels: 4 } as const;
 const WEBP_OPTIONS = { quality: 76, alphaQuality: 70, effort: 2 };
@@ -23,7 +20,7 @@ export async function renderImages({
   speciesId,
   drawing,
   anchors,
-}: IllustrationInput): Promise<Record<ImageVariant, Buffer>> {
+}: IllustrationInput): Promise<Record<SpeciesPictureVariant, Buffer>> {
   const fish = createFish(drawing, crc32(speciesId));
   const viewport = fitViewport(fish);
   const pixels = await renderFish(fish, viewport);

@@ -3,9 +3,14 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import path from 'node:path';
 
 import sharp from 'sharp';
+import {
+  getSpeciesPicturePath,
+  SPECIES_PICTURE_VARIANTS,
+  type SpeciesPictureVariant,
+} from '../../src/domain/species';
 
 import { getInputPaths, readInput } from './readInput';
-import { IMAGE_VARIANTS, renderImages } from './renderImages';
+import { renderImages } from './renderImages';
 
 export interface BuildDirectories {
   contentDirectory: string;
@@ -30,12 +35,12 @@ function hashRenderer(): string {
   return hashFiles(JSON.stringify(sharp.versions), sourcePaths);
 }
 
-function getImageName(speciesId: string, variant: string): string {
-  return `${speciesId}-${variant}.webp`;
+function getImageName(speciesId: string, variant: SpeciesPictureVariant): string {
+  return path.basename(getSpeciesPicturePath(speciesId, variant));
 }
 
 function listImageNames(speciesId: string): string[] {
-  return IMAGE_VARIANTS.map(variant => getImageName(speciesId, variant));
+  return SPECIES_PICTURE_VARIANTS.map(variant => getImageName(speciesId, variant));
 }
 
 /** Renders the species whose inputs changed, removes orphaned images, and returns the rendered IDs. */
@@ -71,8 +76,12 @@ export async function updateImages(directories: BuildDirectories): Promise<strin
   const queue = staleJobs.values();
   const drainQueue = async () => {
     for (const { input, hash, hashPath } of queue) {
-      for (const [variant, image] of Object.entries(await renderImages(input))) {
-        writeFileSync(path.join(outputDirectory, getImageName(input.speciesId, variant)), image);
+      const images = await renderImages(input);
+      for (const variant of SPECIES_PICTURE_VARIANTS) {
+        writeFileSync(
+          path.join(outputDirectory, getImageName(input.speciesId, variant)),
+          images[variant],
+        );
       }
       writeFileSync(hashPath, hash);
     }

@@ -6,6 +6,7 @@ import { CITED_SOURCE_KINDS } from '../../../src/domain/speciesRule';
 import { BUNDLED_DIRECTORY, CONTENT_DIRECTORY } from '../../paths';
 import { readRuleContent } from '../ruleContent';
 import { readSpeciesContent } from '../speciesContent';
+import { readWaterTables } from '../waterContent';
 
 const allSpecies = readSpeciesContent(CONTENT_DIRECTORY);
 const speciesIds = allSpecies.map(species => species.id);
@@ -45,7 +46,7 @@ describe('the content build names the file and the field of', () => {
 
   beforeEach(() => {
     contentDirectory = mkdtempSync(path.join(tmpdir(), 'content-'));
-    for (const name of ['species', 'illustrations', 'rules']) {
+    for (const name of ['species', 'illustrations', 'rules', 'waters']) {
       cpSync(path.join(CONTENT_DIRECTORY, name), path.join(contentDirectory, name), {
         recursive: true,
       });
@@ -73,7 +74,7 @@ describe('the content build names the file and the field of', () => {
       'lookalikes.yaml',
       '  rudd:',
       '  shark:',
-      /lookalikes\.yaml: 0.*shark/,
+      /lookalikes\.yaml: \[0\].*shark/,
     ],
     [
       'a species without a link',
@@ -105,6 +106,7 @@ describe('the content build names the file and the field of', () => {
       'BY,pike,unrestricted,,,50,,,statute,by-avbayfig,',
       'status',
     ],
+    ['swapped sizes', 'BY,pike,regulated,,,90,50,,statute,by-avbayfig,', 'maxSizeCm'],
     ['an untranslated note', 'BY,pike,protected,,,,,Neu.,statute,by-avbayfig,', 'note'],
     ['an unknown source', 'BY,pike,protected,,,,,,statute,unknown,', 'sourceIds'],
   ])('%s in a rule', (_fault, row, expectedField) => {
@@ -113,5 +115,10 @@ describe('the content build names the file and the field of', () => {
     expect(() => readRuleContent(contentDirectory, speciesIds)).toThrow(
       `rules.csv, row 1: ${expectedField}`,
     );
+  });
+
+  test('a German water outside the states', () => {
+    replaceText('waters/waters.csv', ',DE,BY,', ',DE,Bayern,');
+    expect(() => readWaterTables(contentDirectory)).toThrow(/waters\.csv, row \d+: region/);
   });
 });
