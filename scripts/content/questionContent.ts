@@ -15,7 +15,6 @@ export interface PracticeQuestion {
   /** Null for a nationwide question. */
   stateCode: StateCode | null;
   area: number;
-  topic: string;
   text: string;
   answer: string;
   distractors: string[];
@@ -49,6 +48,7 @@ function createFileSchema(speciesIds: string[]) {
   return z
     .strictObject({
       area: z.int().min(1).max(STUDY_AREAS.length),
+      /** A title for editors; the app does not show it. */
       topic: textSchema,
       state: z.enum(STATE_CODES).optional(),
       questions: z.array(questionSchema).min(1),
@@ -70,13 +70,8 @@ export function readWrittenQuestions(
     .sort()
     .flatMap(fileName => {
       const filePath = path.join(questionDirectory, fileName);
-      const {
-        area,
-        topic,
-        state: stateCode = null,
-        questions,
-      } = readYamlFile(filePath, fileSchema);
-      return questions.map(question => ({ ...question, filePath, area, topic, stateCode }));
+      const { area, state: stateCode = null, questions } = readYamlFile(filePath, fileSchema);
+      return questions.map(question => ({ ...question, filePath, area, stateCode }));
     });
 }
 
@@ -107,7 +102,6 @@ export function createQuestionTable(
     state: question.stateCode,
     area: question.area,
     officialArea: null,
-    topic: question.topic,
   }));
   const catalogRows = catalogs.flatMap(({ stateCode, questions }) =>
     questions.map(question => ({
@@ -116,7 +110,6 @@ export function createQuestionTable(
       state: stateCode,
       area: null,
       officialArea: question.areaKey,
-      topic: null,
     })),
   );
   return {
@@ -124,7 +117,7 @@ export function createQuestionTable(
     // The id alone is no key: a catalog can list one question in two areas. The second
     // constraint is a covering index for `listQuestionRefs`, which then reads no question text.
     columnDefinitions: `id TEXT NOT NULL, origin TEXT, state TEXT, area INTEGER, official_area TEXT,
-      topic TEXT, text TEXT, options TEXT, correct_index INTEGER, explanation TEXT, image_ref TEXT,
+      text TEXT, options TEXT, correct_index INTEGER, explanation TEXT, image_ref TEXT,
       UNIQUE (id, state, official_area), UNIQUE (origin, area, official_area, state, id)`,
     rows: [...practiceRows, ...catalogRows],
   };

@@ -83,7 +83,6 @@ export function generateRuleQuestions(
             stateCode,
             ruleSpeciesId: species.id,
             area: LAW_AREA,
-            topic: 'Schonzeiten, Maße und geschützte Arten',
             distractors: [...new Set(draft.distractors)]
               .filter(distractor => distractor !== draft.answer)
               .slice(0, 2),
