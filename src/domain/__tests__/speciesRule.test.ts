@@ -107,3 +107,11 @@ test.each([
     expect(evaluateCatchRules(rule, { lengthCm, date: '2027-01-10' })).toEqual(expectedFindings);
   },
 );
+
+test.each([
+  ['unknown', null],
+  ['protected', buildRule({ status: 'protected' })],
+  ['closed', buildRule({ closedSeason: { from: '12-15', to: '01-31' } })],
+])('evaluateCatchRules reports %s for a catch without a length', (kind, rule) => {
+  expect(evaluateCatchRules(rule, { lengthCm: null, date: '2027-01-10' })).toEqual([{ kind }]);
+});
