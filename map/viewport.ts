@@ -1,4 +1,5 @@
 import { point, type LatLng, type Map as LeafletMap, type Point } from 'leaflet';
+import { clamp } from '../src/domain/clamp';
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapPosition } from '../src/domain/mapMessages';
 import type { AppMessageOf } from './bridge';
 
@@ -58,7 +59,7 @@ export class Viewport {
   }
 
   private changeView({ lat, lon }: MapPosition, requestedZoom: number, animate: boolean): void {
-    const zoom = Math.min(MAX_MAP_ZOOM, Math.max(MIN_MAP_ZOOM, Math.round(requestedZoom)));
+    const zoom = clamp(Math.round(requestedZoom), MIN_MAP_ZOOM, MAX_MAP_ZOOM);
     const centerPoint = this.map.project([lat, lon], zoom).subtract(this.getCenterOffset());
     this.map.setView(this.map.unproject(centerPoint, zoom), zoom, { animate });
   }

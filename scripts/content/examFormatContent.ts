@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { EXTRA_PARTS, type ExamFormat } from '../../src/domain/exam/examFormat';
 import { STUDY_AREAS } from '../../src/domain/exam/question';
 import { STATE_CODES } from '../../src/domain/region';
+import { sumBy } from '../../src/domain/sumBy';
 import {
   allowEmptyCell,
   ContentError,
@@ -13,10 +14,6 @@ import {
 import type { ContentTable } from './contentTable';
 
 const countSchema = numberCellSchema.pipe(z.int().nonnegative());
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 const areaRowSchema = z
   .object({
@@ -29,7 +26,7 @@ const areaRowSchema = z
       .pipe(z.array(z.tuple([z.enum(STUDY_AREAS), countSchema])))
       .transform(pairs => pairs.map(([areaKey, count]) => ({ areaKey, count }))),
   })
-  .refine(row => sumValues(row.studyAreaCounts.map(quota => quota.count)) === row.questionCount, {
+  .refine(row => sumBy(row.studyAreaCounts, quota => quota.count) === row.questionCount, {
     path: ['studyAreaCounts'],
     message: 'must add up to questionCount',
   });
@@ -68,7 +65,7 @@ export function readExamFormats(contentDirectory: string): ExamFormat[] {
     return {
       stateCode,
       areas,
-      questionCount: sumValues(areas.map(area => area.questionCount)),
+      questionCount: sumBy(areas, area => area.questionCount),
       minutes: row.minutes,
       minCorrectTotal: row.minCorrectTotal,
       extraPart: row.extraPart,

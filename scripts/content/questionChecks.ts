@@ -5,7 +5,7 @@ import type { PracticeQuestion } from './questionContent';
 
 /** Weighted Jaccard similarity of the words in text and answer. */
 const NEAR_DUPLICATE_SIMILARITY = 0.65;
-const MAX_LONGEST_ANSWER_SHARE = 0.4;
+const MAX_LONGEST_ANSWER_FRACTION = 0.4;
 
 function describeQuestion({ filePath, id }: PracticeQuestion): string {
   return `${filePath}, id "${id}"`;
@@ -63,7 +63,7 @@ function calculateSimilarity(first: WeightedQuestion, second: WeightedQuestion):
 function shouldCompare(first: PracticeQuestion, second: PracticeQuestion): boolean {
   const isInSamePool =
     !first.stateCode || !second.stateCode || first.stateCode === second.stateCode;
-  // Generated questions share their wording, but each species' rule is a fact of its own.
+  // Generated questions fraction their wording, but each species' rule is a fact of its own.
   const areDifferentRules =
     first.ruleSpeciesId && second.ruleSpeciesId && first.ruleSpeciesId !== second.ruleSpeciesId;
   return isInSamePool && !areDifferentRules && first.picture === second.picture;
@@ -105,8 +105,8 @@ function checkSimulation(questions: PracticeQuestion[], format: ExamFormat): voi
   }
 }
 
-/** The share of questions that guessing the longest option answers correctly. */
-function calculateLongestAnswerShare(questions: PracticeQuestion[]): number {
+/** The fraction of questions that guessing the longest option answers correctly. */
+function calculateLongestAnswerFraction(questions: PracticeQuestion[]): number {
   const matches = questions.filter(({ answer, distractors }) =>
     distractors.every(distractor => distractor.length < answer.length),
   );
@@ -118,11 +118,11 @@ export function checkQuestions(questions: PracticeQuestion[], formats: ExamForma
   checkIdsAndOptions(questions);
   checkDuplicates(questions);
   formats.forEach(format => checkSimulation(questions, format));
-  const share = calculateLongestAnswerShare(questions);
-  if (share > MAX_LONGEST_ANSWER_SHARE) {
+  const fraction = calculateLongestAnswerFraction(questions);
+  if (fraction > MAX_LONGEST_ANSWER_FRACTION) {
     throw new ContentError(
       'exam/questions',
-      `the answer is the longest option in a share of ${share.toFixed(2)}, expected at most ${MAX_LONGEST_ANSWER_SHARE}`,
+      `the answer is the longest option in a fraction of ${fraction.toFixed(2)}, expected at most ${MAX_LONGEST_ANSWER_FRACTION}`,
     );
   }
 }

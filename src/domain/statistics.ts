@@ -1,4 +1,5 @@
 import type { LoggedCatch } from './catch';
+import { sumBy } from './sumBy';
 
 export interface SpeciesTotal {
   speciesId: string;
@@ -38,10 +39,6 @@ export interface CatchStatistics extends CatchTotals {
   baitTotals: BaitTotal[];
   spotTotals: SpotTotal[];
   bestCatches: LoggedCatch[];
-}
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 /** Catches without a weight count as catches, but not towards the mean weight. */

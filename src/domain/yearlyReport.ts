@@ -1,5 +1,5 @@
 import { getYear, type LocalDate } from './localTime';
-import { sumBy } from './statistics';
+import { sumBy } from './sumBy';
 
 export interface OutcomeCounts {
   keptCount: number;

@@ -12,8 +12,8 @@ import { recordUsage } from './recordUsage';
 /** The thumbnails are embedded in one HTML string, which a phone must hold and render in 30 s. */
 export const PDF_CATCH_LIMIT = 2000;
 
-/** The share of the progress bar for reading thumbnails; rendering reports no progress. */
-const READING_SHARE = 0.7;
+/** The fraction of the progress bar for reading thumbnails; rendering reports no progress. */
+const READING_FRACTION = 0.7;
 const ROWS_PER_PROGRESS_REPORT = 25;
 
 /** A missing thumbnail leaves its cell empty instead of failing the export. */
@@ -44,7 +44,7 @@ export async function exportCatchLog(
   const rows: CatchLogRow[] = [];
   for (const [index, record] of catches.entries()) {
     if (index % ROWS_PER_PROGRESS_REPORT === 0) {
-      onProgress((READING_SHARE * index) / catches.length);
+      onProgress((READING_FRACTION * index) / catches.length);
     }
     rows.push({
       record,
@@ -52,7 +52,7 @@ export async function exportCatchLog(
       thumbnailBase64: await readThumbnail(files, record),
     });
   }
-  onProgress(READING_SHARE);
+  onProgress(READING_FRACTION);
 
   const { dateRange, speciesId } = filter;
   const subtitle = joinParts([

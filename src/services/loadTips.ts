@@ -19,12 +19,12 @@ function createTipContext(
   now: Date,
 ): TipContext {
   const stateCode = toStateCode(settings.getState().values.homeState);
-  const valid = current?.source === 'weather' && current.isStale ? null : current;
+  const unexpired = current?.source === 'weather' && current.isStale ? null : current;
   return {
     date: getDeviceDate(now),
     moonPhase: calculateMoonPhase(now.getTime()).name,
-    conditions: valid?.conditions ?? null,
-    tempC: valid?.source === 'weather' ? valid.weather.tempC : null,
+    conditions: unexpired?.conditions ?? null,
+    tempC: unexpired?.source === 'weather' ? unexpired.weather.tempC : null,
     findRule: speciesId => stateCode && catalog.findRule(speciesId, stateCode),
   };
 }

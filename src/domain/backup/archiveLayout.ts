@@ -1,4 +1,4 @@
-import { sumBy } from '../statistics';
+import { sumBy } from '../sumBy';
 import { BackupError } from './backupError';
 
 export const MANIFEST_PATH = 'manifest.json';

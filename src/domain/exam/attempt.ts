@@ -1,4 +1,5 @@
 import type { StateCode } from '../region';
+import { sumBy } from '../sumBy';
 import type { Question, QuestionSource } from './question';
 
 /** The questions of one simulation with their pass rule, as they were when it started. */
@@ -75,7 +76,7 @@ export function gradePaper(paper: ExamPaper, answers: ExamAnswers): Grade {
     const questionCount = questions.length;
     return { name, score, questionCount, minCorrect, isPassed: score >= minCorrect };
   });
-  const score = areas.reduce((sum, area) => sum + area.score, 0);
+  const score = sumBy(areas, area => area.score);
   const isTotalReached = score >= paper.minCorrectTotal;
   const isPassed = isTotalReached && areas.every(area => area.isPassed);
   return { score, isTotalReached, isPassed, areas };

@@ -24,8 +24,8 @@ import {
   scaleProgress,
 } from './workspace';
 
-/** The share of the progress bar for copying photos; packing takes the rest. */
-const COPYING_SHARE = 0.3;
+/** The fraction of the progress bar for copying photos; packing takes the rest. */
+const COPYING_FRACTION = 0.3;
 
 /** A file that is missing on the phone is left out instead of failing the backup. */
 async function listPhotoFiles(files: FileStore, photoFileNames: string[]) {
@@ -96,9 +96,9 @@ export async function createBackup(
     await stageBackup(
       runtime,
       { directory, createdAt },
-      scaleProgress(onProgress, 0, COPYING_SHARE),
+      scaleProgress(onProgress, 0, COPYING_FRACTION),
     );
-    await archiver.pack(directory, archivePath, scaleProgress(onProgress, COPYING_SHARE, 1));
+    await archiver.pack(directory, archivePath, scaleProgress(onProgress, COPYING_FRACTION, 1));
   } catch (error) {
     await discardFiles(files, [archivePath]);
     throw error;

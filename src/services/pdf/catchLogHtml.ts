@@ -1,5 +1,6 @@
 import { getCatchDateTime, type Catch } from '../../domain/catch';
 import { getDatePart, getTimePart } from '../../domain/localTime';
+import { sumBy } from '../../domain/sumBy';
 import type { Locale } from '../../i18n/locale';
 import {
   escapeHtml,
@@ -73,7 +74,7 @@ function renderTable(locale: Locale, rows: CatchLogRow[]): string {
 /** Catches without a weight count as catches, but not towards the mean weight. */
 function renderCatchTotals({ t, formatNumber, formatWeight }: Locale, catches: Catch[]): string {
   const weights = catches.flatMap(record => record.weightG ?? []);
-  const totalWeightG = weights.reduce((sum, weightG) => sum + weightG, 0);
+  const totalWeightG = sumBy(weights, weightG => weightG);
   const hasWeights = weights.length > 0;
   return renderTotals([
     [t('catches.summary.catches'), formatNumber(catches.length)],
