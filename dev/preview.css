@@ -25,3 +25,13 @@ body.phone-frame {
   border-radius: 28px;
   box-shadow: 0 0 0 8px #2c3529;
 }
+
+/*
+ * On a phone, covered screens and inactive tabs keep their layout and are not drawn. React
+ * Navigation's browser views collapse the former, so that a list measures empty rows and renders all
+ * of them, and draw the latter.
+ */
+[aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+  display: flex !important;
+  content-visibility: hidden;
+}
