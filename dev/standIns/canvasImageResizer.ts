@@ -1,6 +1,9 @@
 import type { ImageResizer } from '../../src/platform/media';
 import type { MemoryFileStore } from './memoryFileStore';
 
+/** Bilinear filtering is several times faster than mipmaps, but aliases below this scale. */
+const MIN_BILINEAR_SCALE = 1 / 3;
+
 export async function encodeJpeg(
   image: CanvasImageSource,
   { width, height, quality }: { width: number; height: number; quality: number },
@@ -8,7 +11,8 @@ export async function encodeJpeg(
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (context) {
-    context.imageSmoothingQuality = 'high';
+    const isBilinear = image instanceof ImageBitmap && width / image.width >= MIN_BILINEAR_SCALE;
+    context.imageSmoothingQuality = isBilinear ? 'low' : 'high';
     context.fillStyle = 'white';
     context.fillRect(0, 0, width, height);
     context.drawImage(image, 0, 0, width, height);
