@@ -60,3 +60,16 @@ test('a rendering error shows the crash screen', async () => {
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
+
+test('start-up mounts the exam tab without reading the questions or the map', async () => {
+  const services = await createTestRuntime();
+  const execute = jest.spyOn(services.contentDatabase, 'execute');
+  const openContentDatabase = async () => services.contentDatabase;
+
+  await launchApp({ ...services, databases: { ...services.databases, openContentDatabase } });
+
+  await screen.findByLabelText(/^Exam state/, { includeHiddenElements: true });
+  const statements = execute.mock.calls.map(([sql]) => sql).join('\n');
+  expect(statements).toMatch(/FROM species/);
+  expect(statements).not.toMatch(/FROM (question|water)\b/);
+});

@@ -1,12 +1,13 @@
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import type { AppRuntime } from '../services/appRuntime';
 import { useRuntime } from './useRuntime';
 
@@ -14,6 +15,9 @@ export const USER_DATA_SCOPES = ['catches', 'spots', 'conditions', 'shops', 'exa
 
 /** The first part of every query key. A write reloads the queries of the scopes that it names. */
 export type DataScope = (typeof USER_DATA_SCOPES)[number] | 'content' | 'device';
+
+// By default a result waits for a timer, which delays it by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Data is local and changes only through writes, so nothing expires, retries or needs a network. */
 export function createQueryClient(): QueryClient {
@@ -69,12 +73,15 @@ export function useDataAction<Input = void, Result = void>(
     },
   });
 
-  function run(input: Input, callbacks?: ActionCallbacks<Result>) {
-    if (!isRunningRef.current) {
-      isRunningRef.current = true;
-      mutate(input, callbacks);
-    }
-  }
+  const run = useCallback(
+    (input: Input, callbacks?: ActionCallbacks<Result>) => {
+      if (!isRunningRef.current) {
+        isRunningRef.current = true;
+        mutate(input, callbacks);
+      }
+    },
+    [mutate],
+  );
 
-  return { run, isPending, error };
+  return useMemo(() => ({ run, isPending, error }), [run, isPending, error]);
 }

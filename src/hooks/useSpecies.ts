@@ -12,14 +12,11 @@ export function useSpeciesNames(): (speciesId: string) => string {
   return speciesId => catalog.getSpecies(speciesId).name[language];
 }
 
-export function useSpeciesSearch(query: string): Species[] {
+/** Returns a function that gives the species matching a query, the best match first. */
+export function useSpeciesSearch(): (query: string) => Species[] {
   const { catalog } = useRuntime();
   const { language } = useLocale();
-  const search = useMemo(
-    () => createSpeciesSearch(catalog.allSpecies, language),
-    [catalog, language],
-  );
-  return useMemo(() => search(query), [search, query]);
+  return useMemo(() => createSpeciesSearch(catalog.allSpecies, language), [catalog, language]);
 }
 
 export function useSpeciesProfile(speciesId: string) {

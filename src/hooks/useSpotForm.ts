@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { findSpot } from '../db/spotRepository';
-import { listWaters } from '../db/waterRepository';
 import { toStateCode } from '../domain/region';
 import type { Spot } from '../domain/spot';
 import {
@@ -17,6 +16,7 @@ import type { AppRuntime } from '../services/appRuntime';
 import { findJurisdiction } from '../services/findJurisdiction';
 import { saveSpot } from '../services/saveSpot';
 import { useDataAction, useDataQuery } from './useData';
+import { useWatersLoader } from './useWaters';
 
 export type SpotFormControl = Control<SpotFormInput, unknown, SpotFormOutput>;
 
@@ -39,8 +39,9 @@ async function createPrefilledForm(
 
 /** What the editor starts with. It is read once per `editorKey`, and no write reloads it. */
 export function useSpotEditorData(editorKey: string, params: SpotEditorParams) {
+  const loadWaters = useWatersLoader();
   return useDataQuery(['device', 'spotEditor', editorKey], async runtime => {
-    const waters = await listWaters(runtime.contentDatabase);
+    const waters = await loadWaters();
     const original = params.spotId ? await findSpot(runtime.userDatabase, params.spotId) : null;
     const defaultValues = original
       ? createFormFromSpot(original)

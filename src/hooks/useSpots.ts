@@ -9,17 +9,13 @@ import { useDataAction, useDataQuery } from './useData';
 import { useLocale } from './useLocale';
 
 /** Sorted by name. */
-export function useSpots({ isEnabled = true } = {}) {
+export function useSpots() {
   const { language } = useLocale();
-  return useDataQuery(
-    ['spots', 'list', language],
-    async ({ userDatabase }) => {
-      const collator = new Intl.Collator(language, { numeric: true });
-      const spots = await listSpots(userDatabase);
-      return spots.sort((first, second) => collator.compare(first.name, second.name));
-    },
-    { isEnabled },
-  );
+  return useDataQuery(['spots', 'list', language], async ({ userDatabase }) => {
+    const collator = new Intl.Collator(language, { numeric: true });
+    const spots = await listSpots(userDatabase);
+    return spots.sort((first, second) => collator.compare(first.name, second.name));
+  });
 }
 
 /** The data is null when `spotId` is absent or its spot was deleted. */

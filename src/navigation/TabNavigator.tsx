@@ -1,8 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+} from '@react-navigation/bottom-tabs';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
+import { Touchable } from '../components/common/Touchable';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLocale } from '../hooks/useLocale';
 import { SPACING } from '../theme/tokens';
@@ -25,16 +30,34 @@ function getTabColor(isFocused: boolean) {
   return isFocused ? 'primaryText' : 'onSurfaceVariant';
 }
 
+/** The library's own button shows no pressed state on iOS. */
+function renderTabButton(props: BottomTabBarButtonProps) {
+  return (
+    <Touchable
+      role={props.role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      onPress={props.onPress}
+      style={props.style}
+    >
+      {props.children}
+    </Touchable>
+  );
+}
+
 export function TabNavigator() {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
+  // The other tabs mount in the background, so that they open at once. The map waits for its tap.
+  const isHomeDrawn = useDeferredValue(true, false);
   return (
     <Tab.Navigator
       initialRouteName="HomeTab"
       backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
+        tabBarButton: renderTabButton,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: SPACING.xs },
       }}
@@ -45,6 +68,7 @@ export function TabNavigator() {
           name={name}
           component={component}
           options={{
+            lazy: !isHomeDrawn || name === 'MapTab',
             tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={26} color={getTabColor(focused)} />

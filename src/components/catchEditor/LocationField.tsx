@@ -127,7 +127,7 @@ export function LocationField({ control, recentSpots, createdSpotId }: LocationF
       {positionRequest.status === 'denied' && <PermissionNotice kind="location" />}
       {positionRequest.status === 'failed' && <FieldError message={t('common.position.failed')} />}
       <SpotPickerSheet
-        {...picker.modalProps}
+        modalProps={picker.modalProps}
         selectedId={location.spotId}
         onSelect={selectSpot}
         header={

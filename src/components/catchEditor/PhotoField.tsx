@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
 import type { FormPhoto } from '../../domain/catchForm';
@@ -36,7 +37,7 @@ interface PhotoFieldProps {
   photoImport: ReturnType<typeof usePhotoImport>;
 }
 
-export function PhotoField({ control, photoImport }: PhotoFieldProps) {
+export const PhotoField = memo(function PhotoField({ control, photoImport }: PhotoFieldProps) {
   const { t } = useLocale();
   const { value: photo, onChange } = useController({ control, name: 'photo' }).field;
   const camera = useModal();
@@ -116,7 +117,7 @@ export function PhotoField({ control, photoImport }: PhotoFieldProps) {
       </AppModal>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexBasis: 0, minHeight: 64 },

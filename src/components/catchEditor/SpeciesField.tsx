@@ -11,11 +11,10 @@ import { RADIUS } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Section } from '../common/Section';
-import { FieldError } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
 import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
 import { SpeciesPicture } from '../species/SpeciesPicture';
-import { useFieldError } from './useFieldError';
+import { CatchFieldError } from './CatchFieldError';
 
 interface TileProps {
   label: string;
@@ -69,7 +68,7 @@ export function SpeciesField({
   const styles = useStyles();
   const { t } = useLocale();
   const getSpeciesName = useSpeciesNames();
-  const { field, fieldState } = useController({ control, name: 'speciesId' });
+  const { field } = useController({ control, name: 'speciesId' });
   const picker = useModal(isPickerInitiallyOpen);
   const { width, fontScale } = useWindowDimensions();
 
@@ -114,9 +113,9 @@ export function SpeciesField({
           </View>
         </Tile>
       </View>
-      <FieldError message={useFieldError(fieldState)} />
+      <CatchFieldError control={control} name="speciesId" />
       <SpeciesPickerSheet
-        {...picker.modalProps}
+        modalProps={picker.modalProps}
         selectedId={field.value}
         onSelect={selectInPicker}
       />

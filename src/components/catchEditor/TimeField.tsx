@@ -6,13 +6,12 @@ import { useLocale } from '../../hooks/useLocale';
 import { DateRow } from '../common/DateRow';
 import { ListCard } from '../common/ListRow';
 import { Column } from '../common/Stack';
-import { FieldError } from '../common/TextField';
 import { TimeRow } from './TimeRow';
-import { useFieldError } from './useFieldError';
+import { CatchFieldError } from './CatchFieldError';
 
 export function TimeField({ control }: { control: CatchFormControl }) {
   const { t } = useLocale();
-  const { field, fieldState } = useController({ control, name: 'time' });
+  const { field } = useController({ control, name: 'time' });
   const dateTime = toLocalDateTime(field.value);
   const [date, time] = [getDatePart(dateTime), getTimePart(dateTime)];
 
@@ -31,7 +30,7 @@ export function TimeField({ control }: { control: CatchFormControl }) {
         />
         <TimeRow value={time} onChange={value => selectDateTime(date, value)} />
       </ListCard>
-      <FieldError message={useFieldError(fieldState)} />
+      <CatchFieldError control={control} name="time" />
     </Column>
   );
 }

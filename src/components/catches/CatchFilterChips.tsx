@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { LogFilter } from '../../domain/catch';
 import { useCaughtSpeciesIds } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
@@ -14,7 +15,10 @@ interface CatchFilterChipsProps {
   onChange(filter: LogFilter): void;
 }
 
-export function CatchFilterChips({ filter, onChange }: CatchFilterChipsProps) {
+export const CatchFilterChips = memo(function CatchFilterChips({
+  filter,
+  onChange,
+}: CatchFilterChipsProps) {
   const { t } = useLocale();
   const { speciesId, spotId, year } = filter;
   const getSpeciesName = useSpeciesNames();
@@ -65,18 +69,18 @@ export function CatchFilterChips({ filter, onChange }: CatchFilterChipsProps) {
         ) : null}
       </ChipRow>
       <SpeciesPickerSheet
-        {...speciesSheet.modalProps}
+        modalProps={speciesSheet.modalProps}
         speciesIds={caughtSpeciesIds}
         selectedId={speciesId}
         onSelect={selectSpecies}
         header={<ListRow title={t('common.all')} isSelected={!speciesId} onPress={selectSpecies} />}
       />
       <SpotPickerSheet
-        {...spotSheet.modalProps}
+        modalProps={spotSheet.modalProps}
         selectedId={spotId}
         onSelect={selectedSpot => selectSpot(selectedSpot.id)}
         header={<ListRow title={t('common.all')} isSelected={!spotId} onPress={selectSpot} />}
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCatchDateTime, type LoggedCatch } from '../../domain/catch';
 import type { LocalDate } from '../../domain/localTime';
@@ -8,6 +8,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { FLOATING_BUTTON_CLEARANCE } from '../common/FloatingButton';
+import { VirtualList } from '../common/VirtualList';
 import { CatchRow } from './CatchRow';
 
 /** A month heading is the first day of that month. */
@@ -32,29 +33,29 @@ export function CatchList({ pages, header, emptyState, onEndReached }: CatchList
   const { formatDate } = useLocale();
   const today = useToday();
   const items = useMemo(() => insertMonthHeadings(pages.flat()), [pages]);
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<ListItem>) =>
+      typeof item === 'string' ? (
+        <AppText role="heading" variant="overline" style={styles.month}>
+          {formatDate(item, 'monthYear')}
+        </AppText>
+      ) : (
+        <View style={styles.row}>
+          <CatchRow record={item} today={today} />
+        </View>
+      ),
+    [formatDate, today],
+  );
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
       getItemType={item => typeof item}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <AppText role="heading" variant="overline" style={styles.month}>
-            {formatDate(item, 'monthYear')}
-          </AppText>
-        ) : (
-          <View style={styles.row}>
-            <CatchRow record={item} today={today} />
-          </View>
-        )
-      }
+      renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
-      keyboardShouldPersistTaps="handled"
-      // A new catch appears at the top, where it must become visible.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { filterByName } from '../../domain/nameSearch';
 import type { Spot } from '../../domain/spot';
 import { useCatchHistory } from '../../hooks/useCatches';
@@ -6,34 +6,31 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSpots } from '../../hooks/useSpots';
 import type { ModalProps } from '../common/AppModal';
 import { ListRow } from '../common/ListRow';
-import { SearchSheet } from '../common/SearchSheet';
+import { SearchList } from '../common/SearchList';
+import { Sheet } from '../common/Sheet';
 
-interface SpotPickerSheetProps extends ModalProps {
+interface SpotOptionsProps {
   selectedId: string | null | undefined;
   header: ReactElement;
   onSelect(spot: Spot): void;
 }
 
 /** Lists the spots of the latest catches first. */
-export function SpotPickerSheet({ selectedId, onSelect, ...props }: SpotPickerSheetProps) {
+function SpotOptions({ selectedId, header, onSelect }: SpotOptionsProps) {
   const { t } = useLocale();
-  const [query, setQuery] = useState('');
-  const { data: spots = [], isSuccess } = useSpots({ isEnabled: props.isVisible });
+  const { data: spots = [], isSuccess } = useSpots();
   const history = useCatchHistory().data ?? [];
   const recentSpots = [...new Set(history.map(entry => entry.spotId))].flatMap(
     spotId => spots.find(spot => spot.id === spotId) ?? [],
   );
-  const matches = filterByName([...new Set([...recentSpots, ...spots])], query);
+  const orderedSpots = [...new Set([...recentSpots, ...spots])];
   const emptyKey = spots.length === 0 ? 'catches.spotPicker.noSpots' : 'catches.spotPicker.noMatch';
   return (
-    <SearchSheet
-      {...props}
-      title={t('catches.spotPicker.title')}
+    <SearchList
       searchLabel={t('catches.spotPicker.search')}
       emptyMessage={isSuccess ? t(emptyKey) : ''}
-      query={query}
-      onChangeQuery={setQuery}
-      items={matches}
+      header={header}
+      findItems={query => filterByName(orderedSpots, query)}
       renderItem={spot => (
         <ListRow
           icon="map-marker-outline"
@@ -45,5 +42,17 @@ export function SpotPickerSheet({ selectedId, onSelect, ...props }: SpotPickerSh
         />
       )}
     />
+  );
+}
+
+export function SpotPickerSheet({
+  modalProps,
+  ...props
+}: SpotOptionsProps & { modalProps: ModalProps }) {
+  const { t } = useLocale();
+  return (
+    <Sheet isTall title={t('catches.spotPicker.title')} {...modalProps}>
+      <SpotOptions {...props} />
+    </Sheet>
   );
 }

@@ -45,26 +45,10 @@ function useHideHandlers(onHidden: ModalProps['onHidden']) {
   };
 }
 
-/** The base of every sheet and dialog that covers the screen. Its children fill the window. */
-export function AppModal({
-  isVisible,
-  onClose,
-  onHidden,
-  label,
-  entrance,
-  children,
-}: AppModalProps) {
+function AnimatedModal({ isVisible, onClose, onHidden, label, entrance, children }: AppModalProps) {
   const styles = useStyles();
   const isReducedMotion = useReducedMotion();
   const hideHandlers = useHideHandlers(onHidden);
-  // A screen has several modals, and most are never opened: mount each on first use.
-  const [wasOpened, setWasOpened] = useState(isVisible);
-  if (isVisible && !wasOpened) {
-    setWasOpened(true);
-  }
-  if (!wasOpened) {
-    return null;
-  }
   const isSliding = entrance === 'slide' && !isReducedMotion;
   return (
     <Modal
@@ -96,6 +80,16 @@ export function AppModal({
       <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
     </Modal>
   );
+}
+
+/** The base of every sheet and dialog that covers the screen. Its children fill the window. */
+export function AppModal(props: AppModalProps) {
+  // A screen has several modals, and most are never opened: mount each on first use.
+  const [wasOpened, setWasOpened] = useState(props.isVisible);
+  if (props.isVisible && !wasOpened) {
+    setWasOpened(true);
+  }
+  return wasOpened && <AnimatedModal {...props} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -16,7 +16,7 @@ interface HeaderProps {
 /** The large header of a tab's first screen. */
 export function TabHeader({ title, overline, actions }: HeaderProps & { overline?: string }) {
   return (
-    <Row style={styles.tabHeader}>
+    <Row isWrapping style={styles.tabHeader}>
       <Column style={styles.tabTitle}>
         {overline ? (
           <AppText variant="overline" color="primaryText">
@@ -66,6 +66,8 @@ export function StackHeader({ title, actions, exit = 'back', onExit }: StackHead
 const styles = StyleSheet.create({
   tabHeader: {
     minHeight: 64,
+    alignContent: 'center',
+    rowGap: 0,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,

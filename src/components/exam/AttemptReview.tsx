@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -18,6 +17,7 @@ import { Divider } from '../common/Card';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Column, Row } from '../common/Stack';
+import { VirtualList } from '../common/VirtualList';
 import { OptionList } from './OptionList';
 import { QuestionStem } from './QuestionStem';
 import { ResultSummary } from './ResultSummary';
@@ -56,7 +56,7 @@ export function AttemptReview({ attempt }: { attempt: ExamAttempt }) {
   const mistakes = useMemo(() => listMistakes(paper, answers), [paper, answers]);
   const [isShowingAll, setIsShowingAll] = useState(mistakes.length === 0);
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       data={isShowingAll ? questions : mistakes}
       keyExtractor={question => question.id}
@@ -81,7 +81,6 @@ export function AttemptReview({ attempt }: { attempt: ExamAttempt }) {
           </Section>
         </Column>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import type { CardFilter } from '../../domain/exam/cardProgress';
 import type { ExamSelection } from '../../domain/exam/question';
 import type { StateCode } from '../../domain/region';
@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExamOverview } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
 import type { ExamOverview } from '../../services/exam/examOverview';
+import { BelowFold } from '../common/BelowFold';
 import { Button } from '../common/Button';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollContent } from '../common/Screen';
@@ -25,8 +26,6 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
   const { overview, stateCode, prefersPractice, onPreferPractice } = props;
   const { t, formatNumber } = useLocale();
   const navigation = useAppNavigation();
-  // The sections below the fold follow after the first frame.
-  const isFirstFrameDrawn = useDeferredValue(true, false);
   const selection = { stateCode, prefersPractice };
   const { total } = overview;
   const openFlashcards = (filter: CardFilter = {}) =>
@@ -66,16 +65,14 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
       </Row>
       <NextStepSection overview={overview} onStudy={openFlashcards} />
       <AreaSection overview={overview} onStudy={openFlashcards} />
-      {isFirstFrameDrawn && (
-        <>
-          <AttemptSection attempts={overview.attempts} />
-          <QuestionSourceSection
-            overview={overview}
-            onPreferPractice={onPreferPractice}
-            onOpenCatalog={openCatalog}
-          />
-        </>
-      )}
+      <BelowFold>
+        <AttemptSection attempts={overview.attempts} />
+        <QuestionSourceSection
+          overview={overview}
+          onPreferPractice={onPreferPractice}
+          onOpenCatalog={openCatalog}
+        />
+      </BelowFold>
     </ScrollContent>
   );
 });

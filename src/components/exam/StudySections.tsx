@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { findWeakestArea, type CardFilter } from '../../domain/exam/cardProgress';
 import { useLocale } from '../../hooks/useLocale';
 import { formatAreaName, formatProgress, formatShare } from '../../i18n/examPhrases';
@@ -43,13 +44,17 @@ export function NextStepSection({ overview, onStudy }: StudySectionProps) {
   );
 }
 
+/** The other areas start below the fold, so they follow after the first frame. */
+const INITIAL_AREA_COUNT = 3;
+
 export function AreaSection({ overview, onStudy }: StudySectionProps) {
   const locale = useLocale();
+  const areaCount = useDeferredValue(Infinity, INITIAL_AREA_COUNT);
   const weakestArea = findWeakestArea(overview.areas);
   return (
     <Section title={locale.t('exam.home.areas')}>
       <ListCard>
-        {overview.areas.map(area => {
+        {overview.areas.slice(0, areaCount).map(area => {
           const { areaKey, learnedCount, cardCount } = area;
           const name = formatAreaName(locale, areaKey, overview.source);
           const value = joinParts([

@@ -22,7 +22,8 @@ export function CatchFilterFields({ filter, onChange }: CatchFilterFieldsProps) 
   const { t, language } = useLocale();
   const today = useToday();
   const caughtSpeciesIds = useCaughtSpeciesIds().data ?? [];
-  const speciesOptions = useSpeciesSearch('')
+  const searchSpecies = useSpeciesSearch();
+  const speciesOptions = searchSpecies('')
     .filter(species => caughtSpeciesIds.includes(species.id))
     .map(species => ({ value: species.id, label: species.name[language] }));
   const { dateRange } = filter;

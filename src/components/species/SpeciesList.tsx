@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { StateCode } from '../../domain/region';
 import type { Species } from '../../domain/species';
@@ -19,6 +19,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Stack';
+import { VirtualList } from '../common/VirtualList';
 import { NoStateNotice } from '../rules/NoStateNotice';
 import { SpeciesFilterChips } from './SpeciesFilterChips';
 import { SpeciesMedallion } from './SpeciesPicture';
@@ -38,7 +39,8 @@ export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
   const [query, setQuery] = useState('');
   const [selectedFilter, setFilter] = useState(EMPTY_SPECIES_FILTER);
   const filter = stateCode ? selectedFilter : { ...selectedFilter, statuses: [] };
-  const matches = useSpeciesSearch(query);
+  const searchSpecies = useSpeciesSearch();
+  const matches = searchSpecies(query);
   const listedSpecies = filterSpecies(matches, filter, getStatus);
   // A status filter must not suggest that every species that it omits is open.
   const omittedCounts = listOmittedStatuses(filter).map(status => {
@@ -80,7 +82,7 @@ export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
   return (
     <>
       <SpeciesSearchBar query={query} onChangeQuery={setQuery} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="speciesList"
         data={listedSpecies}
@@ -114,9 +116,6 @@ export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
           </EmptyState>
         }
         drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
       />
     </>

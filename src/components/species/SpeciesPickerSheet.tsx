@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesSearch } from '../../hooks/useSpecies';
 import type { ModalProps } from '../common/AppModal';
 import { ListRow } from '../common/ListRow';
-import { SearchSheet } from '../common/SearchSheet';
+import { SearchList } from '../common/SearchList';
+import { Sheet } from '../common/Sheet';
 import { SpeciesPicture } from './SpeciesPicture';
 
-interface SpeciesPickerSheetProps extends ModalProps {
+interface SpeciesOptionsProps {
   selectedId: string | undefined;
   /** Limits the choice. */
   speciesIds?: string[];
@@ -14,24 +15,15 @@ interface SpeciesPickerSheetProps extends ModalProps {
   onSelect(speciesId: string): void;
 }
 
-export function SpeciesPickerSheet({
-  selectedId,
-  speciesIds,
-  onSelect,
-  ...props
-}: SpeciesPickerSheetProps) {
+function SpeciesOptions({ selectedId, speciesIds, header, onSelect }: SpeciesOptionsProps) {
   const { t, language } = useLocale();
-  const [query, setQuery] = useState('');
-  const matches = useSpeciesSearch(query);
+  const searchSpecies = useSpeciesSearch();
   return (
-    <SearchSheet
-      {...props}
-      title={t('catches.speciesPicker.title')}
+    <SearchList
       searchLabel={t('catches.speciesPicker.search')}
       emptyMessage={t('catches.speciesPicker.noMatch')}
-      query={query}
-      onChangeQuery={setQuery}
-      items={speciesIds ? matches.filter(species => speciesIds.includes(species.id)) : matches}
+      header={header}
+      findItems={query => searchSpecies(query).filter(({ id }) => speciesIds?.includes(id) ?? true)}
       renderItem={({ id, name, latin }) => (
         <ListRow
           leading={<SpeciesPicture speciesId={id} />}
@@ -43,5 +35,17 @@ export function SpeciesPickerSheet({
         />
       )}
     />
+  );
+}
+
+export function SpeciesPickerSheet({
+  modalProps,
+  ...props
+}: SpeciesOptionsProps & { modalProps: ModalProps }) {
+  const { t } = useLocale();
+  return (
+    <Sheet isTall title={t('catches.speciesPicker.title')} {...modalProps}>
+      <SpeciesOptions {...props} />
+    </Sheet>
   );
 }

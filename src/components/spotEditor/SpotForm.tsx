@@ -1,11 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import type { Spot } from '../../domain/spot';
 import type { SpotFormInput, SpotFormOutput } from '../../domain/spotForm';
 import type { Water } from '../../domain/water';
 import { useAppNavigation, useTabLinks } from '../../hooks/useAppNavigation';
-import { useKeyboardScroll } from '../../hooks/useKeyboardScroll';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpotForm } from '../../hooks/useSpotForm';
@@ -15,10 +14,7 @@ import { DiscardDialog } from '../common/ConfirmDialog';
 import { SaveErrorNotice } from '../common/SaveErrorNotice';
 import { Screen, ScrollContent } from '../common/Screen';
 import { DeleteSpotButton } from './DeleteSpotButton';
-import { PositionField } from './PositionField';
-import { RatingField } from './RatingField';
-import { SpotTextField } from './SpotTextField';
-import { WaterField } from './WaterField';
+import { SpotFields } from './SpotFields';
 
 interface SpotFormProps {
   header: ReactNode;
@@ -33,10 +29,8 @@ export function SpotForm({ header, defaultValues, original, waters, isForCatch }
   const { openMap } = useTabLinks();
   const { t } = useLocale();
   const { form, saving } = useSpotForm(defaultValues, original);
-  const { control } = form;
   const leaveGuard = useLeaveGuard(form.formState.isDirty);
   const scrollRef = useRef<ScrollView>(null);
-  const noteScroll = useKeyboardScroll(scrollRef);
 
   function save(values: SpotFormOutput) {
     saving.run(values, {
@@ -80,13 +74,7 @@ export function SpotForm({ header, defaultValues, original, waters, isForCatch }
       }
     >
       <ScrollContent ref={scrollRef}>
-        <SpotTextField control={control} name="name" />
-        <RatingField control={control} />
-        <PositionField control={control} waters={waters} />
-        <WaterField control={control} waters={waters} />
-        <View {...noteScroll}>
-          <SpotTextField control={control} name="note" />
-        </View>
+        <SpotFields control={form.control} waters={waters} scrollRef={scrollRef} />
         {original && <DeleteSpotButton spot={original} onDeleted={leaveAfterDeletion} />}
       </ScrollContent>
       <DiscardDialog {...leaveGuard.dialogProps} />

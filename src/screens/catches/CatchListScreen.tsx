@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { BackupReminder } from '../../components/backup/BackupReminder';
 import { CatchFilterChips } from '../../components/catches/CatchFilterChips';
 import { CatchList } from '../../components/catches/CatchList';
@@ -17,9 +18,11 @@ import { useCatchPages, useCatchSummary } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 
+const NO_FILTER: LogFilter = {};
+
 export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>) {
   const { t } = useLocale();
-  const logFilter = route.params ?? {};
+  const logFilter = route.params ?? NO_FILTER;
   const filter = {
     speciesId: logFilter.speciesId,
     spotId: logFilter.spotId,
@@ -31,8 +34,10 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
   const isLogEmpty = useCatchSummary({}).data?.catchCount === 0;
 
   const openEditor = () => navigation.navigate('CatchEditor');
-  const setFilter = ({ speciesId, spotId, year }: LogFilter) =>
-    navigation.setParams({ speciesId, spotId, year });
+  const setFilter = useCallback(
+    ({ speciesId, spotId, year }: LogFilter) => navigation.setParams({ speciesId, spotId, year }),
+    [navigation],
+  );
 
   function loadNextPage() {
     if (pagesQuery.hasNextPage && !pagesQuery.isFetching) {

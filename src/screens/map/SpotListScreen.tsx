@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -9,6 +8,7 @@ import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/TextField';
+import { VirtualList } from '../../components/common/VirtualList';
 import { SpotRow } from '../../components/map/SpotRow';
 import { filterByName } from '../../domain/nameSearch';
 import type { Spot } from '../../domain/spot';
@@ -46,7 +46,7 @@ function SpotList({ spots }: { spots: Spot[] }) {
       <View style={styles.search}>
         <SearchField label={t('map.list.search')} value={query} onChangeText={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         data={filterByName(spots, query)}
         keyExtractor={spot => spot.id}
         renderItem={({ item: spot }) => (
@@ -61,9 +61,6 @@ function SpotList({ spots }: { spots: Spot[] }) {
             {t('map.list.noMatch')}
           </AppText>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
       />
       <FloatingButton icon="plus" label={t('map.editor.newSpot')} onPress={openEditor} />

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { BelowFold } from '../../components/common/BelowFold';
 import { Button } from '../../components/common/Button';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
@@ -74,7 +75,9 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
           label={t('species.detail.logCatch')}
           onPress={logCatch}
         />
-        <ProfileDetails species={species} stateCode={stateCode} />
+        <BelowFold>
+          <ProfileDetails species={species} stateCode={stateCode} />
+        </BelowFold>
       </ScrollContent>
     </Screen>
   );
