@@ -9,4 +9,6 @@ export interface AppRuntime extends AppServices {
   contentDatabase: Database;
   catalog: SpeciesCatalog;
   settings: SettingsStore;
+  /** Never rejects. Await it before storing a photo, which looks orphaned until its row exists. */
+  orphanRemoval: Promise<void>;
 }

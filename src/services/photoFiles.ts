@@ -2,6 +2,7 @@ import type { PreparedPhoto } from '../domain/catchForm';
 import type { AppServices } from '../platform/appServices';
 import type { ResizeOptions } from '../platform/media';
 import type { FileStore } from '../platform/storage';
+import type { AppRuntime } from './appRuntime';
 import { createId } from './createId';
 
 const PHOTO_OPTIONS: ResizeOptions = { sizePx: 1600, mode: 'contain', quality: 82 };
@@ -49,7 +50,11 @@ export async function preparePhoto(
 }
 
 /** Copies instead of moving, so that the form still has its photo when saving fails. */
-export async function storePhoto(files: FileStore, photo: PreparedPhoto): Promise<string> {
+export async function storePhoto(
+  { files, orphanRemoval }: AppRuntime,
+  photo: PreparedPhoto,
+): Promise<string> {
+  await orphanRemoval;
   const fileName = `${createId()}.jpg`;
   const storedPhoto = getStoredPhotoPaths(files, fileName);
   try {

@@ -20,7 +20,7 @@ export async function saveCatch(
   original: Catch | null,
 ): Promise<void> {
   const { files, userDatabase, clock } = runtime;
-  const newFileName = photo?.kind === 'prepared' ? await storePhoto(files, photo) : null;
+  const newFileName = photo?.kind === 'prepared' ? await storePhoto(runtime, photo) : null;
   const now = clock.now().toISOString();
   const record: Catch = {
     ...values,

@@ -32,9 +32,12 @@ async function createRuntime(services: AppServices): Promise<AppRuntime> {
     await listRules(contentDatabase),
   );
   await abandonRunningAttempts(userDatabase, services.clock.now());
-  // Only a database that has opened cleanly can tell which photos are orphans.
-  await removeOrphanPhotos(files, await listPhotoFileNames(userDatabase));
-  return { ...services, settings, userDatabase, contentDatabase, catalog };
+  // Only a database that has opened cleanly can tell which photos are orphans. Listing thousands
+  // of photos must not delay the first screen, and after a failure the next start tries again.
+  const orphanRemoval = listPhotoFileNames(userDatabase)
+    .then(fileNames => removeOrphanPhotos(files, fileNames))
+    .catch(() => {});
+  return { ...services, settings, userDatabase, contentDatabase, catalog, orphanRemoval };
 }
 
 /** A failure leaves the user's database and photos untouched. */

@@ -10,6 +10,7 @@ export async function startRuntime(services) {
   if (result.status !== 'ready') {
     throw new Error(`startApp failed: ${result.details}`);
   }
+  await result.runtime.orphanRemoval;
   return result.runtime;
 }
 

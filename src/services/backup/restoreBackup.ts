@@ -95,6 +95,7 @@ export async function restoreBackup(
   const { values: originalSettings, update: updateSettings } = settings.getState();
   const addedPaths: string[] = [];
   try {
+    await runtime.orphanRemoval;
     await userDatabase.runTransaction(async transaction => {
       // The log can have changed since the preview.
       const { merges, fileNames } = await planRestore(transaction, files, backup);
