@@ -11,6 +11,7 @@ import { MarkerPane } from './symbols/MarkerPane';
 import { PositionMarker } from './symbols/PositionMarker';
 import { SymbolLayer } from './symbols/SymbolLayer';
 import { mapTexts } from './texts';
+import { MAJOR_TOWNS_FILE_NAME, MINOR_TOWN_ZOOM, MINOR_TOWNS_FILE_NAME } from './tileFormat';
 import { BaseLayer } from './tiles/BaseLayer';
 import { loadTowns } from './tiles/tilePack';
 import { convertToPosition, Viewport } from './viewport';
@@ -43,7 +44,7 @@ const symbolLayer = new SymbolLayer(map, markerPane, mapTexts.de, symbol => {
 });
 const { model } = symbolLayer;
 // Requested early, so that the first layout of the pins already includes the towns.
-const townsRequest = loadTowns();
+const majorTownsRequest = loadTowns(MAJOR_TOWNS_FILE_NAME);
 
 function applyAppearance(appearance: Omit<AppMessageOf<'setAppearance'>, 'type'>): void {
   const { theme, language, insets } = appearance;
@@ -76,7 +77,14 @@ function revealSelectedPin(): void {
 function showTilePack(): void {
   if (map.hasLayer(baseLayer)) return;
   baseLayer.addTo(map);
-  void townsRequest.then(towns => model.setTowns(towns));
+  void majorTownsRequest.then(towns => model.addTowns(towns));
+}
+
+async function loadMinorTownsOnDemand(): Promise<void> {
+  if (map.getZoom() < MINOR_TOWN_ZOOM) return;
+  map.off('zoomend', loadMinorTownsOnDemand);
+  await majorTownsRequest;
+  model.addTowns(await loadTowns(MINOR_TOWNS_FILE_NAME));
 }
 
 function handleMessage(message: MapAppMessage): void {
@@ -133,6 +141,7 @@ map.on('click', ({ latlng }) =>
   postToApp({ type: 'mapPressed', position: convertToPosition(latlng) }),
 );
 map.on('moveend', reportView);
+map.on('zoomend', loadMinorTownsOnDemand);
 listenForLongPress(map.getContainer(), event =>
   postToApp({ type: 'longPressed', position: convertToPosition(map.mouseEventToLatLng(event)) }),
 );

@@ -28,7 +28,10 @@ export const OVERVIEW_LEVEL: TileLevel = { zoom: 5, extent: 2048 };
 export const REGION_LEVEL: TileLevel = { zoom: 7, extent: 2048 };
 export const DETAIL_LEVEL: TileLevel = { zoom: 9, extent: 8192 };
 
-export const TOWNS_FILE_NAME = 'towns.js';
+/** Most towns appear from this zoom on, so they have a file of their own that loads on demand. */
+export const MINOR_TOWN_ZOOM = 9;
+export const MAJOR_TOWNS_FILE_NAME = 'towns-major.js';
+export const MINOR_TOWNS_FILE_NAME = 'towns-minor.js';
 
 /** The tile's file is `<key>.js`. */
 export function formatTileKey(zoom: number, x: number, y: number): string {

@@ -54,8 +54,9 @@ export class SymbolModel {
     this.invalidateLayout();
   }
 
-  setTowns(towns: TownRow[]): void {
-    this.towns = towns;
+  /** Earlier towns have priority over later ones. */
+  addTowns(towns: TownRow[]): void {
+    this.towns = this.towns.concat(towns);
     this.invalidateLayout();
   }
 

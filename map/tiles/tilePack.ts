@@ -1,4 +1,4 @@
-import { TOWNS_FILE_NAME, type TileData, type TownRow } from '../tileFormat';
+import { type TileData, type TownRow } from '../tileFormat';
 
 declare global {
   interface Window {
@@ -38,9 +38,10 @@ export function loadTile(key: string): Promise<TilePaths | undefined> {
   return request;
 }
 
-export function loadTowns(): Promise<TownRow[]> {
+/** The scripts share one callback, so await one file before requesting the next. */
+export function loadTowns(fileName: string): Promise<TownRow[]> {
   return new Promise(resolve => {
     window.registerTowns = resolve;
-    void runScript(TOWNS_FILE_NAME);
+    void runScript(fileName);
   });
 }

@@ -1,6 +1,14 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DETAIL_LEVEL, OVERVIEW_LEVEL, REGION_LEVEL, TOWNS_FILE_NAME } from '../../map/tileFormat';
+import {
+  DETAIL_LEVEL,
+  MAJOR_TOWNS_FILE_NAME,
+  MINOR_TOWN_ZOOM,
+  MINOR_TOWNS_FILE_NAME,
+  OVERVIEW_LEVEL,
+  REGION_LEVEL,
+  type TownRow,
+} from '../../map/tileFormat';
 import { DETAIL_BOUNDS, OVERVIEW_BOUNDS, REGION_BOUNDS } from './tiles/coverage';
 import { cutTiles } from './tiles/cutTiles';
 import { readLandFeatures } from './tiles/readLandFeatures';
@@ -11,6 +19,15 @@ import { readWaterFeatures } from './tiles/readWaterFeatures';
 const TILES_DIRECTORY = 'assets/map/tiles';
 const REGIONS_PATH = 'content/waters/regions.json';
 const MAX_PACK_BYTES = 10_000_000;
+
+function createTownScripts(towns: TownRow[]): [fileName: string, script: string][] {
+  const formatScript = (rows: TownRow[]) => `registerTowns(${JSON.stringify(rows)});\n`;
+  const isMinor = ([, , , minZoom]: TownRow) => minZoom >= MINOR_TOWN_ZOOM;
+  return [
+    [MAJOR_TOWNS_FILE_NAME, formatScript(towns.filter(town => !isMinor(town)))],
+    [MINOR_TOWNS_FILE_NAME, formatScript(towns.filter(isMinor))],
+  ];
+}
 
 /** Returns the pack's scripts by file name. Scripts load from `file:` URLs, where `fetch` fails. */
 async function createScripts(inputDirectory: string): Promise<Map<string, string>> {
@@ -23,9 +40,10 @@ async function createScripts(inputDirectory: string): Promise<Map<string, string
     ...cutTiles(features, REGION_LEVEL, REGION_BOUNDS),
     ...cutTiles(features, DETAIL_LEVEL, DETAIL_BOUNDS),
   ];
-  return new Map(
-    tiles.map(([key, tile]) => [`${key}.js`, `registerTile("${key}",${JSON.stringify(tile)});\n`]),
-  ).set(TOWNS_FILE_NAME, `registerTowns(${JSON.stringify(readTowns(inputDirectory))});\n`);
+  const tileScripts = tiles.map(
+    ([key, tile]) => [`${key}.js`, `registerTile("${key}",${JSON.stringify(tile)});\n`] as const,
+  );
+  return new Map([...tileScripts, ...createTownScripts(readTowns(inputDirectory))]);
 }
 
 async function buildTilePack(inputDirectory: string | undefined): Promise<void> {

@@ -47,12 +47,15 @@ const VILLAGE_ZOOM = 11;
 const DISTRICT_ZOOM = 12;
 const DISTRICT_FEATURE_CODE = 'PPLX';
 const CAPITAL_FEATURE_CODE = 'PPLC';
+/** Swiss statistical areas, such as "Zürich (Kreis 4) / Werd", are no place names. */
+const STATISTICAL_AREA_PATTERN = / \/ |\(Kreis \d/;
 
 function isHomeTown(town: GeoNamesTown): boolean {
   return HOME_COUNTRY_CODES.includes(town.country);
 }
 
 function isIncluded(town: GeoNamesTown): boolean {
+  if (STATISTICAL_AREA_PATTERN.test(town.name)) return false;
   if (isHomeTown(town)) return true;
   if (town.featureCode === DISTRICT_FEATURE_CODE) return false;
   const { population, loc } = town;
