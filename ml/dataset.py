@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
-from config import INPUT_SIZE
+from config import INPUT_SIZE, MAXIMUM_CROPPED_ASPECT_RATIO
 
 
 @dataclass(frozen=True)
@@ -39,15 +39,19 @@ def read_samples(manifest_paths: list[Path], labels: list[str]) -> list[Sample]:
     return samples
 
 
+def read_model_input(path: Path) -> NDArray[np.uint8]:
+    """Prepares an image as the app does: a portrait's central square, or the whole, stretched."""
+    image = Image.open(path).convert("RGB")
+    is_portrait = 1 < image.height / image.width <= MAXIMUM_CROPPED_ASPECT_RATIO
+    margin = (image.height - image.width) / 2 if is_portrait else 0
+    box = (0, margin, image.width, image.height - margin)
+    return np.asarray(image.resize((INPUT_SIZE, INPUT_SIZE), Image.Resampling.BILINEAR, box))
+
+
 def read_validation_set(
     manifest_path: Path, labels: list[str]
 ) -> tuple[NDArray[np.uint8], NDArray[np.int64]]:
-    """Returns the images, stretched to the model's input size, and their label indices."""
+    """Returns the model's inputs and their label indices."""
     samples = read_samples([manifest_path], labels)
-    size = (INPUT_SIZE, INPUT_SIZE)
-    images = [
-        Image.open(sample.path).convert("RGB").resize(size, Image.Resampling.BILINEAR)
-        for sample in samples
-    ]
     indices = [labels.index(sample.label) for sample in samples]
-    return np.stack([np.asarray(image) for image in images]), np.array(indices)
+    return np.stack([read_model_input(sample.path) for sample in samples]), np.array(indices)

@@ -26,7 +26,10 @@ export function createCanvasImageResizer(files: MemoryFileStore): ImageResizer {
   return {
     async resize(sourcePath, { sizePx, mode, quality }) {
       const bitmap = await createImageBitmap(new Blob([files.readBytes(sourcePath)]));
-      const scale = Math.min(1, sizePx / Math.max(bitmap.width, bitmap.height));
+      const scale =
+        mode === 'cover'
+          ? sizePx / Math.min(bitmap.width, bitmap.height)
+          : Math.min(1, sizePx / Math.max(bitmap.width, bitmap.height));
       const scaleSide = (side: number) =>
         mode === 'stretch' ? sizePx : Math.max(1, Math.round(side * scale));
       const bytes = await encodeJpeg(bitmap, {

@@ -24,16 +24,18 @@ export function createNodeTensorRuntime(): TensorRuntime {
   });
 }
 
+const SHARP_OPTIONS_BY_MODE = {
+  contain: { fit: 'inside', withoutEnlargement: true },
+  cover: { fit: 'outside' },
+  stretch: { fit: 'fill' },
+} as const;
+
 export function createSharpImageResizer(files: MemoryFileStore): ImageResizer {
   return {
     async resize(sourcePath, { sizePx, mode, quality }) {
       const jpegBuffer = await sharp(files.readBytes(sourcePath), { failOn: 'error' })
         .autoOrient()
-        .resize(
-          sizePx,
-          sizePx,
-          mode === 'stretch' ? { fit: 'fill' } : { fit: 'inside', withoutEnlargement: true },
-        )
+        .resize(sizePx, sizePx, SHARP_OPTIONS_BY_MODE[mode])
         .flatten({ background: 'white' })
         .jpeg({ quality })
         .toBuffer();

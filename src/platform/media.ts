@@ -5,8 +5,11 @@ export interface ImagePicker {
 
 export interface ResizeOptions {
   sizePx: number;
-  /** `contain` limits the long side and never enlarges; `stretch` gives exactly a square. */
-  mode: 'contain' | 'stretch';
+  /**
+   * `contain` limits the long side and never enlarges, `cover` sets the short side, and `stretch`
+   * gives exactly a square.
+   */
+  mode: 'contain' | 'cover' | 'stretch';
   /** 0 to 100. */
   quality: number;
 }

@@ -1,19 +1,9 @@
-import { toByteArray } from 'base64-js';
-import { decode as decodeJpeg } from 'jpeg-js';
 import MODEL_LABELS from '../../../assets/scanner/labels.json';
-import type {
-  Classifier,
-  ImageResizer,
-  Prediction,
-  ResizeOptions,
-  TensorModel,
-  TensorRuntime,
-} from '../media';
+import type { Classifier, ImageResizer, Prediction, TensorModel, TensorRuntime } from '../media';
 import type { FileStore } from '../storage';
+import { readModelInput } from './readModelInput';
 
 const MODEL_ASSET_PATH = 'scanner/model.tflite';
-/** The model takes uint8 RGB pixels of shape [1, 192, 192, 3] and was trained on stretched images. */
-const INPUT_OPTIONS: ResizeOptions = { sizePx: 192, mode: 'stretch', quality: 95 };
 
 interface ClassifierDependencies {
   runtime: TensorRuntime;
@@ -50,23 +40,12 @@ export function createClassifier({
     return modelPromise;
   }
 
-  /** Returns null for an unreadable image. */
-  async function readPixels(imagePath: string): Promise<Uint8Array | null> {
-    const resizedPath = await imageResizer.resize(imagePath, INPUT_OPTIONS).catch(() => null);
-    if (resizedPath === null) {
-      return null;
-    }
-    try {
-      const jpegBytes = toByteArray(await files.readBase64(resizedPath));
-      return decodeJpeg(jpegBytes, { useTArray: true, formatAsRGBA: false }).data;
-    } finally {
-      await files.remove(resizedPath);
-    }
-  }
-
   return {
     async classify(imagePath) {
-      const [pixels, model] = await Promise.all([readPixels(imagePath), loadModel()]);
+      const [pixels, model] = await Promise.all([
+        readModelInput({ files, imageResizer }, imagePath),
+        loadModel(),
+      ]);
       return pixels ? rankLabels(await model.run(pixels)) : [];
     },
   };

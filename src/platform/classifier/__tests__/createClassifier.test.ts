@@ -45,6 +45,30 @@ test('the model receives the image stretched to 192 x 192 RGB pixels', async () 
   expect([...pixels.slice(0, 3)]).toEqual([200, 100, 20].map(value => expect.closeTo(value, -1)));
 });
 
+test.each([
+  ['a portrait image is cropped to its central square', { width: 300, height: 400 }, 255],
+  ['a landscape image keeps its top and bottom', { width: 500, height: 400 }, 0],
+  ['a very narrow image keeps its top and bottom', { width: 100, height: 400 }, 0],
+])('%s', async (_name, { width, height }, expectedEdgeValue) => {
+  const { classifier, files, model } = await createFixture();
+  const barHeight = 40;
+  const whiteImageWithBlackBars = await sharp({
+    create: { width, height: height - 2 * barHeight, channels: 3, background: 'white' },
+  })
+    .extend({ top: barHeight, bottom: barHeight, background: 'black' })
+    .jpeg()
+    .toBuffer();
+
+  await classifier.classify(
+    files.writeTemporaryFile('jpg', new Uint8Array(whiteImageWithBlackBars)),
+  );
+
+  const [pixels] = model.run.mock.calls[0];
+  expect(pixels).toHaveLength(192 * 192 * 3);
+  expect(pixels[0]).toBeCloseTo(expectedEdgeValue, -1);
+  expect(pixels.at(-1)).toBeCloseTo(expectedEdgeValue, -1);
+});
+
 test('predictions come with the most probable label first', async () => {
   const { classifier, imagePath } = await createFixture({ carp: 0.25, pike: 0.75 });
 
