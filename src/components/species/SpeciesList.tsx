@@ -9,6 +9,7 @@ import {
 } from '../../domain/speciesFilter';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuleStatuses } from '../../hooks/useRules';
 import { useSpeciesSearch } from '../../hooks/useSpecies';
@@ -35,6 +36,7 @@ export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
   const styles = useStyles();
   const { t } = useLocale();
   const today = useToday();
+  const isCompactLayout = useIsCompactLayout();
   const getStatus = useRuleStatuses(stateCode);
   const [query, setQuery] = useState('');
   const [selectedFilter, setFilter] = useState(EMPTY_SPECIES_FILTER);
@@ -108,7 +110,7 @@ export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
         }
         ListEmptyComponent={
           <EmptyState
-            picture={<SpeciesMedallion speciesId="tench" />}
+            picture={!isCompactLayout && <SpeciesMedallion speciesId="tench" />}
             title={t(`species.${emptyCause}.title`)}
             message={emptyCause === 'noMatch' ? t('species.noMatch.message') : undefined}
           >

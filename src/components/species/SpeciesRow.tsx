@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { LocalDate } from '../../domain/localTime';
 import type { StateCode } from '../../domain/region';
-import { listOtherNames, type Species } from '../../domain/species';
+import type { Species } from '../../domain/species';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { joinParts } from '../../i18n/phrases';
@@ -27,7 +27,8 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesRowProps) {
   const { catalog } = useRuntime();
   const name = species.name[locale.language];
   const summary = stateCode && { rule: catalog.findRule(species.id, stateCode), today };
-  const otherNames = listOtherNames(species, locale.language);
+  // Permits and regulations use the German name.
+  const germanName = species.name.de !== name && species.name.de;
   return (
     <Touchable
       aria-label={summary ? `${name}, ${describeRuleSummary(locale, summary)}` : name}
@@ -37,8 +38,8 @@ export const SpeciesRow = memo(function SpeciesRow(props: SpeciesRowProps) {
       <SpeciesPicture speciesId={species.id} style={styles.picture} />
       <Column isFlexible gap="xs">
         <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="caption" numberOfLines={1} style={styles.otherNames}>
-          {joinParts([species.latin, otherNames.join(', ')])}
+        <AppText variant="caption" style={styles.otherNames}>
+          {joinParts([species.latin, germanName])}
         </AppText>
         {summary && <RuleSummary isAbridged {...summary} />}
       </Column>

@@ -157,7 +157,7 @@ export const de: typeof en = {
     abroad: 'Deutsche Regeln gelten hier nicht',
   },
   spot: {
-    edit: 'Angelplatz bearbeiten',
+    edit: 'Platz bearbeiten',
     logCatch: 'Fang hier eintragen',
     catches: 'Fänge',
     species: 'Arten',
