@@ -18,6 +18,13 @@ export function toStateCode(code: string | null | undefined): StateCode | null {
   return STATE_CODES.find(stateCode => stateCode === code) ?? null;
 }
 
+const COASTAL_STATE_CODES: readonly StateCode[] = ['HB', 'MV', 'NI', 'SH'];
+
+/** The bundled rules cover inland waters only; coastal waters and estuaries have their own. */
+export function hasCoastalWaters(stateCode: StateCode | null): boolean {
+  return stateCode !== null && COASTAL_STATE_CODES.includes(stateCode);
+}
+
 export const REGION_CAPITALS: Record<RegionCode, Coordinates> = {
   BW: { lat: 48.776, lon: 9.183 },
   BY: { lat: 48.137, lon: 11.575 },

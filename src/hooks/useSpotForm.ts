@@ -34,7 +34,12 @@ async function createPrefilledForm(
   const stateCode = water
     ? (toStateCode(getWaterRegion(water)) ?? 'ABROAD')
     : await findJurisdiction(runtime, { lat, lon });
-  return { ...EMPTY_SPOT_FORM, location: { lat, lon, stateCode }, waterId: water?.id ?? null };
+  return {
+    ...EMPTY_SPOT_FORM,
+    name: water?.name ?? '',
+    location: { lat, lon, stateCode },
+    waterId: water?.id ?? null,
+  };
 }
 
 /** What the editor starts with. It is read once per `editorKey`, and no write reloads it. */

@@ -1,7 +1,11 @@
-import type { StateCode } from '../domain/region';
+import { hasCoastalWaters, type StateCode } from '../domain/region';
 import type { RuleFinding, SpeciesRule } from '../domain/speciesRule';
 import type { Locale } from './locale';
 import { formatInState, joinParts } from './phrases';
+
+export function getAuthorityNotice(t: Locale['t'], stateCode: StateCode | null): string {
+  return t(hasCoastalWaters(stateCode) ? 'rules.coastalAuthorityNotice' : 'rules.authorityNotice');
+}
 
 export function describeFinding({ t, formatLength }: Locale, finding: RuleFinding): string {
   const difference = 'differenceCm' in finding ? formatLength(finding.differenceCm) : '';

@@ -48,6 +48,7 @@ export const SCANNER_STATES = [
   createResultState('closed-season', () => drawFishPhoto('pike'), {
     currentTime: '2027-03-10T09:41:00+01:00',
   }),
+  createResultState('coastal', () => drawFishPhoto('pike'), { location: '54.24,12.05' }),
   createResultState('no-state', () => drawFishPhoto('perch'), { state: 'AT' }),
   createResultState('blurred-photo', () => drawFishPhoto('dace').blur(60)),
   {

@@ -57,6 +57,9 @@ export const SPECIES_STATES = [
   createDetailState('unrestricted', 'Perca fluviatilis'),
   createDetailState('conflict', 'Esox lucius', { state: 'RP' }),
   createDetailState('regional', 'Anguilla anguilla', { state: 'BW' }),
+  createDetailState('coastal', 'Esox lucius', { state: 'MV' }, (page, t) =>
+    scrollToHeading(page, t('species.rule.title')),
+  ),
   createDetailState('no-state', 'Esox lucius', { state: 'CH' }),
   createDetailState('features', 'Rutilus rutilus', MARCH, (page, t) =>
     scrollToHeading(page, t('species.detail.features')),

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../domain/geography';
+import { toStateCode } from '../../domain/region';
 import type { Spot } from '../../domain/spot';
 import type { Water } from '../../domain/water';
 import { useAppNavigation, useTabLinks } from '../../hooks/useAppNavigation';
@@ -20,6 +21,7 @@ import { Section } from '../common/Section';
 import { Row } from '../common/Stack';
 import { PinSheet, type PinSheetHandlers } from './PinSheet';
 import { RatingStars } from './RatingStars';
+import { StateRulesLink } from './StateRulesLink';
 
 function SpotCatches({ spotId }: { spotId: string }) {
   const { openLog } = useTabLinks();
@@ -101,6 +103,7 @@ export function SpotSheet({ spot, water, userPosition, ...handlers }: SpotSheetP
       </Row>
       {spot.note !== '' && <AppText>{spot.note}</AppText>}
       <SpotCatches key={spotId} spotId={spotId} />
+      <StateRulesLink stateCode={toStateCode(spot.stateCode)} />
     </PinSheet>
   );
 }

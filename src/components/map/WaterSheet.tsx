@@ -1,14 +1,13 @@
 import type { Coordinates } from '../../domain/geography';
 import { toStateCode } from '../../domain/region';
 import { getWaterRegion, type Water } from '../../domain/water';
-import { useAppNavigation, useTabLinks } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { describeWater } from '../../i18n/mapPhrases';
-import { formatInState } from '../../i18n/phrases';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { ListCard, ListRow } from '../common/ListRow';
 import { PinSheet, type PinSheetHandlers } from './PinSheet';
+import { StateRulesLink } from './StateRulesLink';
 
 interface WaterSheetProps extends PinSheetHandlers {
   water: Water;
@@ -17,10 +16,8 @@ interface WaterSheetProps extends PinSheetHandlers {
 
 export function WaterSheet({ water, userPosition, ...handlers }: WaterSheetProps) {
   const navigation = useAppNavigation();
-  const { openGuide } = useTabLinks();
   const locale = useLocale();
   const { t } = locale;
-  const stateCode = toStateCode(getWaterRegion(water));
   return (
     <PinSheet
       {...handlers}
@@ -42,18 +39,7 @@ export function WaterSheet({ water, userPosition, ...handlers }: WaterSheetProps
         title={t('map.water.permit.title')}
         message={t('map.water.permit.message')}
       />
-      <ListCard>
-        {stateCode ? (
-          <ListRow
-            icon="scale-balance"
-            title={t('map.water.rules', { inState: formatInState(locale, stateCode) })}
-            subtitle={t('map.water.rulesSubtitle')}
-            onPress={() => openGuide({ stateCode })}
-          />
-        ) : (
-          <ListRow icon="scale-balance" title={t('map.water.abroad')} />
-        )}
-      </ListCard>
+      <StateRulesLink stateCode={toStateCode(getWaterRegion(water))} />
     </PinSheet>
   );
 }

@@ -1,5 +1,10 @@
 import type { LocalDate } from '../../domain/localTime';
-import { toStateCode, type Jurisdiction, type StateCode } from '../../domain/region';
+import {
+  hasCoastalWaters,
+  toStateCode,
+  type Jurisdiction,
+  type StateCode,
+} from '../../domain/region';
 import { evaluateCatchRules } from '../../domain/speciesRule';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -9,6 +14,7 @@ import { describeFinding, describeRule } from '../../i18n/rulePhrases';
 import { AppText } from '../common/AppText';
 import { Callout } from '../common/Callout';
 import { Column, Row } from '../common/Stack';
+import { CoastWarning } from './CoastWarning';
 import { hasRuleCaveats, RuleCaveatBadges } from './RuleBadges';
 
 interface CheckedCatch {
@@ -29,7 +35,9 @@ function StateCheck({
   const speciesName = catalog.getSpecies(checked.speciesId).name[locale.language];
   const title =
     joinParts(findings.map(finding => describeFinding(locale, finding))) ||
-    locale.t('rules.check.noFinding', { inState: formatInState(locale, stateCode) });
+    locale.t(`rules.check.${hasCoastalWaters(stateCode) ? 'noInlandFinding' : 'noFinding'}`, {
+      inState: formatInState(locale, stateCode),
+    });
   return (
     <>
       {caption ? (
@@ -80,11 +88,14 @@ export function LegalCheck({
         />
       )}
       {awayState && (
-        <StateCheck
-          {...checked}
-          stateCode={awayState}
-          caption={t('rules.check.catchState', { state: t(`regions.names.${awayState}`) })}
-        />
+        <>
+          <StateCheck
+            {...checked}
+            stateCode={awayState}
+            caption={t('rules.check.catchState', { state: t(`regions.names.${awayState}`) })}
+          />
+          <CoastWarning stateCode={awayState} />
+        </>
       )}
       {homeState && (
         <StateCheck
@@ -97,6 +108,7 @@ export function LegalCheck({
           }
         />
       )}
+      {!isAway && <CoastWarning stateCode={homeState} />}
       <AppText variant="caption" color="warning">
         {t('rules.authorityNotice')}
       </AppText>

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { STATE_CODES, type StateCode } from '../../domain/region';
 import type { SpeciesRule } from '../../domain/speciesRule';
 import { useToday } from '../../hooks/useClock';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -17,6 +18,7 @@ import { RegionPicker } from '../common/RegionPicker';
 import { ScrollContent } from '../common/Screen';
 import { Sheet } from '../common/Sheet';
 import { Column, Row } from '../common/Stack';
+import { CoastWarning } from './CoastWarning';
 import { NoStateNotice } from './NoStateNotice';
 import { hasRuleCaveats, RuleCaveatBadges } from './RuleBadges';
 import { RuleSourcesRow } from './RuleSourcesRow';
@@ -73,6 +75,7 @@ function StateRule({ speciesId, stateCode }: { speciesId: string; stateCode: Sta
         </Row>
       )}
       {rule?.note && <AppText variant="secondary">{rule.note[locale.language]}</AppText>}
+      <CoastWarning stateCode={stateCode} />
     </>
   );
 }
@@ -88,6 +91,7 @@ export function RuleCard({ speciesId, stateCode, onChangeState }: RuleCardProps)
   const { catalog } = useRuntime();
   const speciesName = useSpeciesNames()(speciesId);
   const tableSheet = useModal();
+  const isCompactLayout = useIsCompactLayout();
   const rule = stateCode && catalog.findRule(speciesId, stateCode);
 
   function selectState(selectedCode: StateCode) {
@@ -96,7 +100,7 @@ export function RuleCard({ speciesId, stateCode, onChangeState }: RuleCardProps)
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompactLayout && styles.compactCard]}>
       <Row isWrapping style={styles.heading}>
         <AppText role="heading" variant="heading">
           {t('species.rule.title')}
@@ -112,7 +116,7 @@ export function RuleCard({ speciesId, stateCode, onChangeState }: RuleCardProps)
         <Sheet title={speciesName} {...tableSheet.modalProps}>
           <ScrollContent>
             <AppText variant="caption" color="warning">
-              {t('rules.authorityNotice')}
+              {t('rules.coastalAuthorityNotice')}
             </AppText>
             <StateRuleTable speciesId={speciesId} selectedCode={stateCode} onSelect={selectState} />
           </ScrollContent>
@@ -124,5 +128,7 @@ export function RuleCard({ speciesId, stateCode, onChangeState }: RuleCardProps)
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, paddingBottom: 0 },
+  // Leaves room for the longest state name.
+  compactCard: { paddingHorizontal: SPACING.sm },
   heading: { justifyContent: 'space-between', marginBottom: -SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { Fragment, useEffect, useEffectEvent } from 'react';
 import type { PreparedPhoto } from '../../domain/catchForm';
 import type { StateCode } from '../../domain/region';
 import type { ScanResult } from '../../domain/scanResult';
@@ -6,6 +6,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useScanResult } from '../../hooks/useScanner';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
+import { CoastWarning } from '../rules/CoastWarning';
 import { NoStateNotice } from '../rules/NoStateNotice';
 import { StateHeading } from '../rules/StateHeading';
 import { CandidateCard } from './CandidateCard';
@@ -34,14 +35,16 @@ function CandidateList({ result, stateCode, onChangeState, onUse }: CandidateLis
       />
       {stateCode === null && <NoStateNotice />}
       {result.candidates.map((candidate, index) => (
-        <CandidateCard
-          key={candidate.speciesId}
-          candidate={candidate}
-          candidateIds={candidateIds}
-          stateCode={stateCode}
-          emphasis={!isIdentified ? 'subdued' : index === 0 ? 'best' : 'normal'}
-          onUse={() => onUse(candidate.speciesId)}
-        />
+        <Fragment key={candidate.speciesId}>
+          <CandidateCard
+            candidate={candidate}
+            candidateIds={candidateIds}
+            stateCode={stateCode}
+            emphasis={!isIdentified ? 'subdued' : index === 0 ? 'best' : 'normal'}
+            onUse={() => onUse(candidate.speciesId)}
+          />
+          {index === 0 && <CoastWarning stateCode={stateCode} />}
+        </Fragment>
       ))}
     </>
   );

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import type { Coordinates } from '../../domain/geography';
-import { JURISDICTIONS } from '../../domain/region';
+import { hasCoastalWaters, JURISDICTIONS, toStateCode } from '../../domain/region';
 import type { Water } from '../../domain/water';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
@@ -58,6 +58,9 @@ export function PositionField({ control, waters }: { control: SpotFormControl; w
           <ListRow
             icon="scale-balance"
             title={t('map.editor.rulesOf')}
+            subtitle={
+              hasCoastalWaters(toStateCode(location.stateCode)) ? t('rules.inlandOnly') : undefined
+            }
             picker={
               <RegionPicker
                 codes={JURISDICTIONS}

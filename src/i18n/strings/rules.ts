@@ -1,5 +1,11 @@
 export const en = {
   authorityNotice: 'Rules can vary by water. Confirm them with the fisheries authority.',
+  coastalAuthorityNotice: 'Inland rules only; they vary by water. Ask the fisheries authority.',
+  inlandOnly: 'Inland waters only',
+  coast: {
+    title: 'Coast: rule unknown',
+    message: 'The sea, lagoons and estuaries have their own seasons and sizes. Ask locally.',
+  },
   closedSeason: 'Closed season',
   minimumSize: 'Minimum size',
   maximumSize: 'Maximum size',
@@ -19,6 +25,7 @@ export const en = {
     belowMinimum: '{{difference}} below the minimum size',
     aboveMaximum: '{{difference}} above the maximum size',
     noFinding: 'State rule {{inState}}',
+    noInlandFinding: 'Inland rule {{inState}}',
     unknownMessage:
       'We have no rule for {{species}} {{inState}}. That does not mean that you may keep it.',
     protectedMessage: '{{species}} is protected all year {{inState}}.',
@@ -39,6 +46,12 @@ export const en = {
 
 export const de: typeof en = {
   authorityNotice: 'Regeln können je Gewässer abweichen. Frag die Fischereibehörde.',
+  coastalAuthorityNotice: 'Nur Binnenregeln, je Gewässer verschieden. Frag die Fischereibehörde.',
+  inlandOnly: 'Nur Binnengewässer',
+  coast: {
+    title: 'Küste: Regel unbekannt',
+    message: 'Meer, Bodden und Flussmündungen haben eigene Schonzeiten und Maße. Frag vor Ort.',
+  },
   closedSeason: 'Schonzeit',
   minimumSize: 'Mindestmaß',
   maximumSize: 'Höchstmaß',
@@ -58,6 +71,7 @@ export const de: typeof en = {
     belowMinimum: '{{difference}} unter dem Mindestmaß',
     aboveMaximum: '{{difference}} über dem Höchstmaß',
     noFinding: 'Landesregel {{inState}}',
+    noInlandFinding: 'Binnenregel {{inState}}',
     unknownMessage:
       'Für {{species}} {{inState}} liegt uns keine Regel vor. Das heißt nicht, dass du den Fisch entnehmen darfst.',
     protectedMessage: '{{species}} ist {{inState}} ganzjährig geschützt.',

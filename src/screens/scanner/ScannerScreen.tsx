@@ -11,9 +11,12 @@ import { FramingGuide } from '../../components/scanner/FramingGuide';
 import { ScannedPhoto } from '../../components/scanner/ScannedPhoto';
 import { ScanOutcome } from '../../components/scanner/ScanOutcome';
 import { ScanProgress } from '../../components/scanner/ScanProgress';
+import { toStateCode, type StateCode } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
+import { useCurrentJurisdiction } from '../../hooks/useRules';
 import { useScanPhoto } from '../../hooks/useScanner';
 import { useGermanHomeState } from '../../hooks/useSettings';
+import { getAuthorityNotice } from '../../i18n/rulePhrases';
 import type { CatchEditorParams, ScreenProps } from '../../navigation/routes';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { SPACING } from '../../theme/tokens';
@@ -23,7 +26,10 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const isFocused = useIsFocused();
   const { state, prepare, galleryPick, reset, releaseOwnership } = useScanPhoto();
   const photo = state.status === 'prepared' ? state.photo : null;
-  const [stateCode, setStateCode] = useState(useGermanHomeState());
+  const [selectedState, setSelectedState] = useState<StateCode | null>(null);
+  const currentJurisdiction = useCurrentJurisdiction();
+  const homeState = useGermanHomeState();
+  const stateCode = selectedState ?? toStateCode(currentJurisdiction ?? homeState);
 
   function pickFromGallery() {
     galleryPick.run(undefined, { onError: () => showSnackbar(t('scanner.galleryFailed')) });
@@ -67,7 +73,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     );
   }
   return (
-    <Screen header={header} notice={t('rules.authorityNotice')}>
+    <Screen header={header} notice={getAuthorityNotice(t, stateCode)}>
       <ScrollContent>
         {state.status === 'preparing' ? (
           <>
@@ -80,7 +86,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
             <ScanOutcome
               photo={photo}
               stateCode={stateCode}
-              onChangeState={setStateCode}
+              onChangeState={setSelectedState}
               chosenSpeciesId={route.params?.chosenSpeciesId}
               onUse={(speciesId, scannerConfidence) => openEditor({ speciesId, scannerConfidence })}
               onPickManually={() => openEditor({ shouldPickSpecies: true })}

@@ -6,6 +6,7 @@ import { StateHeading } from '../../components/rules/StateHeading';
 import { ComparisonCard } from '../../components/species/ComparisonCard';
 import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState } from '../../hooks/useSettings';
+import { getAuthorityNotice } from '../../i18n/rulePhrases';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'SpeciesCompare'>) {
@@ -16,7 +17,7 @@ export function SpeciesCompareScreen({ navigation, route }: ScreenProps<'Species
   return (
     <Screen
       header={<StackHeader title={t('species.compare.title')} />}
-      notice={t('rules.authorityNotice')}
+      notice={getAuthorityNotice(t, stateCode)}
     >
       <ScrollContent>
         {stateCode ? (

@@ -16,6 +16,7 @@ import { useRuleStatuses } from '../../hooks/useRules';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useGermanHomeState } from '../../hooks/useSettings';
 import { joinParts } from '../../i18n/phrases';
+import { getAuthorityNotice } from '../../i18n/rulePhrases';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesDetail'>) {
@@ -39,7 +40,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
   return (
     <Screen
       header={<StackHeader title={t('species.detail.title')} />}
-      notice={t('rules.authorityNotice')}
+      notice={getAuthorityNotice(t, stateCode)}
     >
       <ScrollContent key={speciesId}>
         <SpeciesPlate speciesId={speciesId} variant="detail" />

@@ -6,6 +6,7 @@ import { SpeciesList } from '../../components/species/SpeciesList';
 import { STATE_CODES } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState } from '../../hooks/useSettings';
+import { getAuthorityNotice } from '../../i18n/rulePhrases';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 
@@ -25,7 +26,7 @@ export function SpeciesListScreen({ navigation, route }: ScreenProps<'SpeciesLis
   return (
     <Screen
       header={<TabHeader title={t('species.title')} actions={statePicker} />}
-      notice={t('rules.authorityNotice')}
+      notice={getAuthorityNotice(t, stateCode)}
     >
       <SpeciesList stateCode={stateCode} />
     </Screen>

@@ -150,3 +150,13 @@ test('the spot list centres the map on a spot and opens its sheet', async () => 
   expect(await screen.findByText('Best at dusk')).toBeOnTheScreen();
   expect(findLastMessage('setView').center).toEqual({ lat: 47.91, lon: 11.29 });
 });
+
+test('a spot opens the guide in its own state', async () => {
+  const spot = buildSpot({ stateCode: 'HE' });
+  await renderMap({ spots: [spot] });
+  await pressPin('spot', spot.id);
+
+  await press(/^Rules in Hesse/);
+
+  expect(await screen.findByRole('button', { name: 'State: Hesse' })).toBeOnTheScreen();
+});

@@ -66,6 +66,15 @@ test('"Add here" at a water takes its position and links it', async () => {
   });
 });
 
+test('"Add here" at a water suggests its name', async () => {
+  await renderMap();
+  await pressPin('water', 'at-1-neusiedler-see');
+
+  await press('Add here');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Neusiedler See');
+});
+
 test('with location blocked, "Current position" is disabled and a pin still works', async () => {
   const app = await openEditorFromList({ locationStatus: 'blocked' });
   expect(

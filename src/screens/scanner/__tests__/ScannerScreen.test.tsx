@@ -1,10 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { enterText, pickOption, press, renderApp } from '../../../../test/support/renderApp';
-import { listFileNames } from '../../../../test/support/testRuntime';
+import {
+  enterText,
+  launchApp,
+  pickOption,
+  press,
+  renderApp,
+} from '../../../../test/support/renderApp';
+import { createTestRuntime, listFileNames } from '../../../../test/support/testRuntime';
 import { listCatches } from '../../../db/catchRepository';
 
 const PICK_MANUALLY = 'Not sure, pick manually';
+const COLOGNE = { lat: 50.94, lon: 6.96 };
+const VIENNA = { lat: 48.208, lon: 16.373 };
+
+const createLocationSource = position => ({ getCurrentPosition: async () => position });
 
 function createClassifier(confidences) {
   const predictions = Object.entries(confidences).map(([label, confidence]) => ({
@@ -85,6 +95,7 @@ test('a closed candidate without restricted look-alikes still links a comparison
   await scanPhoto({
     time: '2027-05-20T09:00:00+02:00',
     settings: { homeState: 'NW' },
+    location: createLocationSource(COLOGNE),
     classifier: createClassifier({ zander: 0.9 }),
   });
 
@@ -230,7 +241,7 @@ test('a camera that failed can be started again', async () => {
 });
 
 test('a chosen state applies to the candidates and carries into their details', async () => {
-  await scanPhoto({ settings: { homeState: 'AT' } });
+  await scanPhoto({ settings: { homeState: 'AT' }, location: createLocationSource(VIENNA) });
   await screen.findByText('Choose a German state');
 
   await pickOption('State', 'HH');
@@ -244,4 +255,31 @@ test('a candidate shows the note of its rule', async () => {
   await scanPhoto({ classifier: createClassifier({ pike: 0.9 }) });
 
   expect(await screen.findByText(/^The regional districts/)).toBeOnTheScreen();
+});
+
+test('the rules are those of the state at the user’s position', async () => {
+  await scanPhoto({ location: createLocationSource(COLOGNE) });
+
+  expect(
+    await screen.findByRole('button', { name: 'State: North Rhine-Westphalia' }),
+  ).toBeOnTheScreen();
+});
+
+test('without the location permission, the home state applies and no prompt appears', async () => {
+  const runtime = await createTestRuntime({ location: createLocationSource(COLOGNE) });
+  runtime.device.permissions.location = 'requestable';
+  const { permissions } = await launchApp(runtime);
+  await press('Scan');
+
+  await press('Take photo');
+
+  expect(await screen.findByRole('button', { name: 'State: Bavaria' })).toBeOnTheScreen();
+  expect(permissions.request).not.toHaveBeenCalledWith('location');
+});
+
+test('a position abroad shows no German rule', async () => {
+  await scanPhoto({ location: createLocationSource(VIENNA) });
+
+  expect(await screen.findByText('Choose a German state')).toBeOnTheScreen();
+  expect(screen.queryByText(/Closed season/)).toBeNull();
 });
