@@ -17,7 +17,7 @@ async function openPikeWithWinterSeason(time) {
   const databases = createSqlJsDatabaseProvider(sqlJs, files, content.export());
   await renderApp({ time, files, databases });
   await openTab('Species');
-  await enterText('Search by name', 'Pike');
+  await enterText('Find species', 'Pike');
   await press(/^Pike,/);
   await screen.findByText('Identifying features');
 }

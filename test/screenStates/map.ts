@@ -67,6 +67,12 @@ export const MAP_STATES = [
   createState('spot-list-empty', { scenario: 'empty' }, openList),
   createState('editor-new', AT_LAKE_STARNBERG, openEditor, waitingFor('map.editor.placePin')),
   createState(
+    'editor-at-sea',
+    { location: '54.24,12.05' },
+    openEditor,
+    waitingFor('rules.inlandOnly'),
+  ),
+  createState(
     'editor-errors',
     DENIED,
     openList,

@@ -50,8 +50,10 @@ export function StateRuleTable({ speciesId, selectedCode, onSelect }: StateRuleT
     <View role="radiogroup" aria-label={t('species.rule.allStates')}>
       <Row aria-hidden style={styles.heading}>
         <View style={styles.stateCell} />
-        <Row isWrapping style={[styles.ruleColumns, styles.headingCells]}>
-          <AppText variant="overline">{t('rules.closedSeason')}</AppText>
+        <Row style={[styles.ruleColumns, styles.headingCells]}>
+          <AppText variant="overline" style={styles.shrinkingText}>
+            {t('rules.closedSeason')}
+          </AppText>
           <AppText variant="overline">{t('species.rule.size')}</AppText>
         </Row>
       </Row>
@@ -74,7 +76,7 @@ export function StateRuleTable({ speciesId, selectedCode, onSelect }: StateRuleT
                 <AppText
                   variant="label"
                   color={isSelected ? 'primaryText' : 'onSurface'}
-                  style={styles.stateName}
+                  style={styles.shrinkingText}
                 >
                   {name}
                 </AppText>
@@ -92,7 +94,7 @@ export function StateRuleTable({ speciesId, selectedCode, onSelect }: StateRuleT
 
 const useStyles = createThemedStyles(colors => ({
   heading: { paddingBottom: SPACING.sm },
-  headingCells: { justifyContent: 'space-between' },
+  headingCells: { justifyContent: 'space-between', alignItems: 'flex-end' },
   row: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
@@ -103,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   cells: { alignItems: 'flex-start' },
   stateCell: { flex: 2 },
-  stateName: { flexShrink: 1 },
+  shrinkingText: { flexShrink: 1 },
   ruleColumns: { flex: 3 },
   seasonCell: { flex: 2 },
   sizeCell: { flex: 1.1, textAlign: 'right' },

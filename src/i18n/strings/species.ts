@@ -1,6 +1,6 @@
 export const en = {
   title: 'Species',
-  search: 'Search by name',
+  search: 'Find species',
   count: { single: '1 species', multiple: '{{total}} species' },
   omittedCount: {
     protected: 'protected all year: {{total}} more',

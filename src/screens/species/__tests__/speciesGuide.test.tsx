@@ -19,7 +19,7 @@ async function openGuide(options = {}) {
 }
 
 async function openSpecies(name) {
-  await enterText('Search by name', name);
+  await enterText('Find species', name);
   await press(new RegExp(`^${name}(,|$)`));
   await screen.findByText('Identifying features');
 }
@@ -52,7 +52,7 @@ describe('the list', () => {
   test('a filter that hides every match can be cleared without losing the query', async () => {
     await openGuide();
     await press('Protected', 'checkbox');
-    await enterText('Search by name', 'Esox');
+    await enterText('Find species', 'Esox');
 
     await press('Clear filters');
 
@@ -62,7 +62,7 @@ describe('the list', () => {
   test('a row names its dates as the closed season', async () => {
     await openGuide();
 
-    await enterText('Search by name', 'Esox');
+    await enterText('Find species', 'Esox');
 
     expect(screen.getByText('min. 50 cm · Closed season 15 Feb – 30 Apr')).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('the list', () => {
   test('a row without a state limit shows the restriction in its note', async () => {
     await openGuide({ settings: { homeState: 'NI' } });
 
-    await enterText('Search by name', 'Alosa alosa');
+    await enterText('Find species', 'Alosa alosa');
 
     expect(screen.getByText('Protected all year in coastal waters.')).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('the list', () => {
   test('a search without a match offers all species again', async () => {
     await openGuide();
 
-    await enterText('Search by name', 'shark');
+    await enterText('Find species', 'shark');
     await press('Show all species');
 
     expect(getListedIds()).toHaveLength(62);
