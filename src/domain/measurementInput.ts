@@ -32,8 +32,8 @@ export function parseLengthInput(input: string): ParsedMeasurement {
   if (text === '') {
     return { value: null };
   }
-  // "1,20" is a fish of 120 cm far more often than one of 1.2 cm.
-  if (/^[0-2]\.\d\d$|\d\s*m$/.test(text)) {
+  // "1,2" or "1,20" is a fish of 120 cm far more often than one of 1.2 cm.
+  if (/^[0-2]?\.\d+$|\d\s*m$/.test(text)) {
     return { value: null, error: 'lengthInMetres' };
   }
   if (!/^\d+(\.\d{0,2})?$/.test(text)) {
