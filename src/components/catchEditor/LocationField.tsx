@@ -13,7 +13,6 @@ import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useGermanHomeState } from '../../hooks/useSettings';
 import { useSpot } from '../../hooks/useSpots';
 import { formatCoordinates } from '../../i18n/phrases';
 import { findJurisdiction } from '../../services/findJurisdiction';
@@ -38,8 +37,8 @@ export function LocationField({ control, recentSpots, createdSpotId }: LocationF
   const navigation = useAppNavigation();
   const runtime = useRuntime();
   const { t } = useLocale();
-  const homeState = useGermanHomeState();
-  const { field } = useController({ control, name: 'location' });
+  const { field, formState } = useController({ control, name: 'location' });
+  const initialStateCode = formState.defaultValues?.location?.stateCode ?? null;
   const location = field.value;
   const { lat, lon } = location;
   const position = lat !== null && lon !== null ? { lat, lon } : undefined;
@@ -53,7 +52,7 @@ export function LocationField({ control, recentSpots, createdSpotId }: LocationF
   }
 
   const selectSpot = (spot: Spot) => selectLocation(createSpotLocation(spot));
-  const clearLocation = () => selectLocation(createEmptyLocation(homeState));
+  const clearLocation = () => selectLocation(createEmptyLocation(initialStateCode));
 
   async function selectCurrentPosition() {
     const currentPosition = await positionRequest.requestPosition();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { COMMON_SPECIES_IDS } from '../../domain/species';
+import { countTileColumns, selectSpeciesTiles } from '../../domain/speciesTiles';
 import type { CatchFormControl } from '../../hooks/useCatchForm';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
@@ -33,7 +33,7 @@ function Tile({ label, accessibilityLabel, isSelected, onPress, children }: Tile
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      style={[styles.tile, isSelected === undefined && styles.pickerTile]}
+      style={isSelected === undefined ? styles.pickerTile : { flex: countTileColumns(label) }}
     >
       <View style={[styles.frame, isSelected && styles.selectedFrame]}>{children}</View>
       <AppText
@@ -49,7 +49,10 @@ function Tile({ label, accessibilityLabel, isSelected, onPress, children }: Tile
 }
 
 /** Below this width, in points per unit of font scale, three names do not fit side by side. */
-const MIN_WIDTH_FOR_THREE_TILES = 340;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
+
+/** A modal reports that it is hidden before its window has released the input focus. */
+const FOCUS_RELEASE_MS = 100;
 
 interface SpeciesFieldProps {
   control: CatchFormControl;
@@ -72,13 +75,12 @@ export function SpeciesField({
   const picker = useModal(isPickerInitiallyOpen);
   const { width, fontScale } = useWindowDimensions();
 
-  const tileCount = width / fontScale < MIN_WIDTH_FOR_THREE_TILES ? 2 : 3;
-  const suggestedIds = [...new Set([...recentSpeciesIds, ...COMMON_SPECIES_IDS])].slice(
-    0,
-    tileCount,
-  );
-  const isSuggested = field.value === '' || suggestedIds.includes(field.value);
-  const tileIds = isSuggested ? suggestedIds : [field.value, ...suggestedIds.slice(0, -1)];
+  const tileIds = selectSpeciesTiles({
+    selectedId: field.value,
+    recentSpeciesIds,
+    columnCount: width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3,
+    getSpeciesName,
+  });
 
   function selectTile(speciesId: string) {
     field.onChange(speciesId);
@@ -87,7 +89,7 @@ export function SpeciesField({
 
   function selectInPicker(speciesId: string) {
     field.onChange(speciesId);
-    picker.close(onSelected);
+    picker.close(() => setTimeout(onSelected, FOCUS_RELEASE_MS));
   }
 
   return (
@@ -127,8 +129,7 @@ const FRAME_WIDTH = 4;
 
 const useStyles = createThemedStyles(colors => ({
   tiles: { flexDirection: 'row', marginHorizontal: -FRAME_WIDTH, marginTop: -FRAME_WIDTH },
-  tile: { flex: 1 },
-  pickerTile: { flex: 0, flexBasis: 68 },
+  pickerTile: { width: 68 },
   frame: {
     padding: FRAME_WIDTH / 2,
     borderWidth: FRAME_WIDTH / 2,

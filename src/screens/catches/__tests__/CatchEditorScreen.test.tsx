@@ -206,6 +206,15 @@ describe('the next fish of a trip', () => {
     expect(record).toMatchObject({ stateCode: 'HH', spotId: null, lat: null, bait: null });
   });
 
+  test('keeps the state when the spot is cleared', async () => {
+    const app = await openEditorAfterCatch('2026-09-12T07:00:00.000Z');
+
+    await press('Elbe groyne', 'checkbox');
+    await press('Elbe groyne', 'checkbox');
+
+    expect((await saveAndListCatches(app))[0]).toMatchObject({ stateCode: 'HH', spotId: null });
+  });
+
   test('starts in the home state on the next day', async () => {
     const app = await openEditorAfterCatch('2026-09-11T16:00:00.000Z');
 
