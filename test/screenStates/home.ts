@@ -50,6 +50,15 @@ export const HOME_STATES = [
   },
   { name: 'home-entry-sheet', parameters: RELEASE, open: chooseConditions },
   {
+    name: 'home-entry-incomplete',
+    parameters: RELEASE,
+    async open(page, t) {
+      await tap(page, t('home.entry.open'));
+      await tap(page, t('home.entry.submit'));
+      await expect(page.getByText(t('home.entry.missing')).first()).toBeInViewport();
+    },
+  },
+  {
     name: 'home-entry',
     parameters: RELEASE,
     async open(page, t) {

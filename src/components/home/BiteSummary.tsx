@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BASE_POINTS, type BiteScore } from '../../domain/biteScore';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Gauge } from '../common/Gauge';
 import { Column, Row } from '../common/Stack';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 interface BiteLayoutProps {
   gauge: ReactNode;

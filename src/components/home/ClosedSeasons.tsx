@@ -6,6 +6,7 @@ import { OUTLOOK_DAY_COUNT } from '../../domain/seasonOutlook';
 import type { SpeciesRule } from '../../domain/speciesRule';
 import { useAppNavigation, useTabLinks } from '../../hooks/useAppNavigation';
 import { useSeasonOutlook } from '../../hooks/useConditions';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState } from '../../hooks/useSettings';
 import { useSpeciesNames } from '../../hooks/useSpecies';
@@ -20,7 +21,6 @@ import { Column, Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 import { hasRuleCaveats, RuleCaveatBadges } from '../rules/RuleBadges';
 import { SpeciesPicture } from '../species/SpeciesPicture';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 function SeasonRow({ rule, description }: { rule: SpeciesRule; description: string }) {
   const navigation = useAppNavigation();

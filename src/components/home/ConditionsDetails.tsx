@@ -95,8 +95,15 @@ export function WeatherDetails({ weather, weatherRefresh, isFresh, today }: Weat
       label: t('home.weather.temperature'),
       value: formatQuantity(Math.round(weather.tempC) + 0, '°C'),
     },
-    { label: 'hPa', value: String(Math.round(weather.pressureHpa)), accessory: trendArrow },
-    { label: 'km/h', value: formatQuantity(Math.round(weather.windKmh), windDirection) },
+    {
+      label: t('home.entry.fields.pressure'),
+      value: String(Math.round(weather.pressureHpa)),
+      accessory: trendArrow,
+    },
+    {
+      label: `${t('home.entry.fields.wind')} ${windDirection}`,
+      value: formatQuantity(Math.round(weather.windKmh), 'km/h'),
+    },
     { label: t('home.entry.fields.cloud'), value: formatPercent(weather.cloudPct / 100) },
   ];
   const refreshAction = {

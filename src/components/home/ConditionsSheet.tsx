@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { useController, useForm, type Control, type FieldErrors } from 'react-hook-form';
+import { View, type ScrollView } from 'react-native';
 import { conditionsSchema, type Conditions } from '../../domain/conditions';
 import { useSetConditionsEntry } from '../../hooks/useConditions';
 import { useLocale } from '../../hooks/useLocale';
@@ -15,6 +16,7 @@ import { ScrollContent } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
+import { FieldError } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
 import { CONDITION_ICONS } from './conditionIcons';
 
@@ -62,11 +64,7 @@ function ConditionField({
           );
         })}
       </View>
-      {fieldState.error && (
-        <AppText role="alert" variant="secondary" color="error">
-          {t('home.entry.missing')}
-        </AppText>
-      )}
+      <FieldError message={fieldState.error && t('home.entry.missing')} />
     </Section>
   );
 }
@@ -80,13 +78,26 @@ function ConditionsForm({ entry, onDone }: { entry: Conditions | null; onDone():
   const saving = useSetConditionsEntry();
   const saveEntry = (conditions: Conditions | null) =>
     saving.run(conditions, { onSuccess: onDone });
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** On a small phone the first question is out of view when the button is in view. */
+  function revealError(errors: FieldErrors<Conditions>) {
+    if (errors.pressure) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
   return (
-    <ScrollContent>
+    <ScrollContent ref={scrollRef}>
       {conditionsSchema.keyof().options.map(name => (
         <ConditionField key={name} name={name} control={control} />
       ))}
       {saving.error && <SaveErrorNotice />}
-      <Button variant="primary" label={t('home.entry.submit')} onPress={handleSubmit(saveEntry)} />
+      <Button
+        variant="primary"
+        label={t('home.entry.submit')}
+        onPress={() => handleSubmit(saveEntry, revealError)()}
+      />
       {entry && (
         <Button variant="text" label={t('home.entry.remove')} onPress={() => saveEntry(null)} />
       )}

@@ -1,8 +1,8 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 export function HomeActions() {
   const navigation = useAppNavigation();
