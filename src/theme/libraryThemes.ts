@@ -6,9 +6,11 @@ import { FONTS } from './tokens';
 export function createPaperTheme(themeName: ThemeName): MD3Theme {
   const base = themeName === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = THEME_COLORS[themeName];
+  const fonts = configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } });
   return {
     ...base,
-    fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
+    // The calendar sets its days in `bodySmall`, whose 12 points are too small outdoors.
+    fonts: { ...fonts, bodySmall: fonts.bodyLarge },
     colors: {
       ...base.colors,
       ...colors,

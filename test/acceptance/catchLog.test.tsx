@@ -28,9 +28,9 @@ test('acceptance 2: offline, a catch with species and photo saves to the top of 
   await press('Perch', 'radio');
   await press('Save');
 
-  await screen.findByRole('button', { name: 'Perch, Today' });
+  await screen.findByRole('button', { name: 'Perch, Today, 09:41' });
   const [firstRow] = screen.getAllByRole('button', { name: /^(Perch|Carp),/ });
-  expect(firstRow).toHaveAccessibleName('Perch, Today');
+  expect(firstRow).toHaveAccessibleName('Perch, Today, 09:41');
   const [savedCatch] = await listCatches(userDatabase, {}, { limit: 1 });
   expect(savedCatch.photoFileName).toMatch(/\.jpg$/);
 });

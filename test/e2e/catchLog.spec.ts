@@ -45,6 +45,36 @@ test('an angler onboards, logs an undersized pike, finds it after a restart and 
   await expect(pdf.locator('tbody img')).toHaveJSProperty('naturalWidth', 280);
 });
 
+test('offline in another state, an angler logs two fish and corrects the first', async ({
+  page,
+}) => {
+  await openPreview(page, { scenario: 'empty', network: 'offline', location: '53.56,10.0' });
+  const lengthInput = getControl(page, 'Length', 'textbox');
+
+  await tap(page, 'New catch');
+  await tap(page, 'Pike', 'radio');
+  await lengthInput.fill('28');
+  await tap(page, 'Current position');
+  await expect(page.getByText('Where you caught it: Hamburg')).toBeVisible();
+  await tap(page, 'Save');
+
+  await tap(page, 'New catch');
+  await tap(page, 'Perch', 'radio');
+  await expect(page.getByText('Where you caught it: Hamburg')).toBeVisible();
+  await tap(page, 'Save');
+
+  await page.getByRole('button', { name: /^Pike, 28.cm, Today, 09:4\d/ }).click();
+  await tap(page, 'Edit');
+  await lengthInput.fill('0,82');
+  await tap(page, 'Save');
+  await expect(page.getByText(/Enter the length in centimetres/)).toBeVisible();
+  await lengthInput.fill('82');
+  await tap(page, 'Save');
+
+  await expect(lengthInput).toBeHidden();
+  await expect(page.getByText('7 cm above the maximum size')).toBeVisible();
+});
+
 test('species and length take 3 taps from Home', async ({ page }) => {
   await openPreview(page, { scenario: 'empty' });
 

@@ -1,4 +1,4 @@
-import { tap } from '../support/preview';
+import { getControl, tap } from '../support/preview';
 
 function createSettingsState(name, buttonKey) {
   return {
@@ -19,6 +19,15 @@ export const SETTINGS_STATES = [
   },
   { name: 'startup-failure', parameters: { scenario: 'empty', database: 'corrupt' } },
   { name: 'settings', open: (page, t) => tap(page, t('settings.title')) },
+  {
+    name: 'settings-data',
+    async open(page, t) {
+      await tap(page, t('settings.title'));
+      await getControl(page, t('settings.usage.title'), 'switch').evaluate(element =>
+        element.scrollIntoView({ block: 'center' }),
+      );
+    },
+  },
   createSettingsState('settings-notices', 'settings.notices.title'),
   createSettingsState('settings-privacy', 'settings.privacy.title'),
   createSettingsState('settings-licences', 'settings.licences.title'),

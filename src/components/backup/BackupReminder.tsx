@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsBackupReminderDue } from '../../hooks/useBackup';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useUpdateSettings } from '../../hooks/useSettings';
@@ -16,13 +17,14 @@ export function BackupReminder() {
   const { clock } = useRuntime();
   const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
+  const isCompact = useIsCompactLayout();
   if (!useIsBackupReminderDue()) {
     return null;
   }
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Backup')} style={styles.link}>
-        <Icon name="archive-arrow-up-outline" size={22} color="onSurfaceMuted" />
+        {!isCompact && <Icon name="archive-arrow-up-outline" size={22} color="onSurfaceMuted" />}
         <AppText variant="secondary" style={styles.text}>
           {t('backup.reminder.message')}{' '}
           <AppText variant="label" color="primaryText">

@@ -2,11 +2,13 @@ import { memo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { getCatchDateTime, type Catch, type LoggedCatch } from '../../domain/catch';
-import { getDatePart, type LocalDate } from '../../domain/localTime';
+import { getDatePart, getTimePart, type LocalDate } from '../../domain/localTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSpeciesNames } from '../../hooks/useSpecies';
+import type { Locale } from '../../i18n/locale';
 import { formatRelativeDate, joinParts } from '../../i18n/phrases';
 import { getStoredPhotoPaths } from '../../services/photoFiles';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -18,11 +20,19 @@ import { SpeciesPicture, THUMBNAIL_SIZE } from '../species/SpeciesPicture';
 
 function CatchThumbnail({ record }: { record: Catch }) {
   const { files } = useRuntime();
+  const style = [styles.thumbnail, useIsCompactLayout() && styles.compactThumbnail];
   if (record.photoFileName === null) {
-    return <SpeciesPicture speciesId={record.speciesId} style={styles.thumbnail} />;
+    return <SpeciesPicture speciesId={record.speciesId} style={style} />;
   }
   const uri = files.getImageUri(getStoredPhotoPaths(files, record.photoFileName).thumbnailPath);
-  return <Image source={{ uri }} fadeDuration={0} style={styles.thumbnail} />;
+  return <Image source={{ uri }} fadeDuration={0} style={style} />;
+}
+
+/** The time tells the fish of the current day apart. */
+function formatCatchDate(locale: Locale, record: Catch, today: LocalDate): string {
+  const dateTime = getCatchDateTime(record);
+  const date = formatRelativeDate(locale, getDatePart(dateTime), today);
+  return getDatePart(dateTime) === today ? `${date}, ${getTimePart(dateTime)}` : date;
 }
 
 interface CatchRowProps {
@@ -45,7 +55,7 @@ export const CatchRow = memo(function CatchRow({ record, today, onPress }: Catch
   const navigation = useAppNavigation();
   const locale = useLocale();
   const name = useSpeciesNames()(record.speciesId);
-  const date = formatRelativeDate(locale, getDatePart(getCatchDateTime(record)), today);
+  const date = formatCatchDate(locale, record, today);
   const [mainFigure, secondFigure] = [
     record.lengthCm !== null && locale.formatLength(record.lengthCm),
     record.weightG !== null && locale.formatWeight(record.weightG),
@@ -62,7 +72,7 @@ export const CatchRow = memo(function CatchRow({ record, today, onPress }: Catch
       <CatchThumbnail record={record} />
       <Column isFlexible>
         <Row style={styles.line}>
-          <Row gap="xs" style={styles.shrinking}>
+          <Row gap="xs" isWrapping style={styles.shrinking}>
             <AppText variant="bodyStrong" style={styles.shrinking}>
               {name}
             </AppText>
@@ -89,6 +99,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   thumbnail: { ...THUMBNAIL_SIZE, maxWidth: '26%', borderRadius: RADIUS.thumbnail },
+  compactThumbnail: { width: 48, height: 48 },
   line: { flexWrap: 'wrap', rowGap: 0, justifyContent: 'space-between' },
   shrinking: { flexShrink: 1 },
 });

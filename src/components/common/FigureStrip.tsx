@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -15,12 +16,15 @@ interface Figure {
 /** Figures side by side with dividers. Those that do not fit wrap into the next line. */
 export function FigureStrip({ figures }: { figures: Figure[] }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.clip}>
       <View style={styles.strip}>
         {figures.map(({ label, value, accessory }) => (
           <View key={label} accessible style={styles.figure}>
-            <AppText variant="overline">{label}</AppText>
+            <AppText variant="overline" style={isCompact && styles.compactLabel}>
+              {label}
+            </AppText>
             <Row gap="xs">
               <AppText variant="figure" style={styles.value}>
                 {value}
@@ -51,5 +55,6 @@ const useStyles = createThemedStyles(colors => ({
     borderLeftWidth: 1,
     borderColor: colors.outline,
   },
+  compactLabel: { letterSpacing: 0 },
   value: { flexShrink: 1 },
 }));

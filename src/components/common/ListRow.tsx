@@ -35,11 +35,12 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const isOption = isSelected !== undefined;
+  const hasPicker = props.picker !== undefined;
   const content = (
     <>
       {props.leading ?? (icon && <Icon name={icon} size={22} color="onSurfaceMuted" />)}
       <View style={styles.body}>
-        <Column style={styles.text}>
+        <Column style={[styles.text, hasPicker && styles.pickerText]}>
           <AppText variant="bodyStrong" color={isSelected ? 'primaryText' : 'onSurface'}>
             {title}
           </AppText>
@@ -54,9 +55,7 @@ export function ListRow({
     </>
   );
   if (!onPress) {
-    return (
-      <View style={[styles.row, props.picker !== undefined && styles.pickerRow]}>{content}</View>
-    );
+    return <View style={[styles.row, hasPicker && styles.pickerRow]}>{content}</View>;
   }
   return (
     <Touchable
@@ -95,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   pickerRow: { paddingVertical: SPACING.xs / 2 },
+  pickerText: { paddingVertical: SPACING.sm - 2 },
   text: { flexGrow: 1, flexShrink: 1 },
   // A value or picker that does not fit beside the title moves below it.
   body: {

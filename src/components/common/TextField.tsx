@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { createThemedStyles, useColors, useThemeName } from '../../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../theme/tokens';
@@ -61,6 +62,7 @@ interface TextFieldProps extends Omit<InputBoxProps, 'inputStyle' | 'isInvalid' 
 
 export function TextField({ label, error, unit, ...props }: TextFieldProps) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Column gap="xs">
       <InputBox
@@ -69,7 +71,7 @@ export function TextField({ label, error, unit, ...props }: TextFieldProps) {
         isInvalid={Boolean(error)}
         inputStyle={[
           styles.labelled,
-          Boolean(unit) && styles.figure,
+          Boolean(unit) && [styles.figure, isCompact && styles.compactFigure],
           props.multiline && styles.multiline,
         ]}
         {...props}
@@ -148,6 +150,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: 40,
     paddingBottom: SPACING.sm,
   },
+  compactFigure: { fontSize: 18 },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   label: { position: 'absolute', top: 10, left: INSET, pointerEvents: 'none' },
   unit: { position: 'absolute', right: INSET, bottom: SPACING.md, pointerEvents: 'none' },

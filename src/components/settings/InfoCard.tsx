@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
-import { Column } from '../common/Stack';
+import { Row } from '../common/Stack';
 
 interface InfoCardProps {
   icon: IconName;
@@ -13,15 +14,15 @@ interface InfoCardProps {
 export function InfoCard({ icon, title, message }: InfoCardProps) {
   return (
     <Card style={styles.card}>
-      <Icon name={icon} color="primaryText" />
-      <Column gap="xs" isFlexible>
-        <AppText role="heading" variant="bodyStrong">
+      <Row>
+        <Icon name={icon} color="primaryText" />
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
           {title}
         </AppText>
-        <AppText color="onSurfaceVariant">{message}</AppText>
-      </Column>
+      </Row>
+      <AppText color="onSurfaceVariant">{message}</AppText>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ card: { gap: SPACING.xs }, title: { flex: 1 } });

@@ -30,7 +30,7 @@ export const en = {
   },
   noMatch: {
     title: 'No matching catches',
-    message: 'No catch fits this species and spot.',
+    message: 'No catch fits these filters.',
     action: 'Show all catches',
   },
   photo: {
@@ -113,7 +113,7 @@ export const de: typeof en = {
   },
   noMatch: {
     title: 'Keine passenden Fänge',
-    message: 'Zu dieser Art und diesem Angelplatz gibt es keinen Fang.',
+    message: 'Zu diesen Filtern passt kein Fang.',
     action: 'Alle Fänge zeigen',
   },
   photo: {

@@ -41,7 +41,7 @@ export const en = {
     location: {
       title: 'No access to your location',
       message:
-        'Allow location for Uferbuch in your phone’s settings. Your position stays on your phone.',
+        'Allow location for Uferbuch in your phone’s settings. Your exact position stays on your phone.',
     },
   },
   position: {
@@ -122,7 +122,7 @@ export const de: typeof en = {
     location: {
       title: 'Kein Zugriff auf den Standort',
       message:
-        'Erlaube Uferbuch den Standort in den Einstellungen deines Handys. Deine Position bleibt auf dem Gerät.',
+        'Erlaube Uferbuch den Standort in den Einstellungen deines Handys. Deine genaue Position bleibt auf dem Gerät.',
     },
   },
   position: {
@@ -150,7 +150,7 @@ export const de: typeof en = {
       message:
         'Es wurde nichts gelöscht. Prüfe den freien Speicher und versuch es noch einmal. Hilft das nicht, sichere die Datenbankdatei, damit sie repariert werden kann.',
     },
-    shareDatabase: 'Datenbankdatei sichern',
+    shareDatabase: 'Datenbank sichern',
     shareFailed: 'Die Datenbankdatei ließ sich nicht teilen.',
   },
   crash: {

@@ -20,6 +20,7 @@ import { getCatchDateTime, type Catch, type LoggedCatch } from '../../domain/cat
 import { getDatePart, getTimePart } from '../../domain/localTime';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatch, useDeleteCatch } from '../../hooks/useCatches';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -56,6 +57,7 @@ function CatchDetails({ record }: { record: LoggedCatch }) {
   const dateTime = getCatchDateTime(record);
   const deletion = useDeleteCatch();
   const deleteDialog = useModal();
+  const isCompact = useIsCompactLayout();
 
   function deleteRecord() {
     deletion.run(record, {
@@ -72,7 +74,7 @@ function CatchDetails({ record }: { record: LoggedCatch }) {
       <CatchPhoto record={record} />
       <Column>
         <Row isWrapping style={styles.titleRow}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
             {speciesName}
           </AppText>
           {record.isPersonalBest && (

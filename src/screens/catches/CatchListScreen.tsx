@@ -97,7 +97,9 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
               </EmptyState>
             }
           />
-          <FloatingButton icon="plus" label={t('catches.newCatch')} onPress={openEditor} />
+          {summary.catchCount > 0 && (
+            <FloatingButton icon="plus" label={t('catches.newCatch')} onPress={openEditor} />
+          )}
         </>
       ) : (
         <QueryFallback query={pagesQuery.data ? summaryQuery : pagesQuery} />

@@ -60,13 +60,13 @@ function RegionStep({ onSelect }: { onSelect(code: RegionCode): void }) {
         {height >= MIN_HEIGHT_FOR_PICTURE && (
           <SpeciesPicture speciesId="pike" variant="detail" style={styles.hero} />
         )}
-        <Column gap="xs">
+        <Column gap="xs" style={styles.block}>
           <AppText role="heading" variant="display" color="primaryText">
             {t('common.appName')}
           </AppText>
           <AppText color="onSurfaceVariant">{t('settings.onboarding.tagline')}</AppText>
         </Column>
-        <Column gap="xs" style={styles.question}>
+        <Column gap="xs" style={styles.block}>
           <AppText role="heading" variant="heading">
             {t('settings.onboarding.regionTitle')}
           </AppText>
@@ -131,7 +131,7 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { aspectRatio: 2.6, marginTop: SPACING.md },
-  question: { marginTop: SPACING.sm },
+  hero: { aspectRatio: 2.8, marginTop: SPACING.md },
+  block: { marginTop: SPACING.sm },
   chips: { rowGap: 0 },
 });
