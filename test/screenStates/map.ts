@@ -70,7 +70,7 @@ export const MAP_STATES = [
     'editor-at-sea',
     { location: '54.24,12.05' },
     openEditor,
-    waitingFor('rules.inlandOnly'),
+    waitingFor('map.editor.inlandRulesOf'),
   ),
   createState(
     'editor-errors',

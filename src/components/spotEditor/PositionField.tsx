@@ -57,10 +57,11 @@ export function PositionField({ control, waters }: { control: SpotFormControl; w
         {location && (
           <ListRow
             icon="scale-balance"
-            title={t('map.editor.rulesOf')}
-            subtitle={
-              hasCoastalWaters(toStateCode(location.stateCode)) ? t('rules.inlandOnly') : undefined
-            }
+            title={t(
+              hasCoastalWaters(toStateCode(location.stateCode))
+                ? 'map.editor.inlandRulesOf'
+                : 'map.editor.rulesOf',
+            )}
             picker={
               <RegionPicker
                 codes={JURISDICTIONS}
