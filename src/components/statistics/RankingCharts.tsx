@@ -1,20 +1,19 @@
 import { memo, useDeferredValue } from 'react';
-import type { CatchStatistics } from '../../domain/statistics';
 import { useTabLinks } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesNames } from '../../hooks/useSpecies';
+import type { PeriodStatistics } from '../../hooks/useStatistics';
 import { BarChart } from './BarChart';
 
 interface RankingChartsProps {
-  statistics: CatchStatistics;
-  /** Null for all time. */
-  year: number | null;
+  statistics: PeriodStatistics;
 }
 
-const RankingCharts = memo(function RankingCharts({ statistics, year }: RankingChartsProps) {
+const RankingCharts = memo(function RankingCharts({ statistics }: RankingChartsProps) {
   const { t } = useLocale();
   const { openLog } = useTabLinks();
   const getSpeciesName = useSpeciesNames();
+  const { year } = statistics;
   return (
     <>
       <BarChart
@@ -48,7 +47,7 @@ const RankingCharts = memo(function RankingCharts({ statistics, year }: RankingC
 });
 
 /** The rankings lie below the first screenful, so they render after it. */
-export function DeferredRankingCharts({ statistics, year }: RankingChartsProps) {
-  const deferredStatistics = useDeferredValue<CatchStatistics | null>(statistics, null);
-  return deferredStatistics && <RankingCharts statistics={deferredStatistics} year={year} />;
+export function DeferredRankingCharts({ statistics }: RankingChartsProps) {
+  const deferredStatistics = useDeferredValue<PeriodStatistics | null>(statistics, null);
+  return deferredStatistics && <RankingCharts statistics={deferredStatistics} />;
 }

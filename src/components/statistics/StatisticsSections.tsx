@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import type { CatchStatistics } from '../../domain/statistics';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
+import type { PeriodStatistics } from '../../hooks/useStatistics';
 import { CatchRow } from '../catches/CatchRow';
 import { Callout } from '../common/Callout';
 import { ExpandableSection } from './ExpandableSection';
@@ -11,14 +11,11 @@ import { TotalsCard } from './TotalsCard';
 
 const INITIAL_BEST_CATCH_COUNT = 3;
 
-interface StatisticsSectionsProps {
-  /** A null `year` covers all time. */
-  statistics: CatchStatistics & { year: number | null };
-}
-
 export const StatisticsSections = memo(function StatisticsSections({
   statistics,
-}: StatisticsSectionsProps) {
+}: {
+  statistics: PeriodStatistics;
+}) {
   const { t } = useLocale();
   const today = useToday();
   return (
@@ -45,7 +42,7 @@ export const StatisticsSections = memo(function StatisticsSections({
         />
       )}
       <TimeCharts statistics={statistics} />
-      <DeferredRankingCharts statistics={statistics} year={statistics.year} />
+      <DeferredRankingCharts statistics={statistics} />
     </>
   );
 });
