@@ -53,7 +53,16 @@ export const STATISTICS_STATES = [
     },
   },
   createExportState('export-log', {}, 'log', t => t('exports.log.contents')),
-  createExportState('export-empty', EMPTY, 'log', t => t('exports.emptyRange')),
+  createExportState('export-empty', EMPTY, 'log', t => t('exports.emptyLog')),
+  {
+    name: 'export-empty-period',
+    parameters: { catchCount: 1 },
+    async open(page, t) {
+      await openFromLog(page, t, 'catches.openExport');
+      await tap(page, '2025', 'checkbox');
+      await page.getByText(t('exports.emptyRange')).waitFor();
+    },
+  },
   createExportState('export-too-many', LARGE, 'log', t => t('exports.tooMany')),
   createExportState('export-report', {}, 'report', t => t('exports.report.contents')),
   createExportState('export-nil-return', EMPTY, 'report', t => t('exports.report.nil')),

@@ -28,9 +28,10 @@ export function CatchFilterFields({ filter, onChange }: CatchFilterFieldsProps) 
     .map(species => ({ value: species.id, label: species.name[language] }));
   const { dateRange } = filter;
   const year = getYear(today);
+  const yearToDate = { ...getYearRange(year), to: today };
   const presets = [
-    { label: t('exports.allDates'), range: undefined },
-    { label: String(year), range: { ...getYearRange(year), to: today } },
+    { label: t('statistics.allTime'), range: undefined },
+    { label: String(year), range: yearToDate },
     { label: String(year - 1), range: getYearRange(year - 1) },
   ];
   const setDateRange = (range: DateRange | undefined) => onChange({ ...filter, dateRange: range });
@@ -52,7 +53,7 @@ export function CatchFilterFields({ filter, onChange }: CatchFilterFieldsProps) 
           <ListRow
             icon="calendar-range"
             title={t('exports.customRange')}
-            onPress={() => setDateRange(presets[1]?.range)}
+            onPress={() => setDateRange(yearToDate)}
           />
         )}
         {dateRange && (

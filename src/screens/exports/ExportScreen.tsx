@@ -7,11 +7,12 @@ import { StackHeader } from '../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { CatchFilterFields } from '../../components/exports/CatchFilterFields';
 import { CsvOptionFields } from '../../components/exports/CsvOptionFields';
+import { EmptyLogNotice } from '../../components/exports/EmptyLogNotice';
 import { ReportFields } from '../../components/exports/ReportFields';
 import { SelectionNotice } from '../../components/exports/SelectionNotice';
 import type { CatchFilter } from '../../domain/catch';
 import { getDefaultReportYear } from '../../domain/yearlyReport';
-import { useCatchSummary } from '../../hooks/useCatches';
+import { useCatchSummary, useCaughtSpeciesIds } from '../../hooks/useCatches';
 import { useToday } from '../../hooks/useClock';
 import { EXPORT_FORMATS, useExport, type ExportFormat } from '../../hooks/useExports';
 import { useLocale } from '../../hooks/useLocale';
@@ -24,6 +25,7 @@ export function ExportScreen() {
   const [year, setYear] = useState(getDefaultReportYear(useToday()));
   const [csvOptions, setCsvOptions] = useState({ dialect: language, hasCoordinates: false });
   const catchCount = useCatchSummary(filter).data?.catchCount;
+  const isLogEmpty = useCaughtSpeciesIds().data?.length === 0;
   const catchLimit = format === 'log' ? PDF_CATCH_LIMIT : Infinity;
   const exportAction = useExport();
 
@@ -58,6 +60,8 @@ export function ExportScreen() {
         />
         {format === 'report' ? (
           <ReportFields year={year} onChange={setYear} />
+        ) : isLogEmpty ? (
+          <EmptyLogNotice />
         ) : (
           <>
             <CatchFilterFields filter={filter} onChange={setFilter} />
@@ -67,9 +71,9 @@ export function ExportScreen() {
               icon={format === 'log' ? 'file-pdf-box' : 'file-table-outline'}
               message={t(`exports.${format}.contents`)}
             />
+            {format === 'csv' && <CsvOptionFields options={csvOptions} onChange={setCsvOptions} />}
           </>
         )}
-        {format === 'csv' && <CsvOptionFields options={csvOptions} onChange={setCsvOptions} />}
       </ScrollContent>
     </Screen>
   );

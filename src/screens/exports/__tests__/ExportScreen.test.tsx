@@ -25,6 +25,14 @@ test('a period without catches cannot be shared', async () => {
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });
 
+test('an empty log offers a new catch in place of the filters', async () => {
+  await openExport([]);
+
+  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'New catch' })).toBeOnTheScreen();
+  expect(screen.queryByText('Choose dates')).not.toBeOnTheScreen();
+});
+
 test('the catch limit blocks the PDF but not the CSV file', async () => {
   await openExport(Array.from({ length: PDF_CATCH_LIMIT + 1 }, () => buildCatch()));
   expect(await screen.findByText(/at most 2,000 catches/)).toBeOnTheScreen();
