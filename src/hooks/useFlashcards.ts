@@ -3,6 +3,7 @@ import type { CardFilter } from '../domain/exam/cardProgress';
 import type { ExamSelection } from '../domain/exam/question';
 import {
   answerCard,
+  countDueCards,
   loadRound,
   undoCardAnswer,
   type CardAnswer,
@@ -25,12 +26,19 @@ export function useFlashcards({
   const undoAction = useDataAction(['exam'], undoCardAnswer);
   const card = roundQuery.data?.cards[answers.length];
   const lastAnswer = answers[answers.length - 1];
+  const dueCountQuery = useDataQuery(
+    ['exam', 'dueCount', selection, filter, round.number],
+    runtime => countDueCards(runtime, selection, filter),
+    { isEnabled: lastAnswer !== undefined && card === undefined },
+  );
 
   return {
     roundQuery,
     answers,
     /** Undefined once every card of the round is answered. */
     card,
+    /** The due cards that match `filter`. Loaded once the round is complete. */
+    dueCount: dueCountQuery.data,
     hasWriteError: Boolean(answerAction.error ?? undoAction.error),
     markCard(isKnown: boolean) {
       if (card && !undoAction.isPending) {

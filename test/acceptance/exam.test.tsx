@@ -75,6 +75,31 @@ test('a double tap on Known moves one card by one box', async () => {
   expect([...(await getProgressById(userDatabase)).values()].map(card => card.box)).toEqual([1]);
 });
 
+test('the summary of a round counts the cards that are still due', async () => {
+  await openExam();
+  await press('Flashcards');
+
+  for (let cardNumber = 1; cardNumber <= 10; cardNumber++) {
+    await screen.findByText(`Card ${cardNumber} of 10`);
+    await press('Show answer');
+    await press(cardNumber <= 2 ? 'Unknown' : 'Known');
+  }
+
+  expect(await screen.findByRole('button', { name: 'Next round · 2 due' })).toBeOnTheScreen();
+});
+
+test('until a card is learned, the next step is the least practised area', async () => {
+  await openExam();
+  await press(/^General fish biology, A good place to start/);
+  await press('Show answer');
+  await press('Known');
+  await screen.findByText('Card 2 of 10');
+
+  await press('Close');
+
+  expect(await screen.findByLabelText('Fish species, Least practised so far')).toBeOnTheScreen();
+});
+
 test('submitting with unanswered questions asks first and names their count', async () => {
   await openExam();
   await startSimulation();

@@ -26,6 +26,9 @@ test('a simulation on an imported catalog fails on one area despite its total', 
   await expect(page.getByText('1 area is below its minimum.', { exact: true })).toBeVisible();
   await tap(page, 'Practise mistakes');
   await expect(getControl(page, 'Card 1 of 7', 'heading')).toBeVisible();
+  await tap(page, 'Close');
+  await tap(page, 'Close');
+  await expect(page.getByText('Last simulation not passed: 53 of 60')).toBeInViewport();
 });
 
 test('undo brings back the previous card', async ({ page }) => {

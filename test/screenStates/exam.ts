@@ -74,6 +74,18 @@ export const EXAM_STATES = [
     ...repeatSteps(8, markCard('known')),
     waitForKey('exam.flashcards.summary'),
   ]),
+  createExamState(
+    'card-no-mistakes',
+    [
+      openFlashcards,
+      ...markCard('unknown'),
+      tapKey('common.close'),
+      (page, t) => page.getByRole('button', { name: t('exam.home.mistakes') }).click(),
+      ...repeatSteps(3, [...markCard('known'), tapKey('exam.nextRound')]),
+      waitForKey('exam.flashcards.emptyTitle'),
+    ],
+    { scenario: 'empty' },
+  ),
   createExamState('quiz', [tapKey('exam.quiz.title'), waitForKey('exam.quiz.question')]),
   createExamState('quiz-answered', [tapKey('exam.quiz.title'), tapOption]),
   createExamState('quiz-summary', [
@@ -106,5 +118,11 @@ export const EXAM_STATES = [
     ...importCatalog,
     tapKey('exam.home.manageCatalog'),
     waitForKey('exam.catalog.remove'),
+  ]),
+  createExamState('catalog-remove', [
+    ...importCatalog,
+    tapKey('exam.home.manageCatalog'),
+    tapKey('exam.catalog.remove'),
+    waitForKey('exam.catalog.removeTitle'),
   ]),
 ];

@@ -24,10 +24,10 @@ function useStatusText({ importedCatalog, officialCount }: CatalogStatus) {
     const date = formatDate(getDeviceDate(new Date(importedCatalog.importedAt)), 'medium');
     return {
       title: importedCatalog.fileName,
-      message: joinParts([
+      message: [
         formatCount(importedCatalog.questions.length),
         t('exam.catalog.importedOn', { date }),
-      ]),
+      ].join('\n'),
     };
   }
   return officialCount > 0

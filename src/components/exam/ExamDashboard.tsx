@@ -37,7 +37,8 @@ const DashboardContent = memo(function DashboardContent(props: DashboardContentP
   }
 
   return (
-    <ScrollContent>
+    // The key scrolls back to the study buttons after a catalog is imported or removed.
+    <ScrollContent key={overview.catalogSource}>
       <ReadinessCard overview={overview} />
       <Button
         variant="primary"

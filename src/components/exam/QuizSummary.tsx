@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { QuizQuestion } from '../../domain/exam/fishQuiz';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesNames } from '../../hooks/useSpecies';
 import { formatProgress, formatShare } from '../../i18n/examPhrases';
@@ -10,7 +11,6 @@ import { ScrollContent } from '../common/Screen';
 import { Section } from '../common/Section';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SpeciesPicture } from '../species/SpeciesPicture';
 import { ScoreCard } from './ScoreCard';
 

@@ -2,7 +2,6 @@ import type { ProgressSummary } from '../../domain/exam/cardProgress';
 import { useLocale } from '../../hooks/useLocale';
 import { formatProgress, formatShare } from '../../i18n/examPhrases';
 import type { ExamOverview } from '../../services/exam/examOverview';
-import { AppText } from '../common/AppText';
 import { ScoreCard } from './ScoreCard';
 
 function getLevel({ seenCount, learnedFraction }: ProgressSummary) {
@@ -33,14 +32,13 @@ export function ReadinessCard({ overview }: { overview: ExamOverview }) {
         },
         { label: t('exam.home.seen'), value: formatNumber(total.seenCount) },
       ]}
-    >
-      <AppText variant="secondary">
-        {lastAttempt
-          ? t('exam.home.lastSimulation', {
+      message={
+        lastAttempt
+          ? t(`exam.home.lastSimulation.${lastAttempt.isPassed ? 'passed' : 'failed'}`, {
               score: formatShare(locale, lastAttempt.score, lastAttempt.questionCount),
             })
-          : t('exam.home.learnedRule')}
-      </AppText>
-    </ScoreCard>
+          : t('exam.home.learnedRule')
+      }
+    />
   );
 }

@@ -7,7 +7,6 @@ import {
 import { useLocale } from '../../hooks/useLocale';
 import { formatProgress, formatShare } from '../../i18n/examPhrases';
 import type { Locale } from '../../i18n/locale';
-import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Callout } from '../common/Callout';
 import { ListCard } from '../common/ListRow';
@@ -52,9 +51,8 @@ export function ResultSummary({ attempt }: { attempt: ExamAttempt }) {
           { label: t('exam.result.needed'), value: formatNumber(paper.minCorrectTotal) },
           { label: t('exam.intro.time'), value: formatDuration(Math.round(durationMs / 1000)) },
         ]}
-      >
-        <AppText variant="secondary">{formatReason(locale, grade, paper.minCorrectTotal)}</AppText>
-      </ScoreCard>
+        message={formatReason(locale, grade, paper.minCorrectTotal)}
+      />
       {finishedAt === deadlineAt && (
         <Callout tone="neutral" icon="timer-outline" title={t('exam.result.timedOut')} />
       )}

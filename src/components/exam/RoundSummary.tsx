@@ -3,7 +3,6 @@ import type { Question } from '../../domain/exam/question';
 import { useLocale } from '../../hooks/useLocale';
 import { formatProgress, formatShare } from '../../i18n/examPhrases';
 import type { CardAnswer } from '../../services/exam/flashcards';
-import { AppText } from '../common/AppText';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { QuestionPicture } from './QuestionPicture';
@@ -33,9 +32,8 @@ export function RoundSummary({ cards, answers }: { cards: Question[]; answers: C
           { label: t('exam.flashcards.unknown'), value: formatNumber(unknownCards.length) },
           { label: t('exam.flashcards.newlyLearned'), value: formatNumber(newlyLearnedCount) },
         ]}
-      >
-        <AppText variant="secondary">{t('exam.home.learnedRule')}</AppText>
-      </ScoreCard>
+        message={t('exam.home.learnedRule')}
+      />
       {unknownCards.length > 0 && (
         <Section title={t('exam.flashcards.toReview')}>
           <ListCard>

@@ -1,5 +1,6 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../common/AppText';
 import { Card, Divider } from '../common/Card';
@@ -12,8 +13,8 @@ interface ScoreCardProps {
   overline: string;
   title: string;
   titleColor?: ColorName;
-  /** The lines below the title. */
-  children?: ReactNode;
+  /** Follows the title, or takes the card's full width in the compact layout. */
+  message?: string;
   figures?: ComponentProps<typeof FigureStrip>['figures'];
 }
 
@@ -22,9 +23,11 @@ export function ScoreCard({
   overline,
   title,
   titleColor,
-  children,
+  message,
   figures,
 }: ScoreCardProps) {
+  const isCompact = useIsCompactLayout();
+  const messageText = message ? <AppText variant="secondary">{message}</AppText> : null;
   return (
     <Card>
       <Row gap="lg">
@@ -36,9 +39,10 @@ export function ScoreCard({
           <AppText role="heading" variant="heading" color={titleColor}>
             {title}
           </AppText>
-          {children}
+          {!isCompact && messageText}
         </Column>
       </Row>
+      {isCompact && messageText}
       {figures && (
         <>
           <Divider />

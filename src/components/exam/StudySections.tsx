@@ -1,5 +1,9 @@
 import { useDeferredValue } from 'react';
-import { findWeakestArea, type CardFilter } from '../../domain/exam/cardProgress';
+import {
+  findWeakestArea,
+  type CardFilter,
+  type ProgressSummary,
+} from '../../domain/exam/cardProgress';
 import { useLocale } from '../../hooks/useLocale';
 import { formatAreaName, formatProgress, formatShare } from '../../i18n/examPhrases';
 import { joinParts } from '../../i18n/phrases';
@@ -12,6 +16,12 @@ import { AreaBar } from './AreaBar';
 interface StudySectionProps {
   overview: ExamOverview;
   onStudy(filter: CardFilter): void;
+}
+
+/** Until a card is learned, all areas tie and `findWeakestArea` returns the one seen least. */
+function getNextStepReason({ seenCount, learnedCount }: ProgressSummary) {
+  if (seenCount === 0) return 'firstArea';
+  return learnedCount === 0 ? 'leastSeenArea' : 'weakestArea';
 }
 
 export function NextStepSection({ overview, onStudy }: StudySectionProps) {
@@ -28,7 +38,7 @@ export function NextStepSection({ overview, onStudy }: StudySectionProps) {
         <ListRow
           icon="target"
           title={formatAreaName(locale, weakestArea.areaKey, source)}
-          subtitle={t(total.seenCount > 0 ? 'exam.home.weakestArea' : 'exam.home.firstArea')}
+          subtitle={t(`exam.home.${getNextStepReason(total)}`)}
           onPress={() => onStudy({ areaKey: weakestArea.areaKey })}
         />
         {total.mistakeCount > 0 && (

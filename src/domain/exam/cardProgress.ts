@@ -88,6 +88,21 @@ export interface CardFilter {
   questionIds?: string[];
 }
 
+export function filterRefs(
+  refs: QuestionRef[],
+  progressById: ProgressById,
+  filter: CardFilter,
+): QuestionRef[] {
+  return deduplicateRefs(
+    refs.filter(
+      ({ id, areaKey }) =>
+        (filter.areaKey === undefined || areaKey === filter.areaKey) &&
+        (!filter.questionIds || filter.questionIds.includes(id)) &&
+        (!filter.isMistakesOnly || isOpenMistake(progressById.get(id))),
+    ),
+  );
+}
+
 /** Due cards come first, then new ones, then all others; within each group the low boxes lead. */
 export function selectRoundIds(
   refs: QuestionRef[],
@@ -105,13 +120,7 @@ export function selectRoundIds(
     return isDue(progress) ? progress.box : newCardRank + 1 + progress.box;
   }
 
-  const matchingRefs = refs.filter(
-    ({ id, areaKey }) =>
-      (filter.areaKey === undefined || areaKey === filter.areaKey) &&
-      (!filter.questionIds || filter.questionIds.includes(id)) &&
-      (!filter.isMistakesOnly || isOpenMistake(progressById.get(id))),
-  );
-  return shuffle(deduplicateRefs(matchingRefs), random)
+  return shuffle(filterRefs(refs, progressById, filter), random)
     .map(({ id }) => ({ id, rank: getRank(id) }))
     .sort((first, second) => first.rank - second.rank)
     .slice(0, ROUND_SIZE)

@@ -7,6 +7,7 @@ import { ExamDashboard } from '../../components/exam/ExamDashboard';
 import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
 import { STATE_CODES } from '../../domain/region';
 import { useExamState } from '../../hooks/useExam';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState, useUpdateSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
@@ -16,6 +17,7 @@ export function ExamHomeScreen() {
   const stateCode = useExamState();
   const homeState = useGermanHomeState();
   const updateSettings = useUpdateSettings();
+  const isCompact = useIsCompactLayout();
 
   const statePicker = (
     <View style={stateCode ? styles.headerPicker : styles.centeredPicker}>
@@ -38,7 +40,7 @@ export function ExamHomeScreen() {
         <ExamDashboard key={stateCode} stateCode={stateCode} />
       ) : (
         <EmptyState
-          picture={<SpeciesMedallion speciesId="grayling" />}
+          picture={!isCompact && <SpeciesMedallion speciesId="grayling" />}
           title={t('exam.chooseState.title')}
           message={t('exam.chooseState.message')}
         />

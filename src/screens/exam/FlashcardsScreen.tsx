@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../navigation/routes';
 export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'>) {
   const locale = useLocale();
   const { t } = locale;
-  const { roundQuery, answers, card, hasWriteError, markCard, undoAnswer, startRound } =
+  const { roundQuery, answers, card, dueCount, hasWriteError, markCard, undoAnswer, startRound } =
     useFlashcards(route.params);
   const round = roundQuery.data;
 
@@ -57,7 +57,13 @@ export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'
           label={t('exam.flashcards.repeat')}
           onPress={() => startRound(cards.map(({ id }) => id))}
         />
-        <Button variant="primary" label={t('exam.nextRound')} onPress={startRound} />
+        <Button
+          variant="primary"
+          label={
+            dueCount ? t('exam.flashcards.nextRoundDue', { count: dueCount }) : t('exam.nextRound')
+          }
+          onPress={startRound}
+        />
       </>
     );
     return (

@@ -5,7 +5,9 @@ import {
 } from '../../db/cardProgressRepository';
 import {
   applyCardAnswer,
+  filterRefs,
   selectRoundIds,
+  summarizeProgress,
   type CardFilter,
   type CardProgress,
 } from '../../domain/exam/cardProgress';
@@ -47,6 +49,17 @@ export async function loadRound(
     progress: progressById.get(question.id) ?? null,
   }));
   return { source: pool.source, cards };
+}
+
+export async function countDueCards(
+  runtime: AppRuntime,
+  selection: ExamSelection,
+  filter: CardFilter,
+): Promise<number> {
+  const pool = await loadQuestionPool(runtime, selection);
+  const progressById = await getProgressById(runtime.userDatabase);
+  const refs = filterRefs(pool.refs, progressById, filter);
+  return summarizeProgress(refs, progressById, runtime.clock.now()).dueCount;
 }
 
 /** Idempotent: it starts from `card.progress`, so a repeated call moves the card by one box. */
