@@ -28,7 +28,7 @@ test('a simulation on an imported catalog fails on one area despite its total', 
   await expect(getControl(page, 'Card 1 of 7', 'heading')).toBeVisible();
   await tap(page, 'Close');
   await tap(page, 'Close');
-  await expect(page.getByText('Last simulation not passed: 53 of 60')).toBeInViewport();
+  await expect(page.getByText('Last simulation: 53 of 60, not passed')).toBeInViewport();
 });
 
 test('undo brings back the previous card', async ({ page }) => {

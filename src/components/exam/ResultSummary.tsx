@@ -23,7 +23,7 @@ function formatReason({ t }: Locale, grade: Grade, minCorrectTotal: number): str
     failedAreaCount > 0 && t('exam.result.areasShort', { count: failedAreaCount }),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 export function ResultSummary({ attempt }: { attempt: ExamAttempt }) {

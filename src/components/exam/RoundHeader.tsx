@@ -22,7 +22,7 @@ export function RoundHeader({ title, actions, fraction, overline, status }: Roun
     <>
       <StackHeader exit="close" title={title} actions={actions} />
       <Column gap="sm" style={styles.progress}>
-        <ProgressBar fraction={fraction} label={t('exam.roundProgress')} />
+        <ProgressBar fraction={fraction} label={t('exam.roundProgress')} color="primaryText" />
         {overline ? (
           <Row>
             <AppText variant="overline" numberOfLines={2} style={styles.overline}>

@@ -26,7 +26,7 @@ function formatSubmitMessage({ t }: Locale, unansweredCount: number, flaggedCoun
     flaggedCount > 0 && t('exam.simulation.flaggedCount', { count: flaggedCount }),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 export function SimulationRun({ attempt }: { attempt: ExamAttempt }) {

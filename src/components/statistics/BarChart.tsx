@@ -96,5 +96,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   label: { flex: 1 },
   bar: { height: 6, minWidth: 6, borderRadius: RADIUS.pill, backgroundColor: colors.success },
-  peakBar: { backgroundColor: colors.primaryText },
+  peakBar: { borderWidth: 1, borderColor: colors.primaryText, backgroundColor: colors.primary },
 }));

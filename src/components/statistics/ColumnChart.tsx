@@ -119,6 +119,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: 3,
     backgroundColor: colors.success,
   },
-  peakColumn: { backgroundColor: colors.primaryText },
+  peakColumn: { borderWidth: 1, borderColor: colors.primaryText, backgroundColor: colors.primary },
   axis: { flexDirection: 'row', marginTop: SPACING.xs },
 }));

@@ -44,8 +44,8 @@ export const en = {
     },
     progress: 'Overall progress: {{percent}}',
     lastSimulation: {
-      passed: 'Last simulation passed: {{score}}',
-      failed: 'Last simulation not passed: {{score}}',
+      passed: 'Last simulation: {{score}}, passed',
+      failed: 'Last simulation: {{score}}, not\u00A0passed',
     },
     learnedRule: 'Known three times in a row means learned.',
     learned: 'Learned',
@@ -290,8 +290,8 @@ export const de: typeof en = {
     },
     progress: 'Lernstand: {{percent}}',
     lastSimulation: {
-      passed: 'Letzte Simulation bestanden: {{score}}',
-      failed: 'Letzte Simulation nicht bestanden: {{score}}',
+      passed: 'Letzte Simulation: {{score}}, bestanden',
+      failed: 'Letzte Simulation: {{score}}, nicht\u00A0bestanden',
     },
     learnedRule: 'Dreimal in Folge gewusst heißt gelernt.',
     learned: 'Gelernt',
@@ -429,7 +429,7 @@ export const de: typeof en = {
     importedOn: 'Importiert am {{date}}',
     format: 'So sieht die Datei aus',
     formatMessage:
-      'Eine Frage pro Zeile, unter einer Kopfzeile mit diesen Spalten. Speichere die Tabelle als „CSV UTF-8“.',
+      'Eine Frage pro Zeile, unter einer Kopfzeile mit diesen Spalten. Speichere die Tabelle als „CSV\u00A0UTF-\u20608“.',
     columns: {
       area: 'Fachgebiet',
       question: 'Frage',
@@ -482,7 +482,7 @@ export const de: typeof en = {
         'Die Spalte Fachgebiet hat mehr als 50 verschiedene Einträge. Trage dort nur die Gebiete der Prüfung ein.',
       tooManyRows: 'Sie hat mehr als 20.000 Zeilen.',
       notUtf8:
-        'Sie ist kein UTF-8-Text. Öffne sie in deiner Tabellenkalkulation und speichere sie als „CSV UTF-8“.',
+        'Sie ist kein UTF-8-Text. Öffne sie in deiner Tabellenkalkulation und speichere sie als „CSV\u00A0UTF-\u20608“.',
       empty: 'Sie enthält keine Fragen.',
       noHeader: 'Ihr fehlt die Kopfzeile mit den Spalten Fachgebiet, Frage, A, B, C und Richtig.',
       missingColumns: 'In der Kopfzeile fehlen diese Spalten: {{detail}}.',
