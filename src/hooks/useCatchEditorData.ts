@@ -53,13 +53,14 @@ export function useCatchEditorData(editorKey: string, params: CatchEditorParams)
   return useDataQuery(['device', 'catchEditor', editorKey], async runtime => {
     const original = params.catchId ? await findCatch(runtime.userDatabase, params.catchId) : null;
     const history = await listCatchHistory(runtime.userDatabase);
-    const stateCode = findTripJurisdiction(history[0], runtime.clock.now()) ?? homeState;
+    const knownState = params.stateCode ?? findTripJurisdiction(history[0], runtime.clock.now());
     const defaultValues = original
       ? createFormFromCatch(original, language)
-      : await createPrefilledForm(runtime, params, stateCode);
+      : await createPrefilledForm(runtime, params, knownState ?? homeState);
     return {
       original,
       defaultValues,
+      isStateAssumed: !original && !knownState && !params.spotId,
       history,
       recentSpots: await listRecentSpots(runtime, history),
     };

@@ -4,7 +4,7 @@ import type { LogFilter } from '../domain/catch';
 import type { PreparedPhoto } from '../domain/catchForm';
 import type { CardFilter } from '../domain/exam/cardProgress';
 import type { ExamSelection } from '../domain/exam/question';
-import type { StateCode } from '../domain/region';
+import type { Jurisdiction, StateCode } from '../domain/region';
 
 /** Registered in every stack, so that they open on top of whatever links to them. */
 type DetailRoutes = {
@@ -30,6 +30,8 @@ export interface CatchEditorParams {
   catchId?: string;
   speciesId?: string;
   spotId?: string;
+  /** The state whose rules the user has just seen. A spot's own state takes precedence. */
+  stateCode?: Jurisdiction;
   /** The editor takes over these files and deletes them when it closes. */
   photo?: PreparedPhoto;
   scannerConfidence?: number;
@@ -55,7 +57,7 @@ type FullScreenRoutes = {
   CatchEditor: CatchEditorParams | undefined;
   Export: undefined;
   /** A species profile that was opened from a scan sets `chosenSpeciesId` when it returns. */
-  Scanner: { chosenSpeciesId?: string } | undefined;
+  Scanner: { chosenSpeciesId?: string; stateCode?: StateCode } | undefined;
   SpotEditor: SpotEditorParams;
   ImageViewer: { uri: string; label: string; isIllustration?: boolean };
   Flashcards: ExamSelection & CardFilter;

@@ -13,6 +13,10 @@ import { BUILD_DIRECTORY } from '../../scripts/paths';
 const TEST_TIME = '2026-09-12T09:41:00+02:00';
 export const MUNICH = { lat: 48.137, lon: 11.575 };
 
+export const LOCATION_WITHOUT_FIX = {
+  getCurrentPosition: () => Promise.reject(new Error('no GPS fix')),
+};
+
 const FIXED_PREDICTIONS = [
   { label: 'pike', confidence: 0.82 },
   { label: 'zander', confidence: 0.11 },

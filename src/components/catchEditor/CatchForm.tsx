@@ -16,15 +16,24 @@ import { SaveErrorNotice } from '../common/SaveErrorNotice';
 import { Screen, ScrollContent } from '../common/Screen';
 import { StackHeader } from '../common/ScreenHeader';
 import { CatchFields, type CatchSuggestions } from './CatchFields';
+import { CurrentStateDefault } from './CurrentStateDefault';
 import { PhotoField } from './PhotoField';
 
 interface CatchFormProps extends CatchSuggestions {
   defaultValues: CatchFormInput;
   original: Catch | null;
+  /** Nothing but the home state suggests the state in `defaultValues`. */
+  isStateAssumed: boolean;
   params: CatchEditorParams;
 }
 
-export function CatchForm({ defaultValues, original, params, ...suggestions }: CatchFormProps) {
+export function CatchForm({
+  defaultValues,
+  original,
+  isStateAssumed,
+  params,
+  ...suggestions
+}: CatchFormProps) {
   const navigation = useAppNavigation();
   const { t } = useLocale();
   const { form, saving } = useCatchForm(defaultValues, original);
@@ -79,6 +88,7 @@ export function CatchForm({ defaultValues, original, params, ...suggestions }: C
         <PhotoField control={form.control} photoImport={photoImport} />
         <CatchFields {...suggestions} form={form} scrollRef={scrollRef} params={params} />
       </ScrollContent>
+      {isStateAssumed && <CurrentStateDefault form={form} />}
       <DiscardDialog {...leaveGuard.dialogProps} />
     </Screen>
   );

@@ -21,7 +21,7 @@ export function ChipLabel({ label, icon, isSelected, hasMenu }: ChipLabelProps) 
   return (
     <View style={[styles.chip, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="label" color={color} numberOfLines={hasMenu ? 2 : 1} style={styles.label}>
         {label}
       </AppText>
       {hasMenu && <Icon name="chevron-down" size={18} color={color} />}

@@ -11,6 +11,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useGermanHomeState } from '../../hooks/useSettings';
 import { useSpeciesNames } from '../../hooks/useSpecies';
 import { formatInState } from '../../i18n/phrases';
+import { getAuthorityNotice } from '../../i18n/rulePhrases';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Callout } from '../common/Callout';
@@ -99,7 +100,7 @@ function OutlookCard({ stateCode, today }: { stateCode: StateCode; today: LocalD
         </AppText>
       )}
       <AppText variant="caption" color="warning">
-        {t('rules.authorityNotice')}
+        {getAuthorityNotice(t, stateCode)}
       </AppText>
     </Card>
   );

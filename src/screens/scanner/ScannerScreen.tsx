@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CameraCapture } from '../../components/camera/CameraCapture';
 import { Button } from '../../components/common/Button';
@@ -11,7 +10,7 @@ import { FramingGuide } from '../../components/scanner/FramingGuide';
 import { ScannedPhoto } from '../../components/scanner/ScannedPhoto';
 import { ScanOutcome } from '../../components/scanner/ScanOutcome';
 import { ScanProgress } from '../../components/scanner/ScanProgress';
-import { toStateCode, type StateCode } from '../../domain/region';
+import { toStateCode } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
 import { useCurrentJurisdiction } from '../../hooks/useRules';
 import { useScanPhoto } from '../../hooks/useScanner';
@@ -26,10 +25,10 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const isFocused = useIsFocused();
   const { state, prepare, galleryPick, reset, releaseOwnership } = useScanPhoto();
   const photo = state.status === 'prepared' ? state.photo : null;
-  const [selectedState, setSelectedState] = useState<StateCode | null>(null);
   const currentJurisdiction = useCurrentJurisdiction();
   const homeState = useGermanHomeState();
-  const stateCode = selectedState ?? toStateCode(currentJurisdiction ?? homeState);
+  const jurisdiction = route.params?.stateCode ?? currentJurisdiction ?? undefined;
+  const stateCode = toStateCode(jurisdiction ?? homeState);
 
   function pickFromGallery() {
     galleryPick.run(undefined, { onError: () => showSnackbar(t('scanner.galleryFailed')) });
@@ -38,7 +37,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   /** The editor replaces the scanner, so that saving returns to where the scan began. */
   function openEditor(params: CatchEditorParams) {
     releaseOwnership();
-    navigation.replace('CatchEditor', { ...params, photo: photo ?? undefined });
+    navigation.replace('CatchEditor', {
+      ...params,
+      stateCode: jurisdiction,
+      photo: photo ?? undefined,
+    });
   }
 
   const header = (
@@ -86,7 +89,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
             <ScanOutcome
               photo={photo}
               stateCode={stateCode}
-              onChangeState={setSelectedState}
+              onChangeState={selectedCode => navigation.setParams({ stateCode: selectedCode })}
               chosenSpeciesId={route.params?.chosenSpeciesId}
               onUse={(speciesId, scannerConfidence) => openEditor({ speciesId, scannerConfidence })}
               onPickManually={() => openEditor({ shouldPickSpecies: true })}

@@ -30,10 +30,11 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
 
   /** Above a scan, the scanner opens the editor, because it has the photo. */
   function logCatch() {
+    const stateParams = stateCode && stateCode !== homeState ? { stateCode } : {};
     if (navigation.getState().routes.some(({ name }) => name === 'Scanner')) {
-      navigation.popTo('Scanner', { chosenSpeciesId: speciesId });
+      navigation.popTo('Scanner', { chosenSpeciesId: speciesId, ...stateParams }, { merge: true });
     } else {
-      navigation.navigate('CatchEditor', { speciesId });
+      navigation.navigate('CatchEditor', { speciesId, ...stateParams });
     }
   }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { LOCATION_WITHOUT_FIX } from '../../../../test/support/fakeServices';
 import { press, renderApp } from '../../../../test/support/renderApp';
 
 const COAST_WARNING = 'Coast: rule unknown';
@@ -20,7 +21,7 @@ test('a catch at sea labels the state’s rule as inland, and the coastal rule a
 });
 
 test('a catch without a position warns in a coastal home state', async () => {
-  await enterPike({ settings: { homeState: 'SH' } });
+  await enterPike({ settings: { homeState: 'SH' }, location: LOCATION_WITHOUT_FIX });
 
   expect(await screen.findByText(COAST_WARNING)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCatch, buildSpot } from '../../../../test/support/builders';
-import { enterText, press, renderApp } from '../../../../test/support/renderApp';
+import { enterText, pickOption, press, renderApp } from '../../../../test/support/renderApp';
 import { listFileNames } from '../../../../test/support/testRuntime';
 import { listCatches } from '../../../db/catchRepository';
 import { getPhotoDirectory } from '../../../services/photoFiles';
@@ -228,4 +228,34 @@ describe('the next fish of a trip', () => {
 
     expect((await saveAndListCatches(app))[0]).toMatchObject({ spotId: spot.id, stateCode: 'HH' });
   });
+});
+
+const COLOGNE = { lat: 50.94, lon: 6.96 };
+
+test('a new catch gets the state at the GPS position, but not the position', async () => {
+  const app = await openEditorWithPike({ location: { getCurrentPosition: async () => COLOGNE } });
+  await screen.findByText('Where you caught it: North Rhine-Westphalia');
+
+  expect(await saveAndListCatches(app)).toMatchObject([{ stateCode: 'NW', lat: null, lon: null }]);
+});
+
+test('a late GPS fix does not replace the state that the user has chosen', async () => {
+  let resolvePosition;
+  const position = new Promise(resolve => (resolvePosition = resolve));
+  const app = await openEditorWithPike({ location: { getCurrentPosition: () => position } });
+  await pickOption('State', 'HH');
+
+  await act(async () => resolvePosition(COLOGNE));
+
+  expect(await saveAndListCatches(app)).toMatchObject([{ stateCode: 'HH' }]);
+});
+
+test('the state at the GPS position is no unsaved change', async () => {
+  await renderApp({ location: { getCurrentPosition: async () => COLOGNE } });
+  await press('New catch');
+  await screen.findByRole('button', { name: 'State: North Rhine-Westphalia' });
+
+  await press('Close');
+
+  await waitUntilEditorCloses();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildSpot } from '../../../../test/support/builders';
+import { LOCATION_WITHOUT_FIX } from '../../../../test/support/fakeServices';
 import { enterText, pickOption, press, renderApp } from '../../../../test/support/renderApp';
 
 async function enterCatch(speciesName, length = '') {
@@ -108,7 +109,7 @@ test('a position abroad says that German rules do not apply', async () => {
 });
 
 test('with Austria as home no German rule is applied', async () => {
-  await renderApp({ settings: { homeState: 'AT' } });
+  await renderApp({ settings: { homeState: 'AT' }, location: LOCATION_WITHOUT_FIX });
 
   await enterPike('20');
 

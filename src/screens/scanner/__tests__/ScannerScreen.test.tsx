@@ -283,3 +283,22 @@ test('a position abroad shows no German rule', async () => {
   expect(await screen.findByText('Choose a German state')).toBeOnTheScreen();
   expect(screen.queryByText(/Closed season/)).toBeNull();
 });
+
+test('"Use" keeps the state at the user’s position', async () => {
+  await scanPhoto({ location: createLocationSource(COLOGNE) });
+  await screen.findByRole('button', { name: 'State: North Rhine-Westphalia' });
+
+  await press('Use Pike');
+
+  expect(await screen.findByText('Where you caught it: North Rhine-Westphalia')).toBeOnTheScreen();
+});
+
+test('"Log this catch" keeps the state that was chosen in the details', async () => {
+  await scanPhoto();
+  await press('Details: Pike');
+  await pickOption('State', 'HH');
+
+  await press('Log this catch');
+
+  expect(await screen.findByText('Where you caught it: Hamburg')).toBeOnTheScreen();
+});
