@@ -55,7 +55,7 @@ type FullScreenRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CatchEditor: CatchEditorParams | undefined;
-  Export: undefined;
+  Export: Pick<LogFilter, 'speciesId' | 'year'>;
   /** A species profile that was opened from a scan sets `chosenSpeciesId` when it returns. */
   Scanner: { chosenSpeciesId?: string; stateCode?: StateCode } | undefined;
   SpotEditor: SpotEditorParams;

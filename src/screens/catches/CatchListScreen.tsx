@@ -55,7 +55,9 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
       <IconButton
         icon="export-variant"
         label={t('catches.openExport')}
-        onPress={() => navigation.navigate('Export')}
+        onPress={() =>
+          navigation.navigate('Export', { speciesId: logFilter.speciesId, year: logFilter.year })
+        }
       />
     </>
   );

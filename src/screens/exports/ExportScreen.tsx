@@ -11,17 +11,22 @@ import { EmptyLogNotice } from '../../components/exports/EmptyLogNotice';
 import { ReportFields } from '../../components/exports/ReportFields';
 import { SelectionNotice } from '../../components/exports/SelectionNotice';
 import type { CatchFilter } from '../../domain/catch';
+import { getYearRange } from '../../domain/localTime';
 import { getDefaultReportYear } from '../../domain/yearlyReport';
 import { useCatchSummary, useCaughtSpeciesIds } from '../../hooks/useCatches';
 import { useToday } from '../../hooks/useClock';
 import { EXPORT_FORMATS, useExport, type ExportFormat } from '../../hooks/useExports';
 import { useLocale } from '../../hooks/useLocale';
+import type { ScreenProps } from '../../navigation/routes';
 import { PDF_CATCH_LIMIT } from '../../services/exportCatchLog';
 
-export function ExportScreen() {
+export function ExportScreen({ route: { params } }: ScreenProps<'Export'>) {
   const { t, language } = useLocale();
   const [format, setFormat] = useState<ExportFormat>('log');
-  const [filter, setFilter] = useState<CatchFilter>({});
+  const [filter, setFilter] = useState<CatchFilter>({
+    speciesId: params.speciesId,
+    dateRange: params.year ? getYearRange(params.year) : undefined,
+  });
   const [year, setYear] = useState(getDefaultReportYear(useToday()));
   const [csvOptions, setCsvOptions] = useState({ dialect: language, hasCoordinates: false });
   const catchCount = useCatchSummary(filter).data?.catchCount;

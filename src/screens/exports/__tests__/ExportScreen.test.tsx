@@ -25,6 +25,19 @@ test('a period without catches cannot be shared', async () => {
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });
 
+test('the export starts with the species that filters the log', async () => {
+  await renderApp({
+    catches: [buildCatch({ speciesId: 'pike' }), buildCatch({ speciesId: 'carp' })],
+  });
+  await openTab('Log');
+  await press('Species');
+  await press('Carp', 'radio');
+
+  await press('Export');
+
+  expect(await screen.findByRole('button', { name: 'Species: Carp' })).toBeOnTheScreen();
+});
+
 test('an empty log offers a new catch in place of the filters', async () => {
   await openExport([]);
 
