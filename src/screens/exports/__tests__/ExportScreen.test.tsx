@@ -30,7 +30,9 @@ test('the export starts with the species that filters the log', async () => {
     catches: [buildCatch({ speciesId: 'pike' }), buildCatch({ speciesId: 'carp' })],
   });
   await openTab('Log');
-  await press('Species');
+  await screen.findByRole('button', { name: /^Carp,/ });
+  // The guide's tab has the same name as the chip.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Species' })[0]);
   await press('Carp', 'radio');
 
   await press('Export');
