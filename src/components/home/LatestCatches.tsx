@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../domain/localTime';
 import { useAppNavigation, useTabLinks } from '../../hooks/useAppNavigation';
@@ -33,6 +33,8 @@ export const LatestCatches = memo(function LatestCatches({ today }: { today: Loc
   const { t } = useLocale();
   const { openLog } = useTabLinks();
   const query = useLatestCatches({}, CATCH_COUNT);
+  // Home is often covered during a save, and must not delay the screen in front.
+  const records = useDeferredValue(query.data);
   const action = {
     label: t('common.all'),
     accessibilityLabel: t('home.catches.openLog'),
@@ -40,9 +42,9 @@ export const LatestCatches = memo(function LatestCatches({ today }: { today: Loc
   };
   return (
     <Section title={t('home.catches.title')} action={action}>
-      {!query.data && <QueryFallback query={query} />}
-      {query.data?.length === 0 && <FirstCatchCard />}
-      {query.data?.map(record => (
+      {!records && <QueryFallback query={query} />}
+      {records?.length === 0 && <FirstCatchCard />}
+      {records?.map(record => (
         <CatchRow key={record.id} record={record} today={today} />
       ))}
     </Section>
