@@ -5,6 +5,7 @@ INPUT_SIZE = 192
 MAXIMUM_CROPPED_ASPECT_RATIO = 2.5
 OTHER_LABEL = "_other"
 CONFIDENCE_THRESHOLD = 0.4
+MINIMUM_SHOWN_PRECISION = 0.85
 
 # Convolution indices count the 52 convolutions of MobileNetV2 from 0.
 CONVOLUTION_COUNT = 52

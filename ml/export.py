@@ -8,7 +8,7 @@ import tensorflow as tf
 import torch
 from torch import Tensor, nn
 
-from config import HEAD_INDICES, INPUT_SIZE
+from config import HEAD_INDICES, INPUT_SIZE, OTHER_LABEL
 from dataset import read_labels, read_validation_set
 from evaluate import predict_probabilities
 from metrics import fit_temperature
@@ -81,7 +81,7 @@ def main() -> None:
     images, expected = read_validation_set(arguments.manifest, labels)
     batches = torch.from_numpy(images).permute(0, 3, 1, 2).split(16)
     logits = torch.cat([classifier(batch / 127.5 - 1)[0] for batch in batches])
-    temperature = fit_temperature(logits.numpy(), expected)
+    temperature = fit_temperature(logits.numpy(), expected, labels.index(OTHER_LABEL))
     arguments.output.write_bytes(convert_classifier(classifier, temperature))
 
     reference = (logits / temperature).softmax(1).numpy()
