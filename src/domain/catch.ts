@@ -1,4 +1,10 @@
-import { toLocalDateTime, type DateRange, type LocalDateTime, type ZonedTime } from './localTime';
+import {
+  getYearRange,
+  toLocalDateTime,
+  type DateRange,
+  type LocalDateTime,
+  type ZonedTime,
+} from './localTime';
 import type { Jurisdiction } from './region';
 
 export interface Catch {
@@ -42,6 +48,10 @@ export interface CatchFilter {
 /** The filter chips of the log. */
 export interface LogFilter extends Omit<CatchFilter, 'dateRange'> {
   year?: number | null;
+}
+
+export function toCatchFilter({ speciesId, spotId, year }: LogFilter): CatchFilter {
+  return { speciesId, spotId, dateRange: year ? getYearRange(year) : undefined };
 }
 
 export interface CatchSummary {

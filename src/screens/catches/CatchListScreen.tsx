@@ -12,8 +12,7 @@ import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
 import { Column } from '../../components/common/Stack';
 import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
-import type { LogFilter } from '../../domain/catch';
-import { getYearRange } from '../../domain/localTime';
+import { toCatchFilter, type LogFilter } from '../../domain/catch';
 import { useCatchPages, useCatchSummary } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,11 +22,7 @@ const NO_FILTER: LogFilter = {};
 export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>) {
   const { t } = useLocale();
   const logFilter = route.params ?? NO_FILTER;
-  const filter = {
-    speciesId: logFilter.speciesId,
-    spotId: logFilter.spotId,
-    dateRange: logFilter.year ? getYearRange(logFilter.year) : undefined,
-  };
+  const filter = toCatchFilter(logFilter);
   const pagesQuery = useCatchPages(filter);
   const summaryQuery = useCatchSummary(filter);
   const summary = summaryQuery.data;

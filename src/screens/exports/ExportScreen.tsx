@@ -10,8 +10,7 @@ import { CsvOptionFields } from '../../components/exports/CsvOptionFields';
 import { EmptyLogNotice } from '../../components/exports/EmptyLogNotice';
 import { ReportFields } from '../../components/exports/ReportFields';
 import { SelectionNotice } from '../../components/exports/SelectionNotice';
-import type { CatchFilter } from '../../domain/catch';
-import { getYearRange } from '../../domain/localTime';
+import { toCatchFilter } from '../../domain/catch';
 import { getDefaultReportYear } from '../../domain/yearlyReport';
 import { useCatchSummary, useCaughtSpeciesIds } from '../../hooks/useCatches';
 import { useToday } from '../../hooks/useClock';
@@ -23,10 +22,7 @@ import { PDF_CATCH_LIMIT } from '../../services/exportCatchLog';
 export function ExportScreen({ route: { params } }: ScreenProps<'Export'>) {
   const { t, language } = useLocale();
   const [format, setFormat] = useState<ExportFormat>('log');
-  const [filter, setFilter] = useState<CatchFilter>({
-    speciesId: params.speciesId,
-    dateRange: params.year ? getYearRange(params.year) : undefined,
-  });
+  const [filter, setFilter] = useState(toCatchFilter(params));
   const [year, setYear] = useState(getDefaultReportYear(useToday()));
   const [csvOptions, setCsvOptions] = useState({ dialect: language, hasCoordinates: false });
   const catchCount = useCatchSummary(filter).data?.catchCount;
