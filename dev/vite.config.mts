@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { createReadStream, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig, type Connect, type Plugin } from 'vite';
+import babel from 'vite-plugin-babel';
 
 // The .web extensions select the libraries' own browser files; the app has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -23,11 +24,23 @@ function serveLiteRt(): Plugin {
   return { name: 'serve-litert', configureServer: addRoutes, configurePreviewServer: addRoutes };
 }
 
+/** The same memoisation that babel.config.js gives the phone bundles. */
+const reactCompiler = babel({
+  include: /\/src\/(App|components|hooks|navigation|screens)\b/,
+  exclude: /\/node_modules\//,
+  babelConfig: {
+    configFile: false,
+    sourceMaps: true,
+    parserOpts: { plugins: ['typescript', 'jsx'] },
+    plugins: ['babel-plugin-react-compiler'],
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   publicDir: '../build/assets',
   cacheDir: '../build/vite-cache',
-  plugins: [react(), serveLiteRt()],
+  plugins: [reactCompiler, react(), serveLiteRt()],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },

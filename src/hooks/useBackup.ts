@@ -27,7 +27,8 @@ export function useCatchCountSince(instant: string | null): number | undefined {
 export function useIsBackupReminderDue(): boolean {
   const lastBackupAt = useSetting('lastBackupAt');
   const dismissedAt = useSetting('backupReminderDismissedAt');
-  const laterInstant = (lastBackupAt ?? '') > (dismissedAt ?? '') ? lastBackupAt : dismissedAt;
+  const isBackupLater = (lastBackupAt ?? '') > (dismissedAt ?? '');
+  const laterInstant = isBackupLater ? lastBackupAt : dismissedAt;
   return (useCatchCountSince(laterInstant) ?? 0) >= REMINDER_CATCH_COUNT;
 }
 

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useController } from 'react-hook-form';
 import { getDatePart, getTimePart, toLocalDateTime, toZonedTime } from '../../domain/localTime';
 import type { CatchFormControl } from '../../hooks/useCatchForm';

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import { Calendar, de, enGB, registerTranslation } from 'react-native-paper-dates';
 import { getDeviceDate, getYear, type LocalDate } from '../../domain/localTime';

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import type { CatchFilter } from '../../domain/catch';
 import { getYear, getYearRange, type DateRange } from '../../domain/localTime';
 import { useCaughtSpeciesIds } from '../../hooks/useCatches';
@@ -43,7 +44,7 @@ export function CatchFilterFields({ filter, onChange }: CatchFilterFieldsProps) 
           <Chip
             key={label}
             label={label}
-            isSelected={range?.from === dateRange?.from && range?.to === dateRange?.to}
+            isSelected={shallow(range, dateRange)}
             onPress={() => setDateRange(range)}
           />
         ))}
