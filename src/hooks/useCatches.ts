@@ -7,7 +7,7 @@ import {
   summarizeCatches,
 } from '../db/catchRepository';
 import type { Catch, CatchFilter } from '../domain/catch';
-import { deleteCatch } from '../services/saveCatch';
+import { deleteCatch } from '../services/deleteCatch';
 import { useDataAction, useDataQuery } from './useData';
 import { useRuntime } from './useRuntime';
 

@@ -33,6 +33,12 @@ export function discardPhoto(files: FileStore, photo: PreparedPhoto): Promise<vo
   return discardFiles(files, [photo.photoPath, photo.thumbnailPath]);
 }
 
+export async function discardStoredPhoto(files: FileStore, fileName: string | null): Promise<void> {
+  if (fileName !== null) {
+    await discardPhoto(files, getStoredPhotoPaths(files, fileName));
+  }
+}
+
 /** Consumes the temporary file at `sourcePath`, which can still carry GPS metadata. */
 export async function preparePhoto(
   { files, imageResizer }: Pick<AppServices, 'files' | 'imageResizer'>,

@@ -1,17 +1,10 @@
-import { deleteCatchRow, upsertCatches } from '../db/catchRepository';
+import { upsertCatches } from '../db/catchRepository';
 import type { Catch } from '../domain/catch';
 import type { CatchFormOutput } from '../domain/catchForm';
-import type { FileStore } from '../platform/storage';
 import type { AppRuntime } from './appRuntime';
 import { createId } from './createId';
-import { discardPhoto, getStoredPhotoPaths, storePhoto } from './photoFiles';
+import { discardStoredPhoto, storePhoto } from './photoFiles';
 import { recordUsage } from './recordUsage';
-
-async function discardStoredPhoto(files: FileStore, fileName: string | null): Promise<void> {
-  if (fileName !== null) {
-    await discardPhoto(files, getStoredPhotoPaths(files, fileName));
-  }
-}
 
 /** Writes the photo, commits the row, then deletes a replaced photo: no failure loses anything. */
 export async function saveCatch(
@@ -42,12 +35,4 @@ export async function saveCatch(
     await discardStoredPhoto(files, original.photoFileName);
   }
   await recordUsage(runtime, 'catchSaved');
-}
-
-export async function deleteCatch(
-  { userDatabase, files }: AppRuntime,
-  record: Catch,
-): Promise<void> {
-  await deleteCatchRow(userDatabase, record.id);
-  await discardStoredPhoto(files, record.photoFileName);
 }

@@ -4,7 +4,8 @@ import { findCatch } from '../../db/catchRepository';
 import { listUsageCounters } from '../../db/usageRepository';
 import { createCatchFormSchema, createFormFromCatch } from '../../domain/catchForm';
 import { getPhotoDirectory, getStoredPhotoPaths, preparePhoto } from '../photoFiles';
-import { deleteCatch, saveCatch } from '../saveCatch';
+import { deleteCatch } from '../deleteCatch';
+import { saveCatch } from '../saveCatch';
 
 const DISK_FULL = new Error('ENOSPC: no space left on device');
 const ORIGINAL_FILES = ['old.jpg', 'thumbnail-old.jpg'];
