@@ -27,11 +27,12 @@ body.phone-frame {
 }
 
 /*
- * On a phone, covered screens and inactive tabs keep their layout and are not drawn. React
- * Navigation's browser views collapse the former, so that a list measures empty rows and renders all
- * of them, and draw the latter.
+ * On a phone, covered or preloaded screens and inactive tabs keep their layout and are not drawn.
+ * React Navigation's browser views collapse the screens, so that a list measures empty rows and
+ * renders all of them, and draw the tabs.
  */
 [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
   display: flex !important;
   content-visibility: hidden;
+  z-index: -1;
 }

@@ -46,11 +46,15 @@ async function createPrefilledForm(
   };
 }
 
-/** What the editor starts with. It is read once per `editorKey`, and no write reloads it. */
-export function useCatchEditorData(editorKey: string, params: CatchEditorParams) {
+/**
+ * What the editor starts with. A preloaded editor reads it again when it opens, for its `params`,
+ * the current time and the history. After that, no write reloads it.
+ */
+export function useCatchEditorData(editorKey: string, params: CatchEditorParams, isOpen: boolean) {
   const { language } = useLocale();
   const homeState = useGermanHomeState();
-  return useDataQuery(['device', 'catchEditor', editorKey], async runtime => {
+
+  async function loadEditorData(runtime: AppRuntime) {
     const original = params.catchId ? await findCatch(runtime.userDatabase, params.catchId) : null;
     const history = await listCatchHistory(runtime.userDatabase);
     const knownState = params.stateCode ?? findTripJurisdiction(history[0], runtime.clock.now());
@@ -60,9 +64,13 @@ export function useCatchEditorData(editorKey: string, params: CatchEditorParams)
     return {
       original,
       defaultValues,
-      isStateAssumed: !original && !knownState && !params.spotId,
+      isStateAssumed: isOpen && !original && !knownState && !params.spotId,
       history,
       recentSpots: await listRecentSpots(runtime, history),
     };
+  }
+
+  return useDataQuery(['device', 'catchEditor', editorKey, isOpen], loadEditorData, {
+    shouldKeepPrevious: true,
   });
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import type { Catch } from '../domain/catch';
 import {
@@ -31,8 +31,16 @@ function usePreparedPhotoCleanup(control: CatchFormControl) {
 
 export function useCatchForm(defaultValues: CatchFormInput, original: Catch | null) {
   const { clock } = useRuntime();
-  const schema = useMemo(() => createCatchFormSchema(() => clock.now()), [clock]);
+  const schema = createCatchFormSchema(() => clock.now());
   const form = useForm({ defaultValues, resolver: zodResolver(schema), mode: 'onTouched' });
+  // A preloaded editor gets new defaults when it opens.
+  const appliedDefaultsRef = useRef(defaultValues);
+  useLayoutEffect(() => {
+    if (defaultValues !== appliedDefaultsRef.current) {
+      appliedDefaultsRef.current = defaultValues;
+      form.reset(defaultValues, { keepDirtyValues: true });
+    }
+  }, [form, defaultValues]);
   const saving = useDataAction(['catches'], (runtime, values: CatchFormOutput) =>
     saveCatch(runtime, values, original),
   );

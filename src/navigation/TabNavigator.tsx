@@ -2,12 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabBarButtonProps,
 } from '@react-navigation/bottom-tabs';
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
+import { useEditorPreload } from '../hooks/useEditorPreload';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLocale } from '../hooks/useLocale';
 import { SPACING } from '../theme/tokens';
@@ -25,6 +26,20 @@ const TABS = [
   { name: 'ExamTab', component: ExamStack, labelKey: 'exam', icon: 'school-outline' },
   { name: 'HomeTab', component: HomeStack, labelKey: 'home', icon: 'home-variant-outline' },
 ] as const;
+
+/** The map waits for its first tap. */
+const BACKGROUND_TABS = ['LogTab', 'SpeciesTab', 'ExamTab'];
+
+/** These tabs mount after Home, so that they open at once; one at a time, so that a tap gets through. */
+function usePreloadedTabs(): string[] {
+  const [tabCount, setTabCount] = useState(0);
+  useEffect(() => {
+    if (tabCount < BACKGROUND_TABS.length) {
+      startTransition(() => setTabCount(tabCount + 1));
+    }
+  }, [tabCount]);
+  return BACKGROUND_TABS.slice(0, tabCount);
+}
 
 function getTabColor(isFocused: boolean) {
   return isFocused ? 'primaryText' : 'onSurfaceVariant';
@@ -49,8 +64,8 @@ export function TabNavigator() {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
-  // The other tabs mount in the background, so that they open at once. The map waits for its tap.
-  const isHomeDrawn = useDeferredValue(true, false);
+  const preloadedTabs = usePreloadedTabs();
+  useEditorPreload();
   return (
     <Tab.Navigator
       initialRouteName="HomeTab"
@@ -68,7 +83,7 @@ export function TabNavigator() {
           name={name}
           component={component}
           options={{
-            lazy: !isHomeDrawn || name === 'MapTab',
+            lazy: !preloadedTabs.includes(name),
             tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={26} color={getTabColor(focused)} />

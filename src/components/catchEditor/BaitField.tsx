@@ -21,6 +21,7 @@ export function BaitField({ control, history }: BaitFieldProps) {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'bait' });
+  const errorMessage = useFieldError(fieldState);
   const speciesId = useWatch({ control, name: 'speciesId' });
   const guideBaits = useSpeciesProfile(speciesId).data?.baits[language] ?? [];
   // Typing narrows the suggestions; choosing one does not.
@@ -42,7 +43,7 @@ export function BaitField({ control, history }: BaitFieldProps) {
         value={value}
         onChangeText={changeText}
         onBlur={onBlur}
-        error={useFieldError(fieldState)}
+        error={errorMessage}
       />
       {suggestions.length > 0 && (
         <ChipRow>

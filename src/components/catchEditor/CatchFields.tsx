@@ -63,19 +63,25 @@ export const CatchFields = memo(function CatchFields({
     }
   }
 
+  // Both apply on mounting, so they are also keys: a preloaded editor gets its `params` later.
+  const shouldPickSpecies = params.shouldPickSpecies ?? false;
+  const shouldFocusLength = params.speciesId !== undefined;
+
   return (
     <>
       <SpeciesField
+        key={String(shouldPickSpecies)}
         control={control}
         recentSpeciesIds={history.map(entry => entry.speciesId)}
-        isPickerInitiallyOpen={params.shouldPickSpecies ?? false}
+        isPickerInitiallyOpen={shouldPickSpecies}
         onSelected={focusEmptyLength}
       />
       <Row gap="md" {...lengthScroll} style={styles.measurements}>
         <MeasurementField
+          key={String(shouldFocusLength)}
           control={control}
           name="lengthCm"
-          autoFocus={params.speciesId !== undefined}
+          autoFocus={shouldFocusLength}
         />
         <MeasurementField control={control} name="weightG" />
       </Row>

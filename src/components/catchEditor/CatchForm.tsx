@@ -25,6 +25,8 @@ interface CatchFormProps extends CatchSuggestions {
   /** Nothing but the home state suggests the state in `defaultValues`. */
   isStateAssumed: boolean;
   params: CatchEditorParams;
+  /** The other props are still those of the preloaded, empty editor. */
+  isLoading: boolean;
 }
 
 export function CatchForm({
@@ -32,6 +34,7 @@ export function CatchForm({
   original,
   isStateAssumed,
   params,
+  isLoading,
   ...suggestions
 }: CatchFormProps) {
   const navigation = useAppNavigation();
@@ -69,7 +72,10 @@ export function CatchForm({
   return (
     <Screen
       header={
-        <StackHeader exit="close" title={t(original ? 'catches.editCatch' : 'catches.newCatch')} />
+        <StackHeader
+          exit="close"
+          title={t(params.catchId ? 'catches.editCatch' : 'catches.newCatch')}
+        />
       }
       footer={
         <>
@@ -78,7 +84,7 @@ export function CatchForm({
             variant="primary"
             label={t('common.save')}
             isBusy={saving.isPending}
-            isDisabled={photoImport.isPending}
+            isDisabled={isLoading || photoImport.isPending}
             onPress={() => form.handleSubmit(save, revealError)()}
           />
         </>
