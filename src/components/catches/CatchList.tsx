@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCatchDateTime, type LoggedCatch } from '../../domain/catch';
 import type { LocalDate } from '../../domain/localTime';
@@ -32,23 +32,22 @@ interface CatchListProps {
 export function CatchList({ pages, header, emptyState, onEndReached }: CatchListProps) {
   const { formatDate } = useLocale();
   const today = useToday();
-  const items = useMemo(() => insertMonthHeadings(pages.flat()), [pages]);
-  const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<ListItem>) =>
-      typeof item === 'string' ? (
-        <AppText role="heading" variant="overline" style={styles.month}>
-          {formatDate(item, 'monthYear')}
-        </AppText>
-      ) : (
-        <View style={styles.row}>
-          <CatchRow record={item} today={today} />
-        </View>
-      ),
-    [formatDate, today],
-  );
+
+  function renderItem({ item }: ListRenderItemInfo<ListItem>) {
+    return typeof item === 'string' ? (
+      <AppText role="heading" variant="overline" style={styles.month}>
+        {formatDate(item, 'monthYear')}
+      </AppText>
+    ) : (
+      <View style={styles.row}>
+        <CatchRow record={item} today={today} />
+      </View>
+    );
+  }
+
   return (
     <VirtualList
-      data={items}
+      data={insertMonthHeadings(pages.flat())}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
       getItemType={item => typeof item}
       renderItem={renderItem}

@@ -38,20 +38,14 @@ function formatCatchDate(locale: Locale, record: Catch, today: LocalDate): strin
 interface CatchRowProps {
   record: LoggedCatch;
   today: LocalDate;
-  /** Defaults to opening the catch. */
-  onPress?(): void;
 }
 
 /** A write reloads every record, so the rows compare their values instead of their identity. */
 function arePropsEqual(previous: CatchRowProps, next: CatchRowProps): boolean {
-  return (
-    shallow(previous.record, next.record) &&
-    previous.today === next.today &&
-    previous.onPress === next.onPress
-  );
+  return shallow(previous.record, next.record) && previous.today === next.today;
 }
 
-export const CatchRow = memo(function CatchRow({ record, today, onPress }: CatchRowProps) {
+export const CatchRow = memo(function CatchRow({ record, today }: CatchRowProps) {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const name = useSpeciesNames()(record.speciesId);
@@ -66,18 +60,15 @@ export const CatchRow = memo(function CatchRow({ record, today, onPress }: Catch
       accessibilityLabel={[name, mainFigure, secondFigure, date, record.spotName, bestLabel]
         .filter(Boolean)
         .join(', ')}
-      onPress={onPress ?? (() => navigation.navigate('CatchDetail', { catchId: record.id }))}
+      onPress={() => navigation.navigate('CatchDetail', { catchId: record.id })}
       style={styles.card}
     >
       <CatchThumbnail record={record} />
       <Column isFlexible>
         <Row style={styles.line}>
-          <Row gap="xs" isWrapping style={styles.shrinking}>
-            <AppText variant="bodyStrong" style={styles.shrinking}>
-              {name}
-            </AppText>
-            {record.isPersonalBest && <Icon name="trophy" size={16} color="primaryText" />}
-          </Row>
+          <AppText variant="bodyStrong" style={styles.shrinking}>
+            {name} {record.isPersonalBest && <Icon name="trophy" size={16} color="primaryText" />}
+          </AppText>
           {mainFigure && <AppText variant="figure">{mainFigure}</AppText>}
         </Row>
         <Row style={styles.line}>

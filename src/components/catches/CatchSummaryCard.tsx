@@ -1,20 +1,31 @@
-import type { CatchSummary } from '../../domain/catch';
+import { useDeferredValue } from 'react';
+import type { CatchFilter } from '../../domain/catch';
+import { useCatchSummary } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import { Card } from '../common/Card';
 import { FigureStrip } from '../common/FigureStrip';
 
-export function CatchSummaryCard({ summary }: { summary: CatchSummary }) {
+const NO_VALUE = '–';
+
+export function CatchSummaryCard({ filter }: { filter: CatchFilter }) {
   const { t, formatNumber, formatLength } = useLocale();
-  const { catchCount, speciesCount, maxLengthCm } = summary;
+  // The rows of the log update first.
+  const summary = useDeferredValue(useCatchSummary(filter).data);
   return (
     <Card>
       <FigureStrip
         figures={[
-          { label: t('catches.summary.catches'), value: formatNumber(catchCount) },
-          { label: t('catches.summary.species'), value: formatNumber(speciesCount) },
+          {
+            label: t('catches.summary.catches'),
+            value: summary ? formatNumber(summary.catchCount) : NO_VALUE,
+          },
+          {
+            label: t('catches.summary.species'),
+            value: summary ? formatNumber(summary.speciesCount) : NO_VALUE,
+          },
           {
             label: t('catches.summary.longest'),
-            value: maxLengthCm === null ? '–' : formatLength(maxLengthCm),
+            value: summary?.maxLengthCm ? formatLength(summary.maxLengthCm) : NO_VALUE,
           },
         ]}
       />

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -49,6 +49,8 @@ function AnimatedModal({ isVisible, onClose, onHidden, label, entrance, children
   const styles = useStyles();
   const isReducedMotion = useReducedMotion();
   const hideHandlers = useHideHandlers(onHidden);
+  // While the modal closes, the screen behind it updates first.
+  const closingChildren = useDeferredValue(children);
   const isSliding = entrance === 'slide' && !isReducedMotion;
   return (
     <Modal
@@ -77,7 +79,9 @@ function AnimatedModal({ isVisible, onClose, onHidden, label, entrance, children
       {...hideHandlers}
       style={styles.modal}
     >
-      <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
+      <BottomTabBarHeightContext value={undefined}>
+        {isVisible ? children : closingChildren}
+      </BottomTabBarHeightContext>
     </Modal>
   );
 }

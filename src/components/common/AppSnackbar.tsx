@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
@@ -7,7 +8,8 @@ import { AppText } from './AppText';
 const DURATION_MS = 3500;
 
 export function AppSnackbar() {
-  const { message, isVisible } = useSnackbarStore();
+  // The change that the message reports appears first.
+  const { message, isVisible } = useDeferredValue(useSnackbarStore());
   return (
     <Snackbar
       visible={isVisible}

@@ -27,9 +27,6 @@ import { SpeciesMedallion } from './SpeciesPicture';
 import { SpeciesRow } from './SpeciesRow';
 import { SpeciesSearchBar } from './SpeciesSearchBar';
 
-/** About one row: every keystroke renders the rows within this distance of the viewport anew. */
-const DRAW_DISTANCE = 100;
-
 /** The guide's search field, filters and rows. */
 export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
   const navigation = useAppNavigation();
@@ -117,7 +114,6 @@ export function SpeciesList({ stateCode }: { stateCode: StateCode | null }) {
             <Button label={t(`species.${emptyCause}.action`)} onPress={widenSelection} />
           </EmptyState>
         }
-        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.list}
       />
     </>

@@ -1,44 +1,32 @@
-import { useCallback } from 'react';
-import { BackupReminder } from '../../components/backup/BackupReminder';
-import { CatchFilterChips } from '../../components/catches/CatchFilterChips';
-import { CatchList } from '../../components/catches/CatchList';
-import { CatchSummaryCard } from '../../components/catches/CatchSummaryCard';
+import { useState } from 'react';
+import { FilteredLog } from '../../components/catches/FilteredLog';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { FloatingButton } from '../../components/common/FloatingButton';
 import { IconButton } from '../../components/common/IconButton';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { TabHeader } from '../../components/common/ScreenHeader';
-import { Column } from '../../components/common/Stack';
 import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
-import { toCatchFilter, type LogFilter } from '../../domain/catch';
-import { useCatchPages, useCatchSummary } from '../../hooks/useCatches';
+import type { LogFilter } from '../../domain/catch';
+import { useCatchSummary } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 
-const NO_FILTER: LogFilter = {};
+/** Follows `params`, which other screens set. The chips use state, which renders no navigator. */
+function useLogFilter(params: LogFilter | undefined) {
+  const [selection, setSelection] = useState({ params, filter: params });
+  const filter = selection.params === params ? selection.filter : params;
+  return [
+    filter ?? {},
+    (selected: LogFilter) => setSelection({ params, filter: selected }),
+  ] as const;
+}
 
 export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>) {
   const { t } = useLocale();
-  const logFilter = route.params ?? NO_FILTER;
-  const filter = toCatchFilter(logFilter);
-  const pagesQuery = useCatchPages(filter);
-  const summaryQuery = useCatchSummary(filter);
-  const summary = summaryQuery.data;
+  const [logFilter, setFilter] = useLogFilter(route.params);
   const isLogEmpty = useCatchSummary({}).data?.catchCount === 0;
 
   const openEditor = () => navigation.navigate('CatchEditor');
-  const setFilter = useCallback(
-    ({ speciesId, spotId, year }: LogFilter) => navigation.setParams({ speciesId, spotId, year }),
-    [navigation],
-  );
-
-  function loadNextPage() {
-    if (pagesQuery.hasNextPage && !pagesQuery.isFetching) {
-      void pagesQuery.fetchNextPage();
-    }
-  }
 
   const actions = (
     <>
@@ -72,34 +60,8 @@ export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>)
             onPress={openEditor}
           />
         </EmptyState>
-      ) : pagesQuery.data && summary ? (
-        <>
-          <CatchList
-            pages={pagesQuery.data.pages}
-            onEndReached={loadNextPage}
-            header={
-              <Column gap="sm">
-                <CatchSummaryCard summary={summary} />
-                <BackupReminder />
-                <CatchFilterChips filter={logFilter} onChange={setFilter} />
-              </Column>
-            }
-            emptyState={
-              <EmptyState
-                icon="filter-outline"
-                title={t('catches.noMatch.title')}
-                message={t('catches.noMatch.message')}
-              >
-                <Button label={t('catches.noMatch.action')} onPress={() => setFilter({})} />
-              </EmptyState>
-            }
-          />
-          {summary.catchCount > 0 && (
-            <FloatingButton icon="plus" label={t('catches.newCatch')} onPress={openEditor} />
-          )}
-        </>
       ) : (
-        <QueryFallback query={pagesQuery.data ? summaryQuery : pagesQuery} />
+        <FilteredLog filter={logFilter} onChangeFilter={setFilter} onAddCatch={openEditor} />
       )}
     </Screen>
   );

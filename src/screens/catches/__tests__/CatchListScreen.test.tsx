@@ -44,6 +44,19 @@ test('the species filter hides other species', async () => {
   await expectRows(['Pike']);
 });
 
+test('the link on Home replaces a filter that was chosen in the log', async () => {
+  await openLog();
+  await press('Spot');
+  await press('Weir', 'radio');
+  await expectRows(['Perch']);
+  await openTab('Home');
+
+  await press('Open the catch log');
+
+  await screen.findByRole('checkbox', { name: 'All', checked: true });
+  await expectRows(['Perch', 'Pike']);
+});
+
 test('the spot filter hides other spots', async () => {
   await openLog();
 
