@@ -3,13 +3,14 @@ import {
   calculateCatchTotals,
   mergeBaitSpellings,
   type BaitTotal,
+  type CatchBreakdown,
   type CatchStatistics,
   type SpeciesTotal,
   type SpotTotal,
 } from '../domain/statistics';
+import { sumBy } from '../domain/sumBy';
 import type { SqlExecutor } from '../platform/database';
 import { buildWhereClause, listBestCatches } from './catchRepository';
-import { queryRow } from './rows';
 
 /** The years that have catches, the latest first. One index seek per year replaces a table scan. */
 export async function listCatchYears(executor: SqlExecutor): Promise<number[]> {
@@ -60,26 +61,37 @@ function listSpotTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<S
   );
 }
 
-async function countCatchesByTime(executor: SqlExecutor, dateRange?: DateRange) {
+async function countCatchesByMonth(executor: SqlExecutor, dateRange?: DateRange) {
   const { whereClause, parameters } = buildWhereClause({ dateRange });
-  const rows = await executor.execute<{ month: number; hour: number; catchCount: number }>(
-    `SELECT CAST(substr(local_time, 6, 2) AS INTEGER) AS month,
-       CAST(substr(local_time, 12, 2) AS INTEGER) AS hour, count(*) AS catchCount
-     FROM catch ${whereClause} GROUP BY month * 24 + hour`,
+  const rows = await executor.execute<{ month: number; dayCount: number; catchCount: number }>(
+    `SELECT CAST(substr(day, 6, 2) AS INTEGER) AS month, count(*) AS dayCount,
+       sum(dayCatchCount) AS catchCount
+     FROM (
+       SELECT substr(local_time, 1, 10) AS day, count(*) AS dayCatchCount
+       FROM catch ${whereClause} GROUP BY day
+     ) GROUP BY month`,
     parameters,
   );
-  const countsByMonth = new Array<number>(12).fill(0);
-  const countsByHour = new Array<number>(24).fill(0);
-  for (const { month, hour, catchCount } of rows) {
-    countsByMonth[month - 1] = (countsByMonth[month - 1] ?? 0) + catchCount;
-    countsByHour[hour] = (countsByHour[hour] ?? 0) + catchCount;
-  }
-  const { dayCount } = await queryRow<{ dayCount: number }>(
-    executor,
-    `SELECT count(DISTINCT substr(local_time, 1, 10)) AS dayCount FROM catch ${whereClause}`,
+  return {
+    dayCount: sumBy(rows, row => row.dayCount),
+    countsByMonth: Array.from(
+      { length: 12 },
+      (_, index) => rows.find(row => row.month === index + 1)?.catchCount ?? 0,
+    ),
+  };
+}
+
+async function countCatchesByHour(executor: SqlExecutor, dateRange?: DateRange) {
+  const { whereClause, parameters } = buildWhereClause({ dateRange });
+  const rows = await executor.execute<{ hour: number; catchCount: number }>(
+    `SELECT CAST(substr(local_time, 12, 2) AS INTEGER) AS hour, count(*) AS catchCount
+     FROM catch ${whereClause} GROUP BY hour`,
     parameters,
   );
-  return { countsByMonth, countsByHour, dayCount };
+  return Array.from(
+    { length: 24 },
+    (_, hour) => rows.find(row => row.hour === hour)?.catchCount ?? 0,
+  );
 }
 
 /** Without `dateRange`, covers all catches. */
@@ -91,10 +103,20 @@ export async function getCatchStatistics(
   const speciesIds = speciesTotals.map(total => total.speciesId);
   return {
     ...calculateCatchTotals(speciesTotals),
-    ...(await countCatchesByTime(executor, dateRange)),
-    speciesTotals,
+    ...(await countCatchesByMonth(executor, dateRange)),
+    bestCatches: await listBestCatches(executor, speciesIds, dateRange),
+  };
+}
+
+/** Without `dateRange`, covers all catches. */
+export async function getCatchBreakdown(
+  executor: SqlExecutor,
+  dateRange?: DateRange,
+): Promise<CatchBreakdown> {
+  return {
+    countsByHour: await countCatchesByHour(executor, dateRange),
+    speciesTotals: await listSpeciesTotals(executor, dateRange),
     baitTotals: await listBaitTotals(executor, dateRange),
     spotTotals: await listSpotTotals(executor, dateRange),
-    bestCatches: await listBestCatches(executor, speciesIds, dateRange),
   };
 }

@@ -28,17 +28,21 @@ export interface CatchTotals {
   meanWeightG: number | null;
 }
 
-/** The lists of totals hold the most catches first. */
+/** What the statistics screen shows first. */
 export interface CatchStatistics extends CatchTotals {
   dayCount: number;
   /** 12 counts, January first. */
   countsByMonth: number[];
+  bestCatches: LoggedCatch[];
+}
+
+/** The lists of totals hold the most catches first. */
+export interface CatchBreakdown {
   /** 24 counts, by the hour on the angler's watch. */
   countsByHour: number[];
   speciesTotals: SpeciesTotal[];
   baitTotals: BaitTotal[];
   spotTotals: SpotTotal[];
-  bestCatches: LoggedCatch[];
 }
 
 /** Catches without a weight count as catches, but not towards the mean weight. */

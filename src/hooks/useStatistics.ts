@@ -1,11 +1,26 @@
-import { getCatchStatistics, listCatchYears } from '../db/statisticsRepository';
-import { getYearRange } from '../domain/localTime';
-import type { CatchStatistics } from '../domain/statistics';
+import { getCatchBreakdown, getCatchStatistics, listCatchYears } from '../db/statisticsRepository';
+import { getYearRange, type DateRange } from '../domain/localTime';
+import type { SqlExecutor } from '../platform/database';
 import { useDataQuery } from './useData';
 
-export interface PeriodStatistics extends CatchStatistics {
+export interface Period {
   /** Null for all time. Part of the data, which stays on screen while another year loads. */
   year: number | null;
+}
+
+function usePeriodQuery<Data>(
+  name: string,
+  year: number | null,
+  load: (executor: SqlExecutor, dateRange?: DateRange) => Promise<Data>,
+) {
+  return useDataQuery<Data & Period>(
+    ['catches', name, year],
+    async ({ userDatabase }) => ({
+      year,
+      ...(await load(userDatabase, year === null ? undefined : getYearRange(year))),
+    }),
+    { shouldKeepPrevious: true },
+  );
 }
 
 export function useCatchYears() {
@@ -13,12 +28,9 @@ export function useCatchYears() {
 }
 
 export function useCatchStatistics(year: number | null) {
-  return useDataQuery<PeriodStatistics>(
-    ['catches', 'statistics', year],
-    async ({ userDatabase }) => ({
-      year,
-      ...(await getCatchStatistics(userDatabase, year === null ? undefined : getYearRange(year))),
-    }),
-    { shouldKeepPrevious: true },
-  );
+  return usePeriodQuery('statistics', year, getCatchStatistics);
+}
+
+export function useCatchBreakdown(year: number | null) {
+  return usePeriodQuery('breakdown', year, getCatchBreakdown);
 }

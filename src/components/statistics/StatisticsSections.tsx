@@ -1,21 +1,18 @@
-import { memo } from 'react';
+import type { CatchStatistics } from '../../domain/statistics';
 import { useToday } from '../../hooks/useClock';
 import { useLocale } from '../../hooks/useLocale';
-import type { PeriodStatistics } from '../../hooks/useStatistics';
+import type { Period } from '../../hooks/useStatistics';
 import { CatchRow } from '../catches/CatchRow';
+import { BelowFold } from '../common/BelowFold';
 import { Callout } from '../common/Callout';
+import { BreakdownCharts } from './BreakdownCharts';
 import { ExpandableSection } from './ExpandableSection';
-import { DeferredRankingCharts } from './RankingCharts';
-import { TimeCharts } from './TimeCharts';
+import { MonthChart } from './TimeCharts';
 import { TotalsCard } from './TotalsCard';
 
 const INITIAL_BEST_CATCH_COUNT = 3;
 
-export const StatisticsSections = memo(function StatisticsSections({
-  statistics,
-}: {
-  statistics: PeriodStatistics;
-}) {
+export function StatisticsSections({ statistics }: { statistics: CatchStatistics & Period }) {
   const { t } = useLocale();
   const today = useToday();
   return (
@@ -41,8 +38,10 @@ export const StatisticsSections = memo(function StatisticsSections({
           message={t('statistics.noBests.message')}
         />
       )}
-      <TimeCharts statistics={statistics} />
-      <DeferredRankingCharts statistics={statistics} />
+      <MonthChart counts={statistics.countsByMonth} />
+      <BelowFold>
+        <BreakdownCharts year={statistics.year} />
+      </BelowFold>
     </>
   );
-});
+}

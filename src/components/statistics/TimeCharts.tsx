@@ -1,6 +1,4 @@
-import { memo } from 'react';
 import { MONTH_STARTS } from '../../domain/localTime';
-import type { CatchStatistics } from '../../domain/statistics';
 import { useLocale } from '../../hooks/useLocale';
 import { ColumnChart } from './ColumnChart';
 
@@ -10,29 +8,29 @@ function formatHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
 }
 
-export const TimeCharts = memo(function TimeCharts({
-  statistics,
-}: {
-  statistics: CatchStatistics;
-}) {
+export function MonthChart({ counts }: { counts: number[] }) {
   const { t, formatDate } = useLocale();
   const monthNames = MONTH_STARTS.map(date => formatDate(date, 'month'));
   return (
-    <>
-      <ColumnChart
-        title={t('statistics.byMonth')}
-        counts={statistics.countsByMonth}
-        axisLabels={monthNames.map(name => name.charAt(0))}
-        axisAlignment="center"
-        getColumnName={index => monthNames[index] ?? ''}
-      />
-      <ColumnChart
-        title={t('statistics.byHour')}
-        counts={statistics.countsByHour}
-        axisLabels={AXIS_HOURS.map(formatHour)}
-        axisAlignment="start"
-        getColumnName={hour => t('statistics.hourRange', { from: hour, to: hour + 1 })}
-      />
-    </>
+    <ColumnChart
+      title={t('statistics.byMonth')}
+      counts={counts}
+      axisLabels={monthNames.map(name => name.charAt(0))}
+      axisAlignment="center"
+      getColumnName={index => monthNames[index] ?? ''}
+    />
   );
-});
+}
+
+export function HourChart({ counts }: { counts: number[] }) {
+  const { t } = useLocale();
+  return (
+    <ColumnChart
+      title={t('statistics.byHour')}
+      counts={counts}
+      axisLabels={AXIS_HOURS.map(formatHour)}
+      axisAlignment="start"
+      getColumnName={hour => t('statistics.hourRange', { from: hour, to: hour + 1 })}
+    />
+  );
+}

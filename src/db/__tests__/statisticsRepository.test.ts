@@ -3,7 +3,7 @@ import { buildCatch, buildSpot } from '../../../test/support/builders';
 import { createTestRuntime } from '../../../test/support/testRuntime';
 import { getYearRange } from '../../domain/localTime';
 import { calculateAxisMaximum } from '../../domain/statistics';
-import { getCatchStatistics, listCatchYears } from '../statisticsRepository';
+import { getCatchBreakdown, getCatchStatistics, listCatchYears } from '../statisticsRepository';
 
 const NEW_YEAR_CATCHES = [
   buildCatch({ caughtAt: '2025-12-31T22:30:00.000Z', utcOffsetMinutes: 60, lengthCm: 90 }),
@@ -12,7 +12,11 @@ const NEW_YEAR_CATCHES = [
 
 async function loadStatistics(options, year) {
   const { userDatabase } = await createTestRuntime(options);
-  return getCatchStatistics(userDatabase, year && getYearRange(year));
+  const dateRange = year && getYearRange(year);
+  return {
+    ...(await getCatchStatistics(userDatabase, dateRange)),
+    ...(await getCatchBreakdown(userDatabase, dateRange)),
+  };
 }
 
 test('an empty log has zero counts and no weights', async () => {

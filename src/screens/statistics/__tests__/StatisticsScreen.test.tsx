@@ -26,7 +26,9 @@ test('the charts by month and hour have text alternatives', async () => {
   await openStatistics();
 
   expect(await screen.findByLabelText('By month. May: 1, September: 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('By time of day. 6:00–7:00: 1, 12:00–13:00: 2')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('By time of day. 6:00–7:00: 1, 12:00–13:00: 2'),
+  ).toBeOnTheScreen();
 });
 
 test('a year limits the charts to its catches', async () => {

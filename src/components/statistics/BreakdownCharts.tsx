@@ -1,24 +1,29 @@
-import { memo, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { useTabLinks } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { useSpeciesNames } from '../../hooks/useSpecies';
-import type { PeriodStatistics } from '../../hooks/useStatistics';
+import { useCatchBreakdown, type Period } from '../../hooks/useStatistics';
+import { QueryFallback } from '../common/QueryFallback';
 import { BarChart } from './BarChart';
+import { HourChart } from './TimeCharts';
 
-interface RankingChartsProps {
-  statistics: PeriodStatistics;
-}
-
-const RankingCharts = memo(function RankingCharts({ statistics }: RankingChartsProps) {
+/** These charts lie below the fold, so they follow another year after the rest of the screen. */
+export function BreakdownCharts(period: Period) {
   const { t } = useLocale();
   const { openLog } = useTabLinks();
   const getSpeciesName = useSpeciesNames();
-  const { year } = statistics;
+  const query = useCatchBreakdown(useDeferredValue(period.year));
+  const breakdown = useDeferredValue(query.data);
+  if (!breakdown) {
+    return <QueryFallback query={query} />;
+  }
+  const { year } = breakdown;
   return (
     <>
+      <HourChart counts={breakdown.countsByHour} />
       <BarChart
         title={t('statistics.bySpecies')}
-        bars={statistics.speciesTotals.map(({ speciesId, catchCount }) => ({
+        bars={breakdown.speciesTotals.map(({ speciesId, catchCount }) => ({
           id: speciesId,
           label: getSpeciesName(speciesId),
           catchCount,
@@ -27,7 +32,7 @@ const RankingCharts = memo(function RankingCharts({ statistics }: RankingChartsP
       />
       <BarChart
         title={t('statistics.byBait')}
-        bars={statistics.baitTotals.map(({ bait, catchCount }) => ({
+        bars={breakdown.baitTotals.map(({ bait, catchCount }) => ({
           id: bait,
           label: bait,
           catchCount,
@@ -35,7 +40,7 @@ const RankingCharts = memo(function RankingCharts({ statistics }: RankingChartsP
       />
       <BarChart
         title={t('statistics.bySpot')}
-        bars={statistics.spotTotals.map(({ spotId, spotName, catchCount }) => ({
+        bars={breakdown.spotTotals.map(({ spotId, spotName, catchCount }) => ({
           id: spotId,
           label: spotName ?? t('catches.fields.spot'),
           catchCount,
@@ -44,10 +49,4 @@ const RankingCharts = memo(function RankingCharts({ statistics }: RankingChartsP
       />
     </>
   );
-});
-
-/** The rankings lie below the first screenful, so they render after it. */
-export function DeferredRankingCharts({ statistics }: RankingChartsProps) {
-  const deferredStatistics = useDeferredValue<PeriodStatistics | null>(statistics, null);
-  return deferredStatistics && <RankingCharts statistics={deferredStatistics} />;
 }
