@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
+import { queryOptions, usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
 import { getAttempt } from '../db/attemptRepository';
 import { deleteImportedCatalog } from '../db/importedCatalogRepository';
 import type { ExamSelection } from '../domain/exam/question';
 import type { StateCode } from '../domain/region';
 import { importCatalog, loadCatalogStatus, previewCatalog } from '../services/exam/catalogImport';
-import { loadExamOverview } from '../services/exam/examOverview';
+import { loadExamOverview, loadStudyHistory } from '../services/exam/examOverview';
 import { planSimulation, startSimulation } from '../services/exam/simulation';
 import { useToday } from './useClock';
 import { useDataAction, useDataQuery } from './useData';
+import { useRuntime } from './useRuntime';
 import { useGermanHomeState, useSetting } from './useSettings';
 
 /** Null while home is Austria or Switzerland and no exam state has been chosen. */
@@ -18,9 +20,18 @@ export function useExamState(): StateCode | null {
 
 /** Reloads only while its screen is in front, so that answering a card does not wait for it. */
 export function useExamOverview(selection: ExamSelection) {
+  const runtime = useRuntime();
+  const queryClient = useQueryClient();
+  const historyOptions = queryOptions({
+    queryKey: ['exam', 'history', selection.stateCode],
+    queryFn: () => loadStudyHistory(runtime, selection.stateCode),
+    gcTime: Infinity,
+  });
+  // Loads while the tab mounts in the background. The questions wait until it opens.
+  usePrefetchQuery(historyOptions);
   return useDataQuery(
     ['exam', 'overview', selection, useToday()],
-    runtime => loadExamOverview(runtime, selection),
+    async () => loadExamOverview(runtime, selection, await queryClient.fetchQuery(historyOptions)),
     { isEnabled: useIsFocused(), shouldKeepPrevious: true },
   );
 }

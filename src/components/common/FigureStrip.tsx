@@ -25,12 +25,16 @@ export function FigureStrip({ figures }: { figures: Figure[] }) {
             <AppText variant="overline" style={isCompact && styles.compactLabel}>
               {label}
             </AppText>
-            <Row gap="xs">
-              <AppText variant="figure" style={styles.value}>
-                {value}
-              </AppText>
-              {accessory}
-            </Row>
+            {accessory ? (
+              <Row gap="xs">
+                <AppText variant="figure" style={styles.value}>
+                  {value}
+                </AppText>
+                {accessory}
+              </Row>
+            ) : (
+              <AppText variant="figure">{value}</AppText>
+            )}
           </View>
         ))}
       </View>

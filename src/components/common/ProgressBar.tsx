@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles, useColors } from '../../theme/themeContext';
 import { RADIUS } from '../../theme/tokens';
@@ -8,9 +8,10 @@ interface ProgressBarProps {
   fraction: number;
   label: string;
   color?: ColorName;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ fraction, label, color = 'primary' }: ProgressBarProps) {
+export function ProgressBar({ fraction, label, color = 'primary', style }: ProgressBarProps) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -21,7 +22,7 @@ export function ProgressBar({ fraction, label, color = 'primary' }: ProgressBarP
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={styles.track}
+      style={[styles.track, style]}
     >
       {fraction > 0 && (
         <View

@@ -12,13 +12,16 @@ interface SectionProps {
 }
 
 export function Section({ title, action, children }: SectionProps) {
+  const heading = (
+    <AppText role="heading" variant="overline" style={action && styles.title}>
+      {title}
+    </AppText>
+  );
   return (
     <Column gap="sm" style={styles.section}>
-      <Row>
-        <AppText role="heading" variant="overline" style={styles.title}>
-          {title}
-        </AppText>
-        {action && (
+      {action ? (
+        <Row>
+          {heading}
           <Touchable
             aria-label={action.accessibilityLabel}
             onPress={() => action.onPress()}
@@ -28,8 +31,10 @@ export function Section({ title, action, children }: SectionProps) {
               {action.label}
             </AppText>
           </Touchable>
-        )}
-      </Row>
+        </Row>
+      ) : (
+        heading
+      )}
       {children}
     </Column>
   );

@@ -29,9 +29,7 @@ export function AreaBar({ name, value, fraction, color, hasChevron, children }: 
         </AppText>
       </Row>
       <Row gap="xs">
-        <Column isFlexible>
-          <ProgressBar fraction={fraction} label={name} color={color} />
-        </Column>
+        <ProgressBar fraction={fraction} label={name} color={color} style={styles.bar} />
         {hasChevron && <Icon name="chevron-right" size={22} color="onSurfaceMuted" />}
       </Row>
       {children}
@@ -45,5 +43,6 @@ const styles = StyleSheet.create({
   areaWithChevron: { gap: 0, paddingBottom: SPACING.xs },
   labels: { alignItems: 'flex-end', rowGap: 0 },
   name: { flexGrow: 1, flexBasis: '55%' },
+  bar: { flex: 1 },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -1,11 +1,11 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CardFilter } from '../../domain/exam/cardProgress';
 import type { ExamSelection } from '../../domain/exam/question';
 import type { StateCode } from '../../domain/region';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExamOverview } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
-import type { ExamOverview } from '../../services/exam/examOverview';
 import { BelowFold } from '../common/BelowFold';
 import { Button } from '../common/Button';
 import { QueryFallback } from '../common/QueryFallback';
@@ -16,80 +16,82 @@ import { QuestionSourceSection } from './QuestionSourceSection';
 import { ReadinessCard } from './ReadinessCard';
 import { AreaSection, NextStepSection } from './StudySections';
 
-interface DashboardContentProps extends ExamSelection {
-  overview: ExamOverview;
-  onPreferPractice(prefersPractice: boolean): void;
+function ExerciseButtons({ stateCode, prefersPractice }: ExamSelection) {
+  const { t } = useLocale();
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="md" isWrapping>
+      <Button
+        isFlexible
+        icon="fish"
+        label={t('exam.quiz.title')}
+        onPress={() => navigation.navigate('FishQuiz')}
+      />
+      <Button
+        isFlexible
+        icon="timer-outline"
+        label={t('exam.simulation.title')}
+        onPress={() => navigation.navigate('SimulationIntro', { stateCode, prefersPractice })}
+      />
+    </Row>
+  );
 }
 
-/** Memoised, because its parent renders whenever another screen opens or closes above it. */
-const DashboardContent = memo(function DashboardContent(props: DashboardContentProps) {
-  const { overview, stateCode, prefersPractice, onPreferPractice } = props;
+export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
   const { t, formatNumber } = useLocale();
   const navigation = useAppNavigation();
+  const [prefersPractice, setPrefersPractice] = useState(false);
   const selection = { stateCode, prefersPractice };
-  const { total } = overview;
+  const query = useExamOverview(selection);
+  const overview = query.data;
+  const dueCount = overview?.total.dueCount ?? 0;
   const openFlashcards = (filter: CardFilter = {}) =>
     navigation.navigate('Flashcards', { ...selection, ...filter });
 
   function openCatalog() {
-    onPreferPractice(false);
+    setPrefersPractice(false);
     navigation.navigate('QuestionCatalog', { stateCode });
   }
 
+  if (!overview && query.isError) {
+    return <QueryFallback query={query} />;
+  }
   return (
-    // The key scrolls back to the study buttons after a catalog is imported or removed.
-    <ScrollContent key={overview.catalogSource}>
-      <ReadinessCard overview={overview} />
+    <ScrollContent
+      // The key scrolls back to the study buttons after a catalog is imported or removed.
+      key={overview?.catalogSource ?? 'none'}
+      // The overview loads within a few frames, so a spinner would only flicker.
+      aria-hidden={!overview}
+      style={!overview && styles.loading}
+    >
+      {overview && <ReadinessCard overview={overview} />}
       <Button
         variant="primary"
         icon="cards-outline"
         label={
-          total.dueCount > 0
-            ? t('exam.home.flashcardsDue', { number: formatNumber(total.dueCount) })
+          dueCount > 0
+            ? t('exam.home.flashcardsDue', { number: formatNumber(dueCount) })
             : t('exam.flashcards.title')
         }
         onPress={openFlashcards}
       />
-      <Row gap="md" isWrapping>
-        <Button
-          isFlexible
-          icon="fish"
-          label={t('exam.quiz.title')}
-          onPress={() => navigation.navigate('FishQuiz')}
-        />
-        <Button
-          isFlexible
-          icon="timer-outline"
-          label={t('exam.simulation.title')}
-          onPress={() => navigation.navigate('SimulationIntro', selection)}
-        />
-      </Row>
-      <NextStepSection overview={overview} onStudy={openFlashcards} />
-      <AreaSection overview={overview} onStudy={openFlashcards} />
-      <BelowFold>
-        <AttemptSection attempts={overview.attempts} />
-        <QuestionSourceSection
-          overview={overview}
-          onPreferPractice={onPreferPractice}
-          onOpenCatalog={openCatalog}
-        />
-      </BelowFold>
+      <ExerciseButtons stateCode={stateCode} prefersPractice={prefersPractice} />
+      {overview && (
+        <>
+          <NextStepSection overview={overview} onStudy={openFlashcards} />
+          <AreaSection overview={overview} onStudy={openFlashcards} />
+          <BelowFold>
+            <AttemptSection attempts={overview.attempts} />
+            <QuestionSourceSection
+              overview={overview}
+              onPreferPractice={setPrefersPractice}
+              onOpenCatalog={openCatalog}
+            />
+          </BelowFold>
+        </>
+      )}
     </ScrollContent>
   );
-});
-
-export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
-  const [prefersPractice, setPrefersPractice] = useState(false);
-  const selection = { stateCode, prefersPractice };
-  const overviewQuery = useExamOverview(selection);
-  return overviewQuery.data ? (
-    <DashboardContent
-      {...selection}
-      overview={overviewQuery.data}
-      onPreferPractice={setPrefersPractice}
-    />
-  ) : (
-    // The overview loads within a few frames, so a spinner would only flicker and delay it.
-    overviewQuery.isError && <QueryFallback query={overviewQuery} />
-  );
 }
+
+const styles = StyleSheet.create({ loading: { opacity: 0 } });

@@ -47,6 +47,16 @@ export function deduplicateRefs(refs: QuestionRef[]): QuestionRef[] {
   return [...refsById.values()];
 }
 
+export function groupRefsByArea(refs: QuestionRef[]): Map<string, QuestionRef[]> {
+  const refsByArea = new Map<string, QuestionRef[]>();
+  for (const ref of refs) {
+    const areaRefs = refsByArea.get(ref.areaKey);
+    if (areaRefs) areaRefs.push(ref);
+    else refsByArea.set(ref.areaKey, [ref]);
+  }
+  return refsByArea;
+}
+
 export function listAreaKeys(questions: QuestionRef[]): string[] {
   return [...new Set(questions.map(question => question.areaKey))];
 }

@@ -2,14 +2,19 @@ import { listPastAttempts } from '../../db/attemptRepository';
 import { getProgressById } from '../../db/cardProgressRepository';
 import { getExamFormat } from '../../db/questionRepository';
 import type { AttemptSummary } from '../../domain/exam/attempt';
-import { summarizeProgress, type ProgressSummary } from '../../domain/exam/cardProgress';
+import {
+  summarizeProgress,
+  type ProgressById,
+  type ProgressSummary,
+} from '../../domain/exam/cardProgress';
 import {
   deduplicateRefs,
-  listAreaKeys,
+  groupRefsByArea,
   STUDY_AREAS,
   type ExamSelection,
   type QuestionSource,
 } from '../../domain/exam/question';
+import type { StateCode } from '../../domain/region';
 import type { AppRuntime } from '../appRuntime';
 import { findCatalogPool, loadBundledPool } from './questionPool';
 
@@ -26,15 +31,30 @@ export interface ExamOverview {
   attempts: AttemptSummary[];
 }
 
+export interface StudyHistory {
+  progressById: ProgressById;
+  attempts: AttemptSummary[];
+}
+
+export async function loadStudyHistory(
+  { userDatabase }: AppRuntime,
+  stateCode: StateCode,
+): Promise<StudyHistory> {
+  const [progressById, attempts] = await Promise.all([
+    getProgressById(userDatabase),
+    listPastAttempts(userDatabase, stateCode),
+  ]);
+  return { progressById, attempts };
+}
+
 export async function loadExamOverview(
   runtime: AppRuntime,
   { stateCode, prefersPractice }: ExamSelection,
+  { progressById, attempts }: StudyHistory,
 ): Promise<ExamOverview> {
-  const [catalogPool, format, progressById, attempts] = await Promise.all([
+  const [catalogPool, format] = await Promise.all([
     findCatalogPool(runtime, stateCode),
     getExamFormat(runtime.contentDatabase, stateCode),
-    getProgressById(runtime.userDatabase),
-    listPastAttempts(runtime.userDatabase, stateCode),
   ]);
   const { source, refs } =
     catalogPool && !prefersPractice
@@ -42,12 +62,11 @@ export async function loadExamOverview(
       : await loadBundledPool(runtime, stateCode, 'practice');
   const now = runtime.clock.now();
   const knownKeys = source === 'practice' ? STUDY_AREAS : format.areas.map(area => area.name);
-  const areas = [...new Set([...knownKeys, ...listAreaKeys(refs)])]
-    .map(areaKey => {
-      const areaRefs = refs.filter(ref => ref.areaKey === areaKey);
-      return { areaKey, ...summarizeProgress(areaRefs, progressById, now) };
-    })
-    .filter(area => area.cardCount > 0);
+  const refsByArea = groupRefsByArea(refs);
+  const areas = [...new Set([...knownKeys, ...refsByArea.keys()])].flatMap(areaKey => {
+    const areaRefs = refsByArea.get(areaKey);
+    return areaRefs ? { areaKey, ...summarizeProgress(areaRefs, progressById, now) } : [];
+  });
   return {
     source,
     catalogSource: catalogPool?.source ?? null,

@@ -9,7 +9,7 @@ import { getAttempt } from '../../../db/attemptRepository';
 import { deleteImportedCatalog } from '../../../db/importedCatalogRepository';
 import { listPaperQuestions } from '../../../domain/exam/attempt';
 import { importCatalog, previewCatalog } from '../catalogImport';
-import { loadExamOverview } from '../examOverview';
+import { loadExamOverview, loadStudyHistory } from '../examOverview';
 import { answerCard, loadRound } from '../flashcards';
 import { planSimulation, startSimulation } from '../simulation';
 
@@ -28,10 +28,14 @@ async function createRuntimeWithCatalog(options) {
   return { runtime, questions };
 }
 
+async function loadOverview(runtime, selection) {
+  return loadExamOverview(runtime, selection, await loadStudyHistory(runtime, selection.stateCode));
+}
+
 test('an imported catalog is the default, with progress by its official areas', async () => {
   const { runtime } = await createRuntimeWithCatalog();
 
-  const { source, areas } = await loadExamOverview(runtime, SELECTION);
+  const { source, areas } = await loadOverview(runtime, SELECTION);
 
   expect(source).toBe('imported');
   expect(areas.map(area => area.areaKey)).toEqual(BAVARIAN_AREAS);
@@ -43,7 +47,7 @@ test.each([
 ])('%s keeps the practice questions', async (_name, changes) => {
   const { runtime } = await createRuntimeWithCatalog();
 
-  expect((await loadExamOverview(runtime, { ...SELECTION, ...changes })).source).toBe('practice');
+  expect((await loadOverview(runtime, { ...SELECTION, ...changes })).source).toBe('practice');
 });
 
 test('unchanged questions keep their progress when the catalog is replaced', async () => {
@@ -54,7 +58,7 @@ test('unchanged questions keep their progress when the catalog is replaced', asy
 
   await importText(runtime, buildCatalogText({ countPerArea: 13 }).replace('1.1?', '1.1 noch?'));
 
-  const { total } = await loadExamOverview(runtime, SELECTION);
+  const { total } = await loadOverview(runtime, SELECTION);
   expect(total).toMatchObject({ cardCount: 65, seenCount: 1 });
 });
 
@@ -66,7 +70,7 @@ test('a question that is listed in two areas counts once in the total', async ()
 
   await answerCard(runtime, { card: cards[0], isKnown: false });
 
-  const { total } = await loadExamOverview(runtime, SELECTION);
+  const { total } = await loadOverview(runtime, SELECTION);
   expect(total).toMatchObject({ cardCount: 1, dueCount: 1, mistakeCount: 1 });
 });
 
