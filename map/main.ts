@@ -16,6 +16,9 @@ import { BaseLayer } from './tiles/BaseLayer';
 import { loadTowns } from './tiles/tilePack';
 import { convertToPosition, Viewport } from './viewport';
 
+// A font that arrives after the first symbols would make the page lay them out again.
+document.fonts.forEach(font => void font.load());
+
 const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 const map = createMap('map', {
   center: [51, 10.4],

@@ -24,9 +24,12 @@ function runStatement<Row>(
   const statement = connection.prepare(sql);
   try {
     statement.bind(parameters);
+    // `getAsObject` would decode the column names again for every row.
+    const columnNames = statement.getColumnNames();
     const rows: Row[] = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject() as Row);
+      const entries = statement.get().map((value, index) => [columnNames[index], value]);
+      rows.push(Object.fromEntries(entries) as Row);
     }
     return rows;
   } finally {

@@ -9,10 +9,13 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
   const homeState = useSetting('homeState');
   const query = useWaters();
   if (!query.data) {
+    // The waters load within a few frames, and the map then shows its own spinner.
     return (
-      <Screen>
-        <QueryFallback query={query} />
-      </Screen>
+      query.isError && (
+        <Screen>
+          <QueryFallback query={query} />
+        </Screen>
+      )
     );
   }
   // The key starts the map again at a changed home state.
