@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { BelowFold } from '../../components/common/BelowFold';
@@ -11,6 +12,7 @@ import { LookalikeWarning } from '../../components/species/LookalikeWarning';
 import { ProfileDetails } from '../../components/species/ProfileDetails';
 import { SpeciesPlate } from '../../components/species/SpeciesPlate';
 import { listOtherNames } from '../../domain/species';
+import type { StateCode } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
 import { useRuleStatuses } from '../../hooks/useRules';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -26,11 +28,19 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
   const stateCode = route.params.stateCode ?? homeState;
   const species = useRuntime().catalog.getSpecies(speciesId);
   const status = useRuleStatuses(stateCode)(speciesId);
+  const [isStateChosen, setIsStateChosen] = useState(false);
   const otherNames = listOtherNames(species, language);
+
+  function chooseState(selectedCode: StateCode) {
+    setIsStateChosen(true);
+    navigation.setParams({ stateCode: selectedCode });
+  }
 
   /** Above a scan, the scanner opens the editor, because it has the photo. */
   function logCatch() {
-    const stateParams = stateCode && stateCode !== homeState ? { stateCode } : {};
+    // A home state that is only the default yields to the GPS position.
+    const stateParams =
+      stateCode && (isStateChosen || stateCode !== homeState) ? { stateCode } : {};
     if (navigation.getState().routes.some(({ name }) => name === 'Scanner')) {
       navigation.popTo('Scanner', { chosenSpeciesId: speciesId, ...stateParams }, { merge: true });
     } else {
@@ -65,11 +75,7 @@ export function SpeciesDetailScreen({ navigation, route }: ScreenProps<'SpeciesD
             </AppText>
           )}
         </Column>
-        <RuleCard
-          speciesId={speciesId}
-          stateCode={stateCode}
-          onChangeState={selectedCode => navigation.setParams({ stateCode: selectedCode })}
-        />
+        <RuleCard speciesId={speciesId} stateCode={stateCode} onChangeState={chooseState} />
         {stateCode && <LookalikeWarning speciesId={speciesId} stateCode={stateCode} />}
         <Button
           variant="primary"

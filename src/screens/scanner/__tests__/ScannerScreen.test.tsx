@@ -293,6 +293,17 @@ test('"Use" keeps the state at the user’s position', async () => {
   expect(await screen.findByText('Where you caught it: North Rhine-Westphalia')).toBeOnTheScreen();
 });
 
+test('a home state that was chosen in the details takes precedence over the GPS position', async () => {
+  await scanPhoto({ location: createLocationSource(COLOGNE) });
+  await screen.findAllByText(/North Rhine-Westphalia/);
+  await press('Details: Pike');
+  await pickOption('State', 'BY');
+
+  await press('Log this catch');
+
+  expect(await screen.findByRole('button', { name: 'State: Bavaria' })).toBeOnTheScreen();
+});
+
 test('"Log this catch" keeps the state that was chosen in the details', async () => {
   await scanPhoto();
   await press('Details: Pike');
