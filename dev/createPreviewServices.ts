@@ -8,7 +8,11 @@ import { createBrowserCameraView } from './standIns/browserCamera';
 import { BrowserFileStore } from './standIns/browserFileStore';
 import { createBrowserLocationSource, createBrowserPermissions } from './standIns/browserLocation';
 import { createBrowserDocumentPicker, createBrowserImagePicker } from './standIns/browserPickers';
-import { createBrowserPdfRenderer, createBrowserShareSheet } from './standIns/browserSharing';
+import {
+  createBrowserPdfRenderer,
+  createBrowserShareSheet,
+  FAILING_SHARE_SHEET,
+} from './standIns/browserSharing';
 import { createCanvasImageResizer } from './standIns/canvasImageResizer';
 import { createFflateArchiver } from './standIns/fflateArchiver';
 import { FIXED_SHOP_SOURCE, FIXED_WEATHER_SOURCE, OFFLINE_SOURCES } from './standIns/fixedSources';
@@ -68,7 +72,8 @@ export async function createPreviewServices(
     classifier: createClassifier({ runtime: createLiteRtRuntime(), imageResizer, files }),
     documentPicker: createBrowserDocumentPicker(files),
     pdfRenderer: createBrowserPdfRenderer(files),
-    shareSheet: createBrowserShareSheet(files),
+    shareSheet:
+      parameters.sharing === 'failing' ? FAILING_SHARE_SHEET : createBrowserShareSheet(files),
     clock: createClock(parameters.currentTime),
     backgroundTimer: INTERVAL_TIMER,
     locale: { getLanguageCodes: () => [parameters.lang ?? navigator.language.slice(0, 2)] },

@@ -23,7 +23,8 @@ const parametersSchema = z
     location: z.union([z.enum(['denied', 'timeout']), coordinatesSchema]),
     camera: z.enum(['denied', 'unavailable']),
     network: z.enum(['offline', 'unconfigured']),
-    database: z.literal('corrupt'),
+    sharing: z.literal('failing'),
+    database: z.enum(['corrupt', 'unknownSpecies']),
   })
   .partial();
 

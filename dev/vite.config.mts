@@ -49,6 +49,7 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
-    rolldownOptions: { moduleTypes },
+    // React Compiler takes most of the build time, which needs no warning.
+    rolldownOptions: { moduleTypes, checks: { bundlerTimings: false } },
   },
 }));

@@ -72,6 +72,9 @@ export async function applyScenario(
       { userDatabase, contentDatabase: await services.databases.openContentDatabase() },
       { ...EXAM_SIZES[scenario], stateCode: toStateCode(state) ?? 'BY', now: services.clock.now() },
     );
+    if (parameters.database === 'unknownSpecies') {
+      await userDatabase.execute("UPDATE catch SET species_id = 'unknown'");
+    }
   }
   if (scenario && parameters.database === 'corrupt') {
     await services.files.writeText(

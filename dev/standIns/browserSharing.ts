@@ -44,3 +44,7 @@ export function createBrowserShareSheet(files: MemoryFileStore): ShareSheet {
     },
   };
 }
+
+export const FAILING_SHARE_SHEET: ShareSheet = {
+  shareFile: () => Promise.reject(new Error('The URL parameter "sharing" is "failing"')),
+};

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns';
 import { buildCatalogText, createCatalogFile } from '../support/examCatalog';
 import { chooseFile, getControl, openTab, tap } from '../support/preview';
 
@@ -105,6 +106,11 @@ export const EXAM_STATES = [
     ...submitSimulation,
     tapKey('exam.simulation.submitConfirm'),
     waitForKey('exam.result.needed'),
+  ]),
+  createExamState('result-timed-out', [
+    ...startSimulation,
+    page => page.clock.setFixedTime(addHours(new Date(), 3)),
+    waitForKey('exam.result.timedOut'),
   ]),
   createExamState('result-passed', openPassedAttempt),
   createExamState('result-review', [...openPassedAttempt, scrollToKey('exam.result.review')]),

@@ -18,6 +18,11 @@ export const SETTINGS_STATES = [
     open: (page, t) => tap(page, t('regions.names.BY')),
   },
   { name: 'startup-failure', parameters: { scenario: 'empty', database: 'corrupt' } },
+  {
+    name: 'crash',
+    parameters: { database: 'unknownSpecies' },
+    open: (page, t) => page.getByText(t('common.crash.title')).waitFor(),
+  },
   { name: 'settings', open: (page, t) => tap(page, t('settings.title')) },
   {
     name: 'settings-data',

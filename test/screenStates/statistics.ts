@@ -68,6 +68,15 @@ export const STATISTICS_STATES = [
   createExportState('export-nil-return', EMPTY, 'report', t => t('exports.report.nil')),
   createExportState('export-csv', {}, 'csv', t => t('exports.csv.contents')),
   {
+    name: 'export-failed',
+    parameters: { sharing: 'failing' },
+    async open(page, t) {
+      await openFromLog(page, t, 'catches.openExport');
+      await tap(page, t('exports.log.share'));
+      await page.getByText(t('exports.failed')).waitFor();
+    },
+  },
+  {
     name: 'export-dates',
     async open(page, t) {
       await openFromLog(page, t, 'catches.openExport');
