@@ -27,7 +27,7 @@ export function useExamOverview(selection: ExamSelection) {
     queryFn: () => loadStudyHistory(runtime, selection.stateCode),
     gcTime: Infinity,
   });
-  // Loads while the tab mounts in the background. The questions wait until it opens.
+  // Loads while the tab mounts in the background. The questions load only once it is focused.
   usePrefetchQuery(historyOptions);
   return useDataQuery(
     ['exam', 'overview', selection, useToday()],

@@ -30,7 +30,7 @@ const TABS = [
 /** The map waits for its first tap. */
 const BACKGROUND_TABS = ['LogTab', 'SpeciesTab', 'ExamTab'];
 
-/** These tabs mount after Home, so that they open at once; one at a time, so that a tap gets through. */
+/** The tabs mount after Home, so that they open at once. One at a time keeps each task short. */
 function usePreloadedTabs(): string[] {
   const [tabCount, setTabCount] = useState(0);
   useEffect(() => {

@@ -4,13 +4,18 @@ import { useCatchSummary } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import { Card } from '../common/Card';
 import { FigureStrip } from '../common/FigureStrip';
+import { QueryFallback } from '../common/QueryFallback';
 
 const NO_VALUE = '–';
 
 export function CatchSummaryCard({ filter }: { filter: CatchFilter }) {
   const { t, formatNumber, formatLength } = useLocale();
+  const query = useCatchSummary(filter);
   // The rows of the log update first.
-  const summary = useDeferredValue(useCatchSummary(filter).data);
+  const summary = useDeferredValue(query.data);
+  if (query.isError) {
+    return <QueryFallback query={query} />;
+  }
   return (
     <Card>
       <FigureStrip

@@ -7,6 +7,7 @@ import { isSameView, LOCAL_ZOOM } from '../../domain/mapView';
 import type { Spot } from '../../domain/spot';
 import type { Water } from '../../domain/water';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useMapPage } from '../../hooks/useMapPage';
 import { useMapPins } from '../../hooks/useMapPins';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -31,6 +32,7 @@ export function WaterMap({ waters, requestedSpotId }: WaterMapProps) {
   const navigation = useAppNavigation();
   const { shopSource } = useRuntime();
   const safeAreaTop = useSafeAreaInsets().top;
+  const isCompact = useIsCompactLayout();
   const homeView = useHomeView(waters);
   const userPosition = useUserPosition();
   const { position } = userPosition;
@@ -95,6 +97,7 @@ export function WaterMap({ waters, requestedSpotId }: WaterMapProps) {
     }
   }
 
+  const isNoticeCoveringControls = isCompact && userPosition.requestStatus === 'denied';
   const { water, spot, shop } = pins.selection;
   const sheetProps = {
     userPosition: position,
@@ -110,7 +113,7 @@ export function WaterMap({ waters, requestedSpotId }: WaterMapProps) {
           onChange={changeLayer}
         />
         <View style={styles.overlay}>
-          {!selectedPin && (
+          {!selectedPin && !isNoticeCoveringControls && (
             <MapControls
               map={map}
               isLocationBlocked={userPosition.isBlocked}
