@@ -12,7 +12,7 @@ function createStatisticsState(name, parameters, headingKey) {
     parameters,
     async open(page, t) {
       await openFromLog(page, t, 'catches.openStatistics');
-      await getControl(page, t('statistics.byMonth'), 'heading').waitFor();
+      await getControl(page, t('statistics.byHour'), 'heading').waitFor();
       if (headingKey) {
         await getControl(page, t(headingKey), 'heading').evaluate(heading =>
           heading.scrollIntoView(),

@@ -11,8 +11,8 @@ const NO_VALUE = '–';
 export function CatchSummaryCard({ filter }: { filter: CatchFilter }) {
   const { t, formatNumber, formatLength } = useLocale();
   const query = useCatchSummary(filter);
-  // The rows of the log update first.
-  const summary = useDeferredValue(query.data);
+  // After a reload, the rows of the log update first.
+  const summary = useDeferredValue(query.data) ?? query.data;
   if (query.isError) {
     return <QueryFallback query={query} />;
   }

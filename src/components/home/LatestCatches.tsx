@@ -33,8 +33,8 @@ export const LatestCatches = memo(function LatestCatches({ today }: { today: Loc
   const { t } = useLocale();
   const { openLog } = useTabLinks();
   const query = useLatestCatches({}, CATCH_COUNT);
-  // Home is often covered during a save, and must not delay the screen in front.
-  const records = useDeferredValue(query.data);
+  // Home is often covered during a save, so reloaded rows must not delay the screen in front.
+  const records = useDeferredValue(query.data) ?? query.data;
   const action = {
     label: t('common.all'),
     accessibilityLabel: t('home.catches.openLog'),
