@@ -169,7 +169,7 @@ export const de: typeof en = {
     protected: 'Geschützt {{inState}}: {{names}}.',
     closed: 'Jetzt geschont {{inState}}: {{names}}.',
     releaseTitle: 'Geschonte Fische zurücksetzen',
-    lookalikeTitle: 'Verwechslungsgefahr',
+    lookalikeTitle: 'Leicht zu verwechseln',
   },
   compare: {
     title: 'Vergleich',
