@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CardFilter } from '../../domain/exam/cardProgress';
-import type { ExamSelection } from '../../domain/exam/question';
+import type { CardFilter, ProgressSummary } from '../../domain/exam/cardProgress';
+import { STUDY_AREAS, type ExamSelection } from '../../domain/exam/question';
 import type { StateCode } from '../../domain/region';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExamOverview } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
+import type { ExamOverview } from '../../services/exam/examOverview';
 import { BelowFold } from '../common/BelowFold';
 import { Button } from '../common/Button';
 import { QueryFallback } from '../common/QueryFallback';
@@ -14,7 +15,25 @@ import { Row } from '../common/Stack';
 import { AttemptSection } from './AttemptSection';
 import { QuestionSourceSection } from './QuestionSourceSection';
 import { ReadinessCard } from './ReadinessCard';
-import { AreaSection, NextStepSection } from './StudySections';
+import { AreaSection, INITIAL_AREA_COUNT, NextStepSection } from './StudySections';
+
+const NO_PROGRESS: ProgressSummary = {
+  cardCount: 1,
+  seenCount: 0,
+  learnedCount: 0,
+  dueCount: 0,
+  mistakeCount: 0,
+  learnedFraction: 0,
+};
+
+/** Never visible. It lets the first screenful mount in the background, without any question. */
+const PLACEHOLDER_OVERVIEW: ExamOverview = {
+  source: 'practice',
+  catalogSource: null,
+  total: NO_PROGRESS,
+  areas: STUDY_AREAS.slice(0, INITIAL_AREA_COUNT).map(areaKey => ({ areaKey, ...NO_PROGRESS })),
+  attempts: [],
+};
 
 function ExerciseButtons({ stateCode, prefersPractice }: ExamSelection) {
   const { t } = useLocale();
@@ -43,8 +62,9 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
   const [prefersPractice, setPrefersPractice] = useState(false);
   const selection = { stateCode, prefersPractice };
   const query = useExamOverview(selection);
-  const overview = query.data;
-  const dueCount = overview?.total.dueCount ?? 0;
+  const isLoaded = query.data !== undefined;
+  const overview = query.data ?? PLACEHOLDER_OVERVIEW;
+  const { dueCount } = overview.total;
   const openFlashcards = (filter: CardFilter = {}) =>
     navigation.navigate('Flashcards', { ...selection, ...filter });
 
@@ -53,18 +73,18 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
     navigation.navigate('QuestionCatalog', { stateCode });
   }
 
-  if (!overview && query.isError) {
+  if (!isLoaded && query.isError) {
     return <QueryFallback query={query} />;
   }
   return (
     <ScrollContent
       // The key scrolls back to the study buttons after a catalog is imported or removed.
-      key={overview?.catalogSource ?? 'none'}
+      key={overview.catalogSource}
       // The overview loads within a few frames, so a spinner would only flicker.
-      aria-hidden={!overview}
-      style={!overview && styles.loading}
+      aria-hidden={!isLoaded}
+      style={!isLoaded && styles.loading}
     >
-      {overview && <ReadinessCard overview={overview} />}
+      <ReadinessCard overview={overview} />
       <Button
         variant="primary"
         icon="cards-outline"
@@ -76,19 +96,17 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
         onPress={openFlashcards}
       />
       <ExerciseButtons stateCode={stateCode} prefersPractice={prefersPractice} />
-      {overview && (
-        <>
-          <NextStepSection overview={overview} onStudy={openFlashcards} />
-          <AreaSection overview={overview} onStudy={openFlashcards} />
-          <BelowFold>
-            <AttemptSection attempts={overview.attempts} />
-            <QuestionSourceSection
-              overview={overview}
-              onPreferPractice={setPrefersPractice}
-              onOpenCatalog={openCatalog}
-            />
-          </BelowFold>
-        </>
+      <NextStepSection overview={overview} onStudy={openFlashcards} />
+      <AreaSection overview={overview} onStudy={openFlashcards} />
+      {isLoaded && (
+        <BelowFold>
+          <AttemptSection attempts={overview.attempts} />
+          <QuestionSourceSection
+            overview={overview}
+            onPreferPractice={setPrefersPractice}
+            onOpenCatalog={openCatalog}
+          />
+        </BelowFold>
       )}
     </ScrollContent>
   );

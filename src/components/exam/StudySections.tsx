@@ -55,11 +55,11 @@ export function NextStepSection({ overview, onStudy }: StudySectionProps) {
 }
 
 /** The other areas start below the fold, so they follow after the first frame. */
-const INITIAL_AREA_COUNT = 3;
+export const INITIAL_AREA_COUNT = 3;
 
 export function AreaSection({ overview, onStudy }: StudySectionProps) {
   const locale = useLocale();
-  const areaCount = useDeferredValue(Infinity, INITIAL_AREA_COUNT);
+  const areaCount = useDeferredValue(overview.areas.length, INITIAL_AREA_COUNT);
   const weakestArea = findWeakestArea(overview.areas);
   return (
     <Section title={locale.t('exam.home.areas')}>
