@@ -14,5 +14,5 @@ export function formatShare({ t, formatNumber }: Locale, part: number, total: nu
 
 /** Rounds down, so that 100 % means that every card is learned. */
 export function formatProgress({ formatQuantity }: Locale, part: number, total: number): string {
-  return formatQuantity(Math.floor((100 * part) / total), '%');
+  return total === 0 ? '–' : formatQuantity(Math.floor((100 * part) / total), '%');
 }

@@ -18,7 +18,7 @@ import { ReadinessCard } from './ReadinessCard';
 import { AreaSection, INITIAL_AREA_COUNT, NextStepSection } from './StudySections';
 
 const NO_PROGRESS: ProgressSummary = {
-  cardCount: 1,
+  cardCount: 0,
   seenCount: 0,
   learnedCount: 0,
   dueCount: 0,
