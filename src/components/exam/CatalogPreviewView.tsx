@@ -1,5 +1,5 @@
 import { SKIP_CAUSES } from '../../domain/exam/parseCatalog';
-import { listAreaKeys } from '../../domain/exam/question';
+import { groupRefsByArea } from '../../domain/exam/question';
 import { useLocale } from '../../hooks/useLocale';
 import type { Locale } from '../../i18n/locale';
 import type { CatalogPreview } from '../../services/exam/catalogImport';
@@ -64,12 +64,8 @@ export function CatalogPreviewView({ preview, isReplacing }: CatalogPreviewViewP
           <UnfilledAreasNotice areaNames={preview.unfilledAreas} />
           <Section title={t('exam.home.areas')}>
             <ListCard>
-              {listAreaKeys(questions).map(areaKey => (
-                <CountRow
-                  key={areaKey}
-                  title={areaKey}
-                  count={questions.filter(question => question.areaKey === areaKey).length}
-                />
+              {[...groupRefsByArea(questions)].map(([areaKey, areaRefs]) => (
+                <CountRow key={areaKey} title={areaKey} count={areaRefs.length} />
               ))}
             </ListCard>
           </Section>

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../nameSearch';
 import { CatalogError, MAX_CATALOG_AREA_COUNT } from './catalogError';
 import { OPTION_COLUMNS, parseCatalogTable, type CatalogRow } from './catalogTable';
 import type { ExamFormat } from './examFormat';
-import { listAreaKeys, OPTION_LETTERS, type Question } from './question';
+import { groupRefsByArea, OPTION_LETTERS, type Question } from './question';
 import { hashText } from './random';
 
 /** In the order in which a preview lists them. */
@@ -129,7 +129,7 @@ export function parseCatalog(
     }
   }
   const questions = [...questionsByKey.values()];
-  if (listAreaKeys(questions).length > MAX_CATALOG_AREA_COUNT) {
+  if (groupRefsByArea(questions).size > MAX_CATALOG_AREA_COUNT) {
     throw new CatalogError('tooManyAreas');
   }
   return { questions, skippedRows };

@@ -57,10 +57,6 @@ export function groupRefsByArea(refs: QuestionRef[]): Map<string, QuestionRef[]>
   return refsByArea;
 }
 
-export function listAreaKeys(questions: QuestionRef[]): string[] {
-  return [...new Set(questions.map(question => question.areaKey))];
-}
-
 /** Which questions the user studies. A state's catalog is the default wherever it has one. */
 export interface ExamSelection {
   stateCode: StateCode;
