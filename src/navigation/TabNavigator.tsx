@@ -1,31 +1,11 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabBarButtonProps,
-} from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { startTransition, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/common/AppText';
-import { Icon } from '../components/common/Icon';
-import { Touchable } from '../components/common/Touchable';
 import { useEditorPreload } from '../hooks/useEditorPreload';
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
-import { useLocale } from '../hooks/useLocale';
-import { SPACING } from '../theme/tokens';
 import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
 import { ExamStack, HomeStack, LogStack, MapStack, SpeciesStack } from './tabStacks';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-const TAB_BAR_HEIGHT = 62;
-
-const TABS = [
-  { name: 'LogTab', component: LogStack, labelKey: 'log', icon: 'notebook-outline' },
-  { name: 'SpeciesTab', component: SpeciesStack, labelKey: 'species', icon: 'fish' },
-  { name: 'MapTab', component: MapStack, labelKey: 'map', icon: 'map-outline' },
-  { name: 'ExamTab', component: ExamStack, labelKey: 'exam', icon: 'school-outline' },
-  { name: 'HomeTab', component: HomeStack, labelKey: 'home', icon: 'home-variant-outline' },
-] as const;
 
 /** The map waits for its first tap. */
 const BACKGROUND_TABS = ['LogTab', 'SpeciesTab', 'ExamTab'];
@@ -41,70 +21,28 @@ function usePreloadedTabs(): string[] {
   return BACKGROUND_TABS.slice(0, tabCount);
 }
 
-function getTabColor(isFocused: boolean) {
-  return isFocused ? 'primaryText' : 'onSurfaceVariant';
-}
-
-/** The library's own button shows no pressed state on iOS. */
-function renderTabButton(props: BottomTabBarButtonProps) {
-  return (
-    <Touchable
-      role={props.role}
-      aria-label={props['aria-label']}
-      aria-selected={props['aria-selected']}
-      onPress={props.onPress}
-      style={props.style}
-    >
-      {props.children}
-    </Touchable>
-  );
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
 }
 
 export function TabNavigator() {
-  const { t } = useLocale();
-  const insets = useSafeAreaInsets();
-  const isCompact = useIsCompactLayout();
   const preloadedTabs = usePreloadedTabs();
   useEditorPreload();
   return (
     <Tab.Navigator
       initialRouteName="HomeTab"
       backBehavior="initialRoute"
-      screenOptions={{
+      tabBar={renderTabBar}
+      screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarButton: renderTabButton,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: SPACING.xs },
-      }}
+        lazy: !preloadedTabs.includes(route.name),
+      })}
     >
-      {TABS.map(({ name, component, labelKey, icon }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            lazy: !preloadedTabs.includes(name),
-            tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
-            tabBarIcon: ({ focused }) => (
-              <Icon name={icon} size={26} color={getTabColor(focused)} />
-            ),
-            tabBarLabel: ({ focused }) => (
-              <AppText
-                variant="captionStrong"
-                color={getTabColor(focused)}
-                maxFontSizeMultiplier={1.3}
-                isCentered
-                style={[styles.label, isCompact && styles.compactLabel]}
-              >
-                {t(`common.tabs.${labelKey}`)}
-              </AppText>
-            ),
-          }}
-        />
-      ))}
+      <Tab.Screen name="LogTab" component={LogStack} />
+      <Tab.Screen name="SpeciesTab" component={SpeciesStack} />
+      <Tab.Screen name="MapTab" component={MapStack} />
+      <Tab.Screen name="ExamTab" component={ExamStack} />
+      <Tab.Screen name="HomeTab" component={HomeStack} />
     </Tab.Navigator>
   );
 }
-
-// Wider than the tab's padded content, so that large text stays on one line.
-const styles = StyleSheet.create({ label: { width: 80 }, compactLabel: { letterSpacing: -0.6 } });
