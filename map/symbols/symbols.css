@@ -28,7 +28,6 @@ span.symbol {
   --size: 24px;
   --fill: var(--waterPin);
   --onFill: var(--onWaterPin);
-  --glyph: var(--waterGlyph);
   color: var(--waterText);
 }
 
@@ -37,7 +36,6 @@ span.symbol {
   --size: 30px;
   --fill: var(--spotPin);
   --onFill: var(--onSpotPin);
-  --glyph: var(--spotGlyph);
   color: var(--text);
 }
 
@@ -46,13 +44,11 @@ span.symbol {
   --size: 26px;
   --fill: var(--shopPin);
   --onFill: var(--onShopPin);
-  --glyph: var(--shopGlyph);
   color: var(--text);
 }
 
 .draft {
   z-index: 5;
-  --glyph: var(--draftGlyph);
 }
 
 .head {
@@ -86,7 +82,27 @@ button:active .head {
 .cluster .glyph {
   width: calc(var(--size) * 0.58);
   height: calc(var(--size) * 0.58);
-  background: var(--glyph) center / contain no-repeat;
+  background: center / contain no-repeat;
+}
+
+.pin.water .glyph {
+  background-image: var(--waterGlyph);
+}
+
+.cluster.water .glyph {
+  background-image: var(--waterClusterGlyph);
+}
+
+.symbol.spot .glyph {
+  background-image: var(--spotGlyph);
+}
+
+.symbol.draft .glyph {
+  background-image: var(--draftGlyph);
+}
+
+.symbol.shop .glyph {
+  background-image: var(--shopGlyph);
 }
 
 /* A drop whose tip points at the position. */
@@ -132,7 +148,6 @@ button:active .head {
 .cluster.water .head {
   --fill: var(--waterCluster);
   --onFill: var(--onWaterCluster);
-  --glyph: var(--waterClusterGlyph);
   border-color: var(--waterPin);
 }
 

@@ -1,3 +1,4 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import {
   countCatchesBySpot,
   deleteSpot,
@@ -7,14 +8,26 @@ import {
 } from '../db/spotRepository';
 import { useDataAction, useDataQuery } from './useData';
 import { useLocale } from './useLocale';
+import { useRuntime } from './useRuntime';
 
-/** Sorted by name. */
+function useSpotsQueryOptions() {
+  const { userDatabase } = useRuntime();
+  return queryOptions({ queryKey: ['spots', 'list'], queryFn: () => listSpots(userDatabase) });
+}
+
+/** In no particular order. */
 export function useSpots() {
+  return useQuery(useSpotsQueryOptions());
+}
+
+export function useSpotsByName() {
   const { language } = useLocale();
-  return useDataQuery(['spots', 'list', language], async ({ userDatabase }) => {
-    const collator = new Intl.Collator(language, { numeric: true });
-    const spots = await listSpots(userDatabase);
-    return spots.sort((first, second) => collator.compare(first.name, second.name));
+  return useQuery({
+    ...useSpotsQueryOptions(),
+    select(spots) {
+      const collator = new Intl.Collator(language, { numeric: true });
+      return [...spots].sort((first, second) => collator.compare(first.name, second.name));
+    },
   });
 }
 

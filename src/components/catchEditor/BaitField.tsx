@@ -15,18 +15,49 @@ interface BaitFieldProps {
   history: CatchHistoryEntry[];
 }
 
+interface BaitSuggestionsProps extends BaitFieldProps {
+  typedText: string;
+  selectedBait: string;
+  onSelect(bait: string): void;
+  onClear(): void;
+}
+
+function BaitSuggestions({
+  control,
+  history,
+  typedText,
+  selectedBait,
+  ...props
+}: BaitSuggestionsProps) {
+  const { language } = useLocale();
+  const speciesId = useWatch({ control, name: 'speciesId' });
+  const guideBaits = useSpeciesProfile(speciesId).data?.baits[language] ?? [];
+  const suggestions = suggestBaits({ speciesId, history, guideBaits }, typedText);
+  return (
+    suggestions.length > 0 && (
+      <ChipRow>
+        {suggestions.map(bait => (
+          <Chip
+            key={bait}
+            label={bait}
+            isSelected={bait === selectedBait}
+            onPress={() => (bait === selectedBait ? props.onClear() : props.onSelect(bait))}
+          />
+        ))}
+      </ChipRow>
+    )
+  );
+}
+
 export function BaitField({ control, history }: BaitFieldProps) {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'bait' });
   const errorMessage = useFieldError(fieldState);
-  const speciesId = useWatch({ control, name: 'speciesId' });
-  const guideBaits = useSpeciesProfile(speciesId).data?.baits[language] ?? [];
   // Typing narrows the suggestions; choosing one does not.
   const [typedText, setTypedText] = useState('');
-  const suggestions = suggestBaits({ speciesId, history, guideBaits }, typedText);
 
   function changeText(text: string) {
     setTypedText(text);
@@ -45,18 +76,14 @@ export function BaitField({ control, history }: BaitFieldProps) {
         onBlur={onBlur}
         error={errorMessage}
       />
-      {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map(bait => (
-            <Chip
-              key={bait}
-              label={bait}
-              isSelected={bait === value}
-              onPress={() => (bait === value ? changeText('') : onChange(bait))}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <BaitSuggestions
+        control={control}
+        history={history}
+        typedText={typedText}
+        selectedBait={value}
+        onSelect={onChange}
+        onClear={() => changeText('')}
+      />
     </Column>
   );
 }

@@ -26,6 +26,7 @@ export function FilteredLog({ filter, onChangeFilter, onAddCatch }: FilteredLogP
   if (!data) {
     return <QueryFallback query={query} />;
   }
+  const hasRows = data.pages.some(page => page.length > 0);
 
   function loadNextPage() {
     if (hasNextPage) {
@@ -55,9 +56,7 @@ export function FilteredLog({ filter, onChangeFilter, onAddCatch }: FilteredLogP
           </EmptyState>
         }
       />
-      {data.pages.some(page => page.length > 0) && (
-        <FloatingButton icon="plus" label={t('catches.newCatch')} onPress={onAddCatch} />
-      )}
+      {hasRows && <FloatingButton icon="plus" label={t('catches.newCatch')} onPress={onAddCatch} />}
     </>
   );
 }

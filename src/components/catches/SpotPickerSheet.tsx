@@ -3,7 +3,7 @@ import { filterByName } from '../../domain/nameSearch';
 import type { Spot } from '../../domain/spot';
 import { useCatchHistory } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
-import { useSpots } from '../../hooks/useSpots';
+import { useSpotsByName } from '../../hooks/useSpots';
 import type { ModalProps } from '../common/AppModal';
 import { ListRow } from '../common/ListRow';
 import { SearchList } from '../common/SearchList';
@@ -18,7 +18,7 @@ interface SpotOptionsProps {
 /** Lists the spots of the latest catches first. */
 function SpotOptions({ selectedId, header, onSelect }: SpotOptionsProps) {
   const { t } = useLocale();
-  const { data: spots = [], isSuccess } = useSpots();
+  const { data: spots = [], isSuccess } = useSpotsByName();
   const history = useCatchHistory().data ?? [];
   const recentSpots = [...new Set(history.map(entry => entry.spotId))].flatMap(
     spotId => spots.find(spot => spot.id === spotId) ?? [],

@@ -14,11 +14,13 @@ export function Column({ gap, isFlexible, style, ...props }: StackProps) {
 /** Centres its children vertically. */
 export function Row({
   gap = 'sm',
+  isFlexible,
   isWrapping,
   style,
   ...props
 }: StackProps & { isWrapping?: boolean }) {
-  return <Column gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />;
+  const rowStyle = [styles.row, gapStyles[gap], isFlexible && styles.flexible];
+  return <View style={[rowStyle, isWrapping && styles.wrapping, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

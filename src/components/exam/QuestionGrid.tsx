@@ -21,13 +21,15 @@ interface QuestionGridProps {
 export function QuestionGrid({ questions, answers, flaggedIds, ...props }: QuestionGridProps) {
   const styles = useStyles();
   const { t } = useLocale();
+  const answeredLabel = t('exam.simulation.answered');
+  const openLabel = t('exam.simulation.open');
 
   function renderCell(question: PaperQuestion) {
     const isAnswered = answers[question.id] !== undefined;
     const isFlagged = flaggedIds.includes(question.id);
     const labelParts = [
       t('exam.simulation.question', { number: question.number }),
-      t(isAnswered ? 'exam.simulation.answered' : 'exam.simulation.open'),
+      isAnswered ? answeredLabel : openLabel,
       isFlagged && t('exam.simulation.flagged'),
     ];
     return (

@@ -14,7 +14,7 @@ import { filterByName } from '../../domain/nameSearch';
 import type { Spot } from '../../domain/spot';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
-import { useSpotCatchCounts, useSpots } from '../../hooks/useSpots';
+import { useSpotCatchCounts, useSpotsByName } from '../../hooks/useSpots';
 import { useWaters } from '../../hooks/useWaters';
 import { SPACING } from '../../theme/tokens';
 
@@ -70,7 +70,7 @@ function SpotList({ spots }: { spots: Spot[] }) {
 
 export function SpotListScreen() {
   const { t } = useLocale();
-  const query = useSpots();
+  const query = useSpotsByName();
   return (
     <Screen header={<StackHeader title={t('map.list.title')} />}>
       {query.data ? <SpotList spots={query.data} /> : <QueryFallback query={query} />}
