@@ -1,4 +1,4 @@
-import type { DateRange } from '../domain/localTime';
+import { getYearRange, type DateRange } from '../domain/localTime';
 import {
   calculateCatchTotals,
   mergeBaitSpellings,
@@ -12,15 +12,23 @@ import { sumBy } from '../domain/sumBy';
 import type { SqlExecutor } from '../platform/database';
 import { buildWhereClause, listBestCatches } from './catchRepository';
 
-/** The years that have catches, the latest first. One index seek per year replaces a table scan. */
+/**
+ * Defines the table `period`, with each year or month that has catches, the latest first, and a
+ * final NULL. One index seek per row replaces sorting all catches.
+ */
+function definePeriods(format: 'YYYY' | 'YYYY-MM'): string {
+  const selectLatest = `SELECT substr(max(local_time), 1, ${format.length}) FROM catch`;
+  return `WITH RECURSIVE period(prefix) AS (
+    ${selectLatest}
+    UNION ALL
+    SELECT (${selectLatest} WHERE local_time < prefix) FROM period WHERE prefix IS NOT NULL
+  )`;
+}
+
+/** The years that have catches, the latest first. */
 export async function listCatchYears(executor: SqlExecutor): Promise<number[]> {
   const rows = await executor.execute<{ year: string }>(
-    `WITH RECURSIVE years(year) AS (
-       SELECT substr(max(local_time), 1, 4) FROM catch
-       UNION ALL
-       SELECT (SELECT substr(max(local_time), 1, 4) FROM catch WHERE local_time < year)
-       FROM years WHERE year IS NOT NULL
-     ) SELECT year FROM years WHERE year IS NOT NULL`,
+    `${definePeriods('YYYY')} SELECT prefix AS year FROM period WHERE prefix IS NOT NULL`,
   );
   return rows.map(row => Number(row.year));
 }
@@ -61,16 +69,15 @@ function listSpotTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<S
   );
 }
 
-async function countCatchesByMonth(executor: SqlExecutor, dateRange?: DateRange) {
-  const { whereClause, parameters } = buildWhereClause({ dateRange });
+async function countCatchesByMonth(executor: SqlExecutor, year: number | null) {
+  const fromMonth = "FROM catch WHERE local_time BETWEEN prefix AND prefix || '-32'";
   const rows = await executor.execute<{ month: number; dayCount: number; catchCount: number }>(
-    `SELECT CAST(substr(day, 6, 2) AS INTEGER) AS month, count(*) AS dayCount,
-       sum(dayCatchCount) AS catchCount
-     FROM (
-       SELECT substr(local_time, 1, 10) AS day, count(*) AS dayCatchCount
-       FROM catch ${whereClause} GROUP BY day
-     ) GROUP BY month`,
-    parameters,
+    `${definePeriods('YYYY-MM')}
+     SELECT CAST(substr(prefix, 6) AS INTEGER) AS month,
+       sum((SELECT count(*) ${fromMonth})) AS catchCount,
+       sum((SELECT count(DISTINCT substr(local_time, 1, 10)) ${fromMonth})) AS dayCount
+     FROM period WHERE prefix LIKE ? GROUP BY month`,
+    [`${year ?? ''}%`],
   );
   return {
     dayCount: sumBy(rows, row => row.dayCount),
@@ -94,25 +101,31 @@ async function countCatchesByHour(executor: SqlExecutor, dateRange?: DateRange) 
   );
 }
 
-/** Without `dateRange`, covers all catches. */
+function toDateRange(year: number | null): DateRange | undefined {
+  return year === null ? undefined : getYearRange(year);
+}
+
+/** A `year` of null covers all catches. */
 export async function getCatchStatistics(
   executor: SqlExecutor,
-  dateRange?: DateRange,
+  year: number | null,
 ): Promise<CatchStatistics> {
+  const dateRange = toDateRange(year);
   const speciesTotals = await listSpeciesTotals(executor, dateRange);
   const speciesIds = speciesTotals.map(total => total.speciesId);
   return {
     ...calculateCatchTotals(speciesTotals),
-    ...(await countCatchesByMonth(executor, dateRange)),
+    ...(await countCatchesByMonth(executor, year)),
     bestCatches: await listBestCatches(executor, speciesIds, dateRange),
   };
 }
 
-/** Without `dateRange`, covers all catches. */
+/** A `year` of null covers all catches. */
 export async function getCatchBreakdown(
   executor: SqlExecutor,
-  dateRange?: DateRange,
+  year: number | null,
 ): Promise<CatchBreakdown> {
+  const dateRange = toDateRange(year);
   return {
     countsByHour: await countCatchesByHour(executor, dateRange),
     speciesTotals: await listSpeciesTotals(executor, dateRange),

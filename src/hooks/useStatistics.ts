@@ -1,5 +1,4 @@
 import { getCatchBreakdown, getCatchStatistics, listCatchYears } from '../db/statisticsRepository';
-import { getYearRange, type DateRange } from '../domain/localTime';
 import type { SqlExecutor } from '../platform/database';
 import { useDataQuery } from './useData';
 
@@ -11,14 +10,11 @@ export interface Period {
 function usePeriodQuery<Data>(
   name: string,
   year: number | null,
-  load: (executor: SqlExecutor, dateRange?: DateRange) => Promise<Data>,
+  load: (executor: SqlExecutor, year: number | null) => Promise<Data>,
 ) {
   return useDataQuery<Data & Period>(
     ['catches', name, year],
-    async ({ userDatabase }) => ({
-      year,
-      ...(await load(userDatabase, year === null ? undefined : getYearRange(year))),
-    }),
+    async ({ userDatabase }) => ({ year, ...(await load(userDatabase, year)) }),
     { shouldKeepPrevious: true },
   );
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { buildCatch, buildSpot } from '../../../test/support/builders';
 import { createTestRuntime } from '../../../test/support/testRuntime';
-import { getYearRange } from '../../domain/localTime';
 import { calculateAxisMaximum } from '../../domain/statistics';
 import { getCatchBreakdown, getCatchStatistics, listCatchYears } from '../statisticsRepository';
 
@@ -10,12 +9,11 @@ const NEW_YEAR_CATCHES = [
   buildCatch({ caughtAt: '2025-12-31T23:30:00.000Z', utcOffsetMinutes: 60, lengthCm: 60 }),
 ];
 
-async function loadStatistics(options, year) {
+async function loadStatistics(options, year = null) {
   const { userDatabase } = await createTestRuntime(options);
-  const dateRange = year && getYearRange(year);
   return {
-    ...(await getCatchStatistics(userDatabase, dateRange)),
-    ...(await getCatchBreakdown(userDatabase, dateRange)),
+    ...(await getCatchStatistics(userDatabase, year)),
+    ...(await getCatchBreakdown(userDatabase, year)),
   };
 }
 
@@ -49,6 +47,30 @@ test.each([
   expect(statistics.catchCount).toBe(1);
   expect(statistics.countsByMonth[monthIndex]).toBe(1);
   expect(statistics.countsByHour[hour]).toBe(1);
+});
+
+test('months and catch days equal those counted from the dates', async () => {
+  const instants = fc.array(
+    fc.date({ min: new Date('2024-11-25'), max: new Date('2026-02-05'), noInvalidDate: true }),
+    { size: 'medium' },
+  );
+  await fc.assert(
+    fc.asyncProperty(instants, fc.constantFrom(null, 2024, 2025), async (dates, year) => {
+      const catches = dates.map(date =>
+        buildCatch({ caughtAt: date.toISOString(), utcOffsetMinutes: 0 }),
+      );
+      const includedDates = dates.filter(date => year === null || date.getUTCFullYear() === year);
+
+      expect(await loadStatistics({ catches }, year)).toMatchObject({
+        dayCount: new Set(includedDates.map(date => date.toISOString().slice(0, 10))).size,
+        countsByMonth: Array.from(
+          { length: 12 },
+          (_, monthIndex) => includedDates.filter(date => date.getUTCMonth() === monthIndex).length,
+        ),
+      });
+    }),
+    { seed: 1, numRuns: 20 },
+  );
 });
 
 test('the years with catches are listed latest first, without gaps filled', async () => {
