@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
-import { Chip, ChipRow } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { StackHeader } from '../../components/common/ScreenHeader';
 import { SpeciesMedallion } from '../../components/species/SpeciesPicture';
 import { StatisticsSections } from '../../components/statistics/StatisticsSections';
+import { YearChips } from '../../components/statistics/YearChips';
 import { useLocale } from '../../hooks/useLocale';
 import { useCatchStatistics, useCatchYears } from '../../hooks/useStatistics';
 import type { ScreenProps } from '../../navigation/routes';
@@ -40,16 +40,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
         </EmptyState>
       ) : (
         <ScrollContent>
-          <ChipRow>
-            {[null, ...years].map(option => (
-              <Chip
-                key={String(option)}
-                label={option === null ? t('statistics.allTime') : String(option)}
-                isSelected={option === year}
-                onPress={() => setSelectedYear(option)}
-              />
-            ))}
-          </ChipRow>
+          <YearChips years={years} selectedYear={year} onSelect={setSelectedYear} />
           <StatisticsSections statistics={statistics} />
         </ScrollContent>
       )}
