@@ -42,7 +42,7 @@ const markerPane = new MarkerPane(map);
 const userMarker = new PositionMarker(markerPane, 'user-position');
 const draftMarker = new PositionMarker(markerPane, 'pin spot draft');
 const symbolLayer = new SymbolLayer(map, markerPane, mapTexts.de, symbol => {
-  if (symbol.type === 'cluster') viewport.zoomTo(symbol, symbol.expansionZoom);
+  if (symbol.type === 'cluster') viewport.zoomTo(symbol, symbol.getExpansionZoom());
   else postToApp({ type: 'pinPressed', pin: { kind: symbol.kind, id: symbol.id } });
 });
 const { model } = symbolLayer;

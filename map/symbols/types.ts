@@ -10,7 +10,7 @@ export interface Pin extends MapPosition {
 export interface Cluster extends MapPosition {
   kind: MapPinKind;
   count: number;
-  expansionZoom: number;
+  getExpansionZoom(): number;
 }
 
 export type LabelSide = 'right' | 'left' | 'above' | 'below';
