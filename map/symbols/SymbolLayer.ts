@@ -5,8 +5,10 @@ import type { MarkerPane } from './MarkerPane';
 import { SymbolModel } from './SymbolModel';
 import type { ClusterSymbol, MapSymbol, PinSymbol } from './types';
 
-/** Markers exist this far outside the view, so that their labels can reach into it. */
-const VIEW_MARGIN_PX = 90;
+/** Markers exist this far outside the view: a spot's head reaches into it from there. */
+const INITIAL_MARGIN_PX = 44;
+/** The margin from the first drag on, so that markers exist before a pan reveals them. */
+const PAN_MARGIN_PX = 90;
 const PAN_RENDER_INTERVAL_MS = 150;
 
 /** Keeps one marker for each symbol of `model` in or near the view. */
@@ -15,6 +17,7 @@ export class SymbolLayer {
   private markers = new Map<string, HTMLElement>();
   private frameId = 0;
   private hasDragged = false;
+  private marginPx = INITIAL_MARGIN_PX;
 
   constructor(
     private readonly map: LeafletMap,
@@ -27,6 +30,7 @@ export class SymbolLayer {
       Util.throttle(() => this.scheduleRender(), PAN_RENDER_INTERVAL_MS, undefined),
     );
     map.on('moveend', () => this.scheduleRender());
+    map.once('dragstart', () => (this.marginPx = PAN_MARGIN_PX));
     map.on('dragstart', () => (this.hasDragged = true));
     map.getContainer().addEventListener('pointerdown', () => (this.hasDragged = false));
   }
@@ -59,10 +63,11 @@ export class SymbolLayer {
   }
 
   private getMarkerBounds(): LatLngBounds {
+    const { marginPx } = this;
     const { x: width, y: height } = this.map.getSize();
     return latLngBounds(
-      this.map.containerPointToLatLng([-VIEW_MARGIN_PX, -VIEW_MARGIN_PX]),
-      this.map.containerPointToLatLng([width + VIEW_MARGIN_PX, height + VIEW_MARGIN_PX]),
+      this.map.containerPointToLatLng([-marginPx, -marginPx]),
+      this.map.containerPointToLatLng([width + marginPx, height + marginPx]),
     );
   }
 
