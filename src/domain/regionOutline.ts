@@ -13,6 +13,8 @@ export interface RegionOutline {
 const BORDER_TOLERANCE_KM = 2;
 /** Territorial waters belong to the adjoining state. */
 const COAST_TOLERANCE_KM = 22;
+/** Covers the width of a border river and the error of the simplified outlines. */
+const NEIGHBOUR_DISTANCE_KM = 5;
 
 /** Includes the North Sea bays, and excludes the Dutch, Danish and Polish shores. */
 // prettier-ignore
@@ -68,4 +70,20 @@ export function suggestJurisdiction(
     .filter(outline => outline.distanceKm <= toleranceKm)
     .sort((first, second) => first.distanceKm - second.distanceKm);
   return toStateCode(nearest?.code) ?? 'ABROAD';
+}
+
+/** Whether `jurisdiction` is suggested `NEIGHBOUR_DISTANCE_KM` north, south, east or west of the position. */
+export function isJurisdictionNearby(
+  outlines: RegionOutline[],
+  { lat, lon }: Coordinates,
+  jurisdiction: Jurisdiction,
+): boolean {
+  const latOffset = NEIGHBOUR_DISTANCE_KM / KM_PER_DEGREE;
+  const lonOffset = latOffset / Math.cos(toRadians(lat));
+  return [
+    { lat: lat + latOffset, lon },
+    { lat: lat - latOffset, lon },
+    { lat, lon: lon + lonOffset },
+    { lat, lon: lon - lonOffset },
+  ].some(position => suggestJurisdiction(outlines, position) === jurisdiction);
 }

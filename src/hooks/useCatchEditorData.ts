@@ -57,14 +57,19 @@ export function useCatchEditorData(editorKey: string, params: CatchEditorParams,
   async function loadEditorData(runtime: AppRuntime) {
     const original = params.catchId ? await findCatch(runtime.userDatabase, params.catchId) : null;
     const history = await listCatchHistory(runtime.userDatabase);
-    const knownState = params.stateCode ?? findTripJurisdiction(history[0], runtime.clock.now());
+    const tripJurisdiction = findTripJurisdiction(history[0], runtime.clock.now());
     const defaultValues = original
       ? createFormFromCatch(original, language)
-      : await createPrefilledForm(runtime, params, knownState ?? homeState);
+      : await createPrefilledForm(
+          runtime,
+          params,
+          params.stateCode ?? tripJurisdiction ?? homeState,
+        );
     return {
       original,
       defaultValues,
-      isStateAssumed: isOpen && !original && !knownState && !params.spotId,
+      isStateAssumed: isOpen && !original && !params.stateCode && !params.spotId,
+      tripJurisdiction,
       history,
       recentSpots: await listRecentSpots(runtime, history),
     };

@@ -34,6 +34,8 @@ export function useUserPosition() {
     isGranted,
     isBlocked,
     isLoading: query.isLoading,
+    /** False while `position` is an expired fix that is being read again, or whose reading failed. */
+    isUpToDate: query.isSuccess && !query.isFetching,
     /** The user may grant the permission in the system settings after a denied request. */
     requestStatus: status === 'denied' && isGranted ? 'idle' : status,
     locateUser,

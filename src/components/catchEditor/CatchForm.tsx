@@ -3,6 +3,7 @@ import type { FieldErrors } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import type { Catch } from '../../domain/catch';
 import type { CatchFormInput, CatchFormOutput } from '../../domain/catchForm';
+import type { Jurisdiction } from '../../domain/region';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatchForm } from '../../hooks/useCatchForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -22,8 +23,9 @@ import { PhotoField } from './PhotoField';
 interface CatchFormProps extends CatchSuggestions {
   defaultValues: CatchFormInput;
   original: Catch | null;
-  /** Nothing but the home state suggests the state in `defaultValues`. */
+  /** The state in `defaultValues` is only `tripJurisdiction` or the home state. */
   isStateAssumed: boolean;
+  tripJurisdiction: Jurisdiction | null;
   params: CatchEditorParams;
   /** The other props are still those of the preloaded, empty editor. */
   isLoading: boolean;
@@ -33,6 +35,7 @@ export function CatchForm({
   defaultValues,
   original,
   isStateAssumed,
+  tripJurisdiction,
   params,
   isLoading,
   ...suggestions
@@ -94,7 +97,7 @@ export function CatchForm({
         <PhotoField control={form.control} photoImport={photoImport} />
         <CatchFields {...suggestions} form={form} scrollRef={scrollRef} params={params} />
       </ScrollContent>
-      {isStateAssumed && <CurrentStateDefault form={form} />}
+      {isStateAssumed && <CurrentStateDefault form={form} tripJurisdiction={tripJurisdiction} />}
       <DiscardDialog {...leaveGuard.dialogProps} />
     </Screen>
   );

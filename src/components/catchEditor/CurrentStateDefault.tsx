@@ -5,21 +5,30 @@ import {
   type CatchFormInput,
   type CatchFormOutput,
 } from '../../domain/catchForm';
-import { useCurrentJurisdiction } from '../../hooks/useRules';
+import type { Jurisdiction } from '../../domain/region';
+import { useDataQuery } from '../../hooks/useData';
+import { useUserPosition } from '../../hooks/useUserPosition';
+import { findJurisdiction } from '../../services/findJurisdiction';
 
 interface CurrentStateDefaultProps {
   form: UseFormReturn<CatchFormInput, unknown, CatchFormOutput>;
+  tripJurisdiction: Jurisdiction | null;
 }
 
 /**
- * Replaces the assumed home state with the state at the GPS position, unless the user has chosen a
+ * Replaces the assumed state with the state at the GPS position, unless the user has chosen a
  * location. It is a component, so that the position's queries do not render the form again.
  */
-export function CurrentStateDefault({ form }: CurrentStateDefaultProps) {
-  const jurisdiction = useCurrentJurisdiction();
+export function CurrentStateDefault({ form, tripJurisdiction }: CurrentStateDefaultProps) {
+  const { position, isUpToDate } = useUserPosition();
+  const currentPosition = isUpToDate ? position : null;
+  const { data: jurisdiction } = useDataQuery(
+    ['content', 'jurisdiction', currentPosition, tripJurisdiction],
+    async runtime =>
+      currentPosition && findJurisdiction(runtime, currentPosition, tripJurisdiction),
+  );
   useEffect(() => {
-    const isDifferent =
-      jurisdiction !== null && jurisdiction !== form.getValues('location.stateCode');
+    const isDifferent = jurisdiction && jurisdiction !== form.getValues('location.stateCode');
     if (isDifferent && !form.getFieldState('location').isDirty) {
       form.resetField('location', { defaultValue: createEmptyLocation(jurisdiction) });
     }

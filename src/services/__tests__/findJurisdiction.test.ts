@@ -17,3 +17,13 @@ test.each([
     expectedJurisdiction,
   );
 });
+
+test.each([
+  ['Mainz, across the Rhine from Hesse', 50.0, 8.25, 'HE', 'HE'],
+  ['Frankfurt (Oder), across the river from Poland', 52.345, 14.55, 'ABROAD', 'ABROAD'],
+  ['Frankfurt am Main, 20 km from Bavaria', 50.11, 8.68, 'BY', 'HE'],
+])('continues a trip in %s', async (_name, lat, lon, tripJurisdiction, expectedJurisdiction) => {
+  expect(await findJurisdiction(await createTestRuntime(), { lat, lon }, tripJurisdiction)).toBe(
+    expectedJurisdiction,
+  );
+});
