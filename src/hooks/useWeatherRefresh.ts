@@ -54,6 +54,8 @@ export function useWeatherRefresh(nowMs: number): WeatherRefresh {
     queryKey: ['device', 'weatherRequest', refreshKey, location],
     async queryFn({ signal }) {
       await refreshWeather(runtime, location, signal);
+      // Invalidation does not restart a query's first read, which may predate the new weather.
+      await queryClient.cancelQueries({ queryKey: ['conditions'] });
       await queryClient.invalidateQueries({ queryKey: ['conditions'] });
       return null;
     },

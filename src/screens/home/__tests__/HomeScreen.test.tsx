@@ -171,3 +171,23 @@ test('lists the three latest catches', async () => {
   expect(rows).toHaveLength(3);
   expect(rows[0]).toHaveAccessibleName(/^Roach/);
 });
+
+test('weather that is stored while Home first reads the conditions is shown', async () => {
+  const runtime = await createTestRuntime();
+  const database = await runtime.databases.openUserDatabase();
+  let resumeRead;
+  const weatherWrite = new Promise(resolve => (resumeRead = resolve));
+  async function execute(sql, parameters) {
+    if (sql.includes('FROM conditions_entry')) {
+      await weatherWrite;
+    } else if (sql.includes('INTO weather_cache')) {
+      setTimeout(resumeRead);
+    }
+    return database.execute(sql, parameters);
+  }
+  const openUserDatabase = async () => ({ ...database, execute });
+
+  await launchApp({ ...runtime, databases: { ...runtime.databases, openUserDatabase } });
+
+  expect(await screen.findByLabelText('Bite activity: 75 of 100')).toBeOnTheScreen();
+});
