@@ -51,6 +51,8 @@ export function listOtherNames({ name, regionalNames }: Species, language: Langu
   return [name.de, ...regionalNames].filter(otherName => otherName !== name[language]);
 }
 
+const PLURAL_SUFFIX = /(e[ns]?|[ns])$/;
+
 interface SpeciesSearchEntry {
   species: Species;
   /** Normalised; the displayed name comes first. */
@@ -81,12 +83,17 @@ export function createSpeciesSearch(
       return { species, names: names.map(normalizeSearchText) };
     });
 
-  return query => {
-    const normalizedQuery = normalizeSearchText(query);
+  function listMatches(normalizedQuery: string): Species[] {
     return entries
       .map(entry => ({ species: entry.species, rank: getMatchRank(entry, normalizedQuery) }))
       .filter(match => match.rank >= 0)
       .sort((first, second) => first.rank - second.rank)
       .map(match => match.species);
+  }
+
+  return query => {
+    const normalizedQuery = normalizeSearchText(query);
+    const matches = listMatches(normalizedQuery);
+    return matches.length > 0 ? matches : listMatches(normalizedQuery.replace(PLURAL_SUFFIX, ''));
   };
 }

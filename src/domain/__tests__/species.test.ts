@@ -24,6 +24,16 @@ test.each([
   expect(searchIds(query)[0]).toBe(expectedId);
 });
 
+test.each([
+  ['Hechte', 'pike'],
+  ['Schleien', 'tench'],
+  ['Rotaugen', 'roach'],
+  ['Barsche', 'perch'],
+  ['eels', 'eel'],
+])('the plural "%s" finds %s first', (query, expectedId) => {
+  expect(searchIds(query)[0]).toBe(expectedId);
+});
+
 test('every prefix of every name finds its species', () => {
   fc.assert(
     fc.property(
