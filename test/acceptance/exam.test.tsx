@@ -183,3 +183,23 @@ test('removing the catalog returns to the practice questions', async () => {
 
   expect(await screen.findByText(/^You are studying practice questions/)).toBeOnTheScreen();
 });
+
+test('practising the mistakes of a removed catalog says that its questions are missing', async () => {
+  const app = await openExam();
+  await importCatalog(app, 12);
+  await startSimulation();
+  app.device.time = new Date(app.device.time.getTime() + 60 * 60_000);
+  await screen.findByText(/^Time ran out/);
+  await press('Close');
+  await press('Manage question catalog');
+  await press('Remove catalog');
+  await press('Remove');
+  await screen.findByText('Study with the real questions');
+  await press('Back');
+  await screen.findByText(/^You are studying practice questions/);
+
+  await press(/^Not passed/);
+  await press('Practise mistakes');
+
+  expect(await screen.findByText('These questions are no longer available')).toBeOnTheScreen();
+});

@@ -83,7 +83,7 @@ export const EXAM_STATES = [
       tapKey('common.close'),
       (page, t) => page.getByRole('button', { name: t('exam.home.mistakes') }).click(),
       ...repeatSteps(3, [...markCard('known'), tapKey('exam.nextRound')]),
-      waitForKey('exam.flashcards.emptyTitle'),
+      waitForKey('exam.flashcards.noMistakes.title'),
     ],
     { scenario: 'empty' },
   ),

@@ -83,9 +83,15 @@ export const en = {
     repeat: 'Repeat these cards',
     nextRoundDue: 'Next round · {{count, number}} due',
     toReview: 'Look at these again',
-    emptyTitle: 'No open mistakes',
-    emptyMessage:
-      'Cards that you did not know and wrong answers from simulations wait here until you have learned them.',
+    noMistakes: {
+      title: 'No open mistakes',
+      message:
+        'Cards that you did not know and wrong answers from simulations wait here until you have learned them.',
+    },
+    missingQuestions: {
+      title: 'These questions are no longer available',
+      message: 'Their catalog was removed or replaced. You can still read them in the result.',
+    },
   },
   quiz: {
     title: 'Fish quiz',
@@ -329,9 +335,16 @@ export const de: typeof en = {
     repeat: 'Diese Karten wiederholen',
     nextRoundDue: 'Nächste Runde · {{count, number}} fällig',
     toReview: 'Noch einmal ansehen',
-    emptyTitle: 'Keine offenen Fehler',
-    emptyMessage:
-      'Nicht gewusste Karten und falsche Antworten aus Simulationen warten hier, bis du sie gelernt hast.',
+    noMistakes: {
+      title: 'Keine offenen Fehler',
+      message:
+        'Nicht gewusste Karten und falsche Antworten aus Simulationen warten hier, bis du sie gelernt hast.',
+    },
+    missingQuestions: {
+      title: 'Diese Fragen gibt es nicht mehr',
+      message:
+        'Ihr Katalog wurde entfernt oder ersetzt. Im Ergebnis kannst du sie weiter nachlesen.',
+    },
   },
   quiz: {
     title: 'Fischquiz',

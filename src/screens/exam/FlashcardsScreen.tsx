@@ -23,13 +23,14 @@ export function FlashcardsScreen({ navigation, route }: ScreenProps<'Flashcards'
   const round = roundQuery.data;
 
   if (!round || round.cards.length === 0) {
+    const emptyCause = route.params.questionIds ? 'missingQuestions' : 'noMistakes';
     return (
       <Screen header={<StackHeader exit="close" title={t('exam.flashcards.title')} />}>
         {round ? (
           <EmptyState
-            icon="check-all"
-            title={t('exam.flashcards.emptyTitle')}
-            message={t('exam.flashcards.emptyMessage')}
+            icon={emptyCause === 'noMistakes' ? 'check-all' : 'information-outline'}
+            title={t(`exam.flashcards.${emptyCause}.title`)}
+            message={t(`exam.flashcards.${emptyCause}.message`)}
           >
             <Button variant="primary" label={t('common.done')} onPress={navigation.goBack} />
           </EmptyState>
