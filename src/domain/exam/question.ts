@@ -35,9 +35,15 @@ export function shuffleOptions(question: Question, random: RandomSource): Questi
   };
 }
 
-/** An option such as "A und B" is true only in the original order of the options. */
+const OPTION_REFERENCE_PATTERNS = [
+  /(^|\s)[a-f]\)? (und|oder|and|or) [a-f]([\s.)]|$)/i,
+  /\b(Antwort(en)?|answers?) [1-6]\b/i,
+  /\b(oben|zuvor) ?genannt|\b(obig|vorherig|vorstehend)e[nr]? Antwort|\bof the above\b/i,
+];
+
+/** An option such as "A und B" or "All of the above" holds only in the options' original order. */
 export function hasOptionReference({ options }: Question): boolean {
-  return options.some(option => /(^|\s)[a-f]\)? (und|oder|and|or) [a-f]([\s.)]|$)/i.test(option));
+  return options.some(option => OPTION_REFERENCE_PATTERNS.some(pattern => pattern.test(option)));
 }
 
 /** A catalog may list a question in two areas. Keeps the last entry of each id. */

@@ -74,17 +74,21 @@ test('a question that is listed in two areas counts once in the total', async ()
   expect(total).toMatchObject({ cardCount: 1, dueCount: 1, mistakeCount: 1 });
 });
 
-test.each(['A und B', 'Richtig sind a) und b).'])(
-  'the option "%s" keeps the order of the options',
-  async option => {
-    const runtime = await createTestRuntime();
-    await importText(runtime, buildCatalogText().replaceAll('Selten', option));
+test.each([
+  'A und B',
+  'Richtig sind a) und b).',
+  'Antworten 1 und 2',
+  'Keine der oben genannten',
+  'Beide vorherigen Antworten',
+  'All of the above',
+])('the option "%s" keeps the order of the options', async option => {
+  const runtime = await createTestRuntime();
+  await importText(runtime, buildCatalogText().replaceAll('Selten', option));
 
-    const { cards } = await loadRound(runtime, SELECTION, {});
+  const { cards } = await loadRound(runtime, SELECTION, {});
 
-    expect(cards.map(card => card.options)).toEqual(Array(10).fill(['Ja', 'Nein', option]));
-  },
-);
+  expect(cards.map(card => card.options)).toEqual(Array(10).fill(['Ja', 'Nein', option]));
+});
 
 test('a simulation shuffles the options and keeps the right answer', async () => {
   const { runtime } = await createRuntimeWithCatalog();
