@@ -1,3 +1,4 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
@@ -29,4 +30,18 @@ interface IconProps {
 
 export function Icon({ name, size = 24, color = 'onSurface' }: IconProps) {
   return renderIcon({ name, size, color: useColors()[color] });
+}
+
+/** `count` copies of an icon side by side, as one text, which is cheaper than a view for each. */
+export function RepeatedIcon({
+  name,
+  size,
+  color,
+  count,
+}: Required<IconProps> & { count: number }) {
+  return (
+    <MaterialDesignIcons aria-hidden name={name} size={size} color={useColors()[color]}>
+      {String.fromCodePoint(glyphMap[name]).repeat(count - 1)}
+    </MaterialDesignIcons>
+  );
 }

@@ -5,10 +5,11 @@ import { useLocale } from '../../hooks/useLocale';
 import type { SpotFormControl } from '../../hooks/useSpotForm';
 import { formatRating } from '../../i18n/mapPhrases';
 import { TOUCH_TARGET } from '../../theme/tokens';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Section } from '../common/Section';
 import { Touchable } from '../common/Touchable';
-import { Star } from '../map/RatingStars';
+import { EMPTY_STAR, FILLED_STAR } from '../map/RatingStars';
 
 export function RatingField({ control }: { control: SpotFormControl }) {
   const locale = useLocale();
@@ -27,7 +28,7 @@ export function RatingField({ control }: { control: SpotFormControl }) {
               onPress={() => field.onChange(rating)}
               style={styles.star}
             >
-              <Star isFilled={rating <= (field.value ?? 0)} size={38} />
+              <Icon {...(rating <= (field.value ?? 0) ? FILLED_STAR : EMPTY_STAR)} size={38} />
             </Touchable>
           ))}
         </View>
