@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Spot } from '../../domain/spot';
-import { useTabLinks } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLocale } from '../../hooks/useLocale';
 import { formatRating } from '../../i18n/mapPhrases';
 import { joinParts } from '../../i18n/phrases';
@@ -19,7 +19,7 @@ interface SpotRowProps {
 }
 
 export const SpotRow = memo(function SpotRow({ spot, waterName, catchCount }: SpotRowProps) {
-  const { openMap } = useTabLinks();
+  const navigation = useAppNavigation();
   const locale = useLocale();
   const { t } = locale;
   const details = joinParts([
@@ -31,7 +31,7 @@ export const SpotRow = memo(function SpotRow({ spot, waterName, catchCount }: Sp
   return (
     <Card
       accessibilityLabel={[spot.name, formatRating(locale, spot.rating), details].join(', ')}
-      onPress={() => openMap({ spotId: spot.id })}
+      onPress={() => navigation.popTo('Map', { spotId: spot.id })}
       style={styles.card}
     >
       <Column gap="xs" isFlexible>
