@@ -12,9 +12,13 @@ import { useLocale } from '../../hooks/useLocale';
 import type { ScreenProps } from '../../navigation/routes';
 
 /** Follows `params`, which other screens set. The chips use state, which renders no navigator. */
-function useLogFilter(params: LogFilter | undefined) {
+function useLogFilter(params: LogFilter | undefined, isLogEmpty: boolean) {
   const [selection, setSelection] = useState({ params, filter: params });
   const filter = selection.params === params ? selection.filter : params;
+  // An empty log shows no chips, so a remaining filter would hide the next catch unexpectedly.
+  if (isLogEmpty && filter) {
+    setSelection({ params, filter: undefined });
+  }
   return [
     filter ?? {},
     (selected: LogFilter) => setSelection({ params, filter: selected }),
@@ -23,8 +27,8 @@ function useLogFilter(params: LogFilter | undefined) {
 
 export function CatchListScreen({ navigation, route }: ScreenProps<'CatchList'>) {
   const { t } = useLocale();
-  const [logFilter, setFilter] = useLogFilter(route.params);
   const isLogEmpty = useCatchSummary({}).data?.catchCount === 0;
+  const [logFilter, setFilter] = useLogFilter(route.params, isLogEmpty);
 
   const openEditor = () => navigation.navigate('CatchEditor');
 

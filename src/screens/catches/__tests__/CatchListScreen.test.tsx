@@ -103,3 +103,18 @@ test('a cancelled deletion keeps the catch', async () => {
 
   await expectRows(['Perch', 'Pike']);
 });
+
+test('a filter does not outlast the last catch and hide the next one', async () => {
+  await openLog({ catches: [catches[1]], spots: [spot] });
+  await press('Spot');
+  await press('Weir', 'radio');
+  await press(/^Perch,/);
+  await press('Delete catch');
+  await press('Delete');
+
+  await press('Log your first catch');
+  await press('Pike', 'radio');
+  await press('Save');
+
+  await expectRows(['Pike']);
+});
