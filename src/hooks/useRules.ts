@@ -1,8 +1,10 @@
 import { listCitedSources } from '../db/ruleRepository';
+import { findTripJurisdiction } from '../domain/catchForm';
 import type { Jurisdiction, StateCode } from '../domain/region';
 import { getRuleStatus, type RuleStatus, type SpeciesRule } from '../domain/speciesRule';
 import { findJurisdiction } from '../services/findJurisdiction';
-import { useToday } from './useClock';
+import { useCatchHistory } from './useCatches';
+import { useCurrentMinuteMs, useToday } from './useClock';
 import { useDataQuery } from './useData';
 import { useRuntime } from './useRuntime';
 import { useUserPosition } from './useUserPosition';
@@ -16,13 +18,19 @@ export function useRuleStatuses(
   return speciesId => stateCode && getRuleStatus(catalog.findRule(speciesId, stateCode), today);
 }
 
-/** Never prompts: null without the location permission or a GPS fix. */
-export function useCurrentJurisdiction(): Jurisdiction | null {
-  const { position } = useUserPosition();
+/** The state of the latest catch, while its trip lasts. */
+export function useTripJurisdiction(): Jurisdiction | null {
+  const latestCatch = useCatchHistory().data?.[0];
+  return findTripJurisdiction(latestCatch, new Date(useCurrentMinuteMs()));
+}
+
+/** Never prompts: null without the location permission, and until there is a current GPS fix. */
+export function useCurrentJurisdiction(tripJurisdiction: Jurisdiction | null): Jurisdiction | null {
+  const { position, isUpToDate } = useUserPosition();
   const query = useDataQuery(
-    ['content', 'jurisdiction', position],
-    async runtime => position && findJurisdiction(runtime, position),
-    { shouldKeepPrevious: true },
+    ['content', 'jurisdiction', position, tripJurisdiction],
+    async runtime => position && findJurisdiction(runtime, position, tripJurisdiction),
+    { isEnabled: isUpToDate, shouldKeepPrevious: true },
   );
   return query.data ?? null;
 }

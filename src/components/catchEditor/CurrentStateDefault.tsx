@@ -6,9 +6,7 @@ import {
   type CatchFormOutput,
 } from '../../domain/catchForm';
 import type { Jurisdiction } from '../../domain/region';
-import { useDataQuery } from '../../hooks/useData';
-import { useUserPosition } from '../../hooks/useUserPosition';
-import { findJurisdiction } from '../../services/findJurisdiction';
+import { useCurrentJurisdiction } from '../../hooks/useRules';
 
 interface CurrentStateDefaultProps {
   form: UseFormReturn<CatchFormInput, unknown, CatchFormOutput>;
@@ -20,13 +18,7 @@ interface CurrentStateDefaultProps {
  * location. It is a component, so that the position's queries do not render the form again.
  */
 export function CurrentStateDefault({ form, tripJurisdiction }: CurrentStateDefaultProps) {
-  const { position, isUpToDate } = useUserPosition();
-  const currentPosition = isUpToDate ? position : null;
-  const { data: jurisdiction } = useDataQuery(
-    ['content', 'jurisdiction', currentPosition, tripJurisdiction],
-    async runtime =>
-      currentPosition && findJurisdiction(runtime, currentPosition, tripJurisdiction),
-  );
+  const jurisdiction = useCurrentJurisdiction(tripJurisdiction);
   useEffect(() => {
     const isDifferent = jurisdiction && jurisdiction !== form.getValues('location.stateCode');
     if (isDifferent && !form.getFieldState('location').isDirty) {

@@ -12,7 +12,7 @@ import { ScanOutcome } from '../../components/scanner/ScanOutcome';
 import { ScanProgress } from '../../components/scanner/ScanProgress';
 import { toStateCode } from '../../domain/region';
 import { useLocale } from '../../hooks/useLocale';
-import { useCurrentJurisdiction } from '../../hooks/useRules';
+import { useCurrentJurisdiction, useTripJurisdiction } from '../../hooks/useRules';
 import { useScanPhoto } from '../../hooks/useScanner';
 import { useGermanHomeState } from '../../hooks/useSettings';
 import { getAuthorityNotice } from '../../i18n/rulePhrases';
@@ -25,10 +25,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   const isFocused = useIsFocused();
   const { state, prepare, galleryPick, reset, releaseOwnership } = useScanPhoto();
   const photo = state.status === 'prepared' ? state.photo : null;
-  const currentJurisdiction = useCurrentJurisdiction();
+  const tripJurisdiction = useTripJurisdiction();
+  const currentJurisdiction = useCurrentJurisdiction(tripJurisdiction);
   const homeState = useGermanHomeState();
   const jurisdiction = route.params?.stateCode ?? currentJurisdiction ?? undefined;
-  const stateCode = toStateCode(jurisdiction ?? homeState);
+  const stateCode = toStateCode(jurisdiction ?? tripJurisdiction ?? homeState);
 
   function pickFromGallery() {
     galleryPick.run(undefined, { onError: () => showSnackbar(t('scanner.galleryFailed')) });

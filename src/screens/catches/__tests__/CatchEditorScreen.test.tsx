@@ -1,8 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCatch, buildSpot } from '../../../../test/support/builders';
+import {
+  COLOGNE,
+  NO_FIX,
+  saveAndListCatches,
+  waitUntilEditorCloses,
+} from '../../../../test/support/catchEditor';
 import { enterText, pickOption, press, renderApp } from '../../../../test/support/renderApp';
 import { listFileNames } from '../../../../test/support/testRuntime';
-import { listCatches } from '../../../db/catchRepository';
 import { HOUR_MS } from '../../../domain/localTime';
 import { getPhotoDirectory } from '../../../services/photoFiles';
 
@@ -11,16 +16,6 @@ async function openEditorWithPike(options) {
   await press('New catch');
   await press('Pike', 'radio');
   return app;
-}
-
-async function waitUntilEditorCloses() {
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen());
-}
-
-async function saveAndListCatches({ userDatabase }) {
-  await press('Save');
-  await waitUntilEditorCloses();
-  return listCatches(userDatabase, {}, { limit: 10 });
 }
 
 test('German number formats are stored as typed', async () => {
@@ -190,9 +185,6 @@ describe('current position', () => {
     expect(await saveAndListCatches(app)).toMatchObject([{ lat: null, lon: null }]);
   });
 });
-
-const COLOGNE = { lat: 50.94, lon: 6.96 };
-const NO_FIX = { getCurrentPosition: () => new Promise(() => {}) };
 
 describe('the next fish of a trip', () => {
   const spot = buildSpot({ name: 'Elbe groyne', stateCode: 'HH' });

@@ -1,21 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildCatch } from '../../../../test/support/builders';
+import { COLOGNE, NO_FIX, saveAndListCatches } from '../../../../test/support/catchEditor';
 import { enterText, pickOption, press, renderApp } from '../../../../test/support/renderApp';
-import { listCatches } from '../../../db/catchRepository';
-
-const COLOGNE = { lat: 50.94, lon: 6.96 };
-const NO_FIX = { getCurrentPosition: () => new Promise(() => {}) };
 
 async function renderWithPreloadedEditor(options) {
   const app = await renderApp(options);
   await screen.findByLabelText('Length', { includeHiddenElements: true });
   return app;
-}
-
-async function saveAndListCatches({ userDatabase }) {
-  await press('Save');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
-  return listCatches(userDatabase, {});
 }
 
 async function logPike(app) {

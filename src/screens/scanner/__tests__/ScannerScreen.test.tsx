@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { buildCatch } from '../../../../test/support/builders';
+import { COLOGNE, NO_FIX } from '../../../../test/support/catchEditor';
 import {
   enterText,
   launchApp,
@@ -11,7 +13,7 @@ import { createTestRuntime, listFileNames } from '../../../../test/support/testR
 import { listCatches } from '../../../db/catchRepository';
 
 const PICK_MANUALLY = 'Not sure, pick manually';
-const COLOGNE = { lat: 50.94, lon: 6.96 };
+const MAINZ = { lat: 50, lon: 8.25 };
 const VIENNA = { lat: 48.208, lon: 16.373 };
 
 const createLocationSource = position => ({ getCurrentPosition: async () => position });
@@ -263,6 +265,25 @@ test('the rules are those of the state at the user’s position', async () => {
   expect(
     await screen.findByRole('button', { name: 'State: North Rhine-Westphalia' }),
   ).toBeOnTheScreen();
+});
+
+describe('during a trip in Hesse', () => {
+  const catches = [buildCatch({ stateCode: 'HE', caughtAt: '2026-09-12T07:00:00.000Z' })];
+
+  test('its rules stay at a position just across the border', async () => {
+    await scanPhoto({ catches, location: createLocationSource(MAINZ) });
+    await screen.findByRole('button', { name: 'State: Hesse' });
+
+    await press('Use Pike');
+
+    expect(await screen.findByText('Where you caught it: Hesse')).toBeOnTheScreen();
+  });
+
+  test('its rules apply without a GPS fix', async () => {
+    await scanPhoto({ catches, location: NO_FIX });
+
+    expect(await screen.findByRole('button', { name: 'State: Hesse' })).toBeOnTheScreen();
+  });
 });
 
 test('without the location permission, the home state applies and no prompt appears', async () => {
