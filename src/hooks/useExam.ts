@@ -1,11 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { queryOptions, usePrefetchQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getAttempt } from '../db/attemptRepository';
 import { deleteImportedCatalog } from '../db/importedCatalogRepository';
 import type { ExamSelection } from '../domain/exam/question';
 import type { StateCode } from '../domain/region';
 import { importCatalog, loadCatalogStatus, previewCatalog } from '../services/exam/catalogImport';
-import { loadExamOverview, loadStudyHistory } from '../services/exam/examOverview';
+import {
+  createPlaceholderOverview,
+  loadExamOverview,
+  loadStudyHistory,
+} from '../services/exam/examOverview';
 import { planSimulation, startSimulation } from '../services/exam/simulation';
 import { useToday } from './useClock';
 import { useDataAction, useDataQuery } from './useData';
@@ -18,22 +22,35 @@ export function useExamState(): StateCode | null {
   return useSetting('examState') ?? homeState;
 }
 
-/** Reloads only while its screen is in front, so that answering a card does not wait for it. */
-export function useExamOverview(selection: ExamSelection) {
+function useHistoryOptions(stateCode: StateCode) {
   const runtime = useRuntime();
-  const queryClient = useQueryClient();
-  const historyOptions = queryOptions({
-    queryKey: ['exam', 'history', selection.stateCode],
-    queryFn: () => loadStudyHistory(runtime, selection.stateCode),
+  return queryOptions({
+    queryKey: ['exam', 'history', stateCode],
+    queryFn: () => loadStudyHistory(runtime, stateCode),
     gcTime: Infinity,
   });
-  // Loads while the tab mounts in the background. The questions load only once it is focused.
-  usePrefetchQuery(historyOptions);
+}
+
+/** Reloads only while its screen is in front, so that answering a card does not wait for it. */
+export function useExamOverview(selection: ExamSelection) {
+  const queryClient = useQueryClient();
+  const historyOptions = useHistoryOptions(selection.stateCode);
   return useDataQuery(
     ['exam', 'overview', selection, useToday()],
-    async () => loadExamOverview(runtime, selection, await queryClient.fetchQuery(historyOptions)),
+    async runtime =>
+      loadExamOverview(runtime, selection, await queryClient.fetchQuery(historyOptions)),
     { isEnabled: useIsFocused(), shouldKeepPrevious: true },
   );
+}
+
+/** Lets the exam tab mount in the background, where it must not read the questions. */
+export function usePlaceholderOverview(stateCode: StateCode, isEnabled: boolean) {
+  const { clock } = useRuntime();
+  return useQuery({
+    ...useHistoryOptions(stateCode),
+    select: history => createPlaceholderOverview(history, clock.now()),
+    enabled: isEnabled,
+  }).data;
 }
 
 export function useSimulationPlan(selection: ExamSelection) {

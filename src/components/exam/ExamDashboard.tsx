@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CardFilter, ProgressSummary } from '../../domain/exam/cardProgress';
-import { STUDY_AREAS, type ExamSelection } from '../../domain/exam/question';
+import type { CardFilter } from '../../domain/exam/cardProgress';
+import type { ExamSelection } from '../../domain/exam/question';
 import type { StateCode } from '../../domain/region';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useExamOverview } from '../../hooks/useExam';
+import { useExamOverview, usePlaceholderOverview } from '../../hooks/useExam';
 import { useLocale } from '../../hooks/useLocale';
-import type { ExamOverview } from '../../services/exam/examOverview';
 import { BelowFold } from '../common/BelowFold';
 import { Button } from '../common/Button';
 import { QueryFallback } from '../common/QueryFallback';
@@ -15,25 +14,7 @@ import { Row } from '../common/Stack';
 import { AttemptSection } from './AttemptSection';
 import { QuestionSourceSection } from './QuestionSourceSection';
 import { ReadinessCard } from './ReadinessCard';
-import { AreaSection, INITIAL_AREA_COUNT, NextStepSection } from './StudySections';
-
-const NO_PROGRESS: ProgressSummary = {
-  cardCount: 0,
-  seenCount: 0,
-  learnedCount: 0,
-  dueCount: 0,
-  mistakeCount: 0,
-  learnedFraction: 0,
-};
-
-/** Never visible. It lets the first screenful mount in the background, without any question. */
-const PLACEHOLDER_OVERVIEW: ExamOverview = {
-  source: 'practice',
-  catalogSource: null,
-  total: NO_PROGRESS,
-  areas: STUDY_AREAS.slice(0, INITIAL_AREA_COUNT).map(areaKey => ({ areaKey, ...NO_PROGRESS })),
-  attempts: [],
-};
+import { AreaSection, NextStepSection } from './StudySections';
 
 function ExerciseButtons({ stateCode, prefersPractice }: ExamSelection) {
   const { t } = useLocale();
@@ -63,8 +44,8 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
   const selection = { stateCode, prefersPractice };
   const query = useExamOverview(selection);
   const isLoaded = query.data !== undefined;
-  const overview = query.data ?? PLACEHOLDER_OVERVIEW;
-  const { dueCount } = overview.total;
+  const placeholderOverview = usePlaceholderOverview(stateCode, !isLoaded);
+  const overview = query.data ?? placeholderOverview;
   const openFlashcards = (filter: CardFilter = {}) =>
     navigation.navigate('Flashcards', { ...selection, ...filter });
 
@@ -76,6 +57,10 @@ export function ExamDashboard({ stateCode }: { stateCode: StateCode }) {
   if (!isLoaded && query.isError) {
     return <QueryFallback query={query} />;
   }
+  if (!overview) {
+    return null;
+  }
+  const { dueCount } = overview.total;
   return (
     <ScrollContent
       // The key scrolls back to the study buttons after a catalog is imported or removed.

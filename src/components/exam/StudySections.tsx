@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import {
   findWeakestArea,
   type CardFilter,
@@ -54,17 +53,13 @@ export function NextStepSection({ overview, onStudy }: StudySectionProps) {
   );
 }
 
-/** The other areas start below the fold, so they follow after the first frame. */
-export const INITIAL_AREA_COUNT = 3;
-
 export function AreaSection({ overview, onStudy }: StudySectionProps) {
   const locale = useLocale();
-  const areaCount = useDeferredValue(overview.areas.length, INITIAL_AREA_COUNT);
   const weakestArea = findWeakestArea(overview.areas);
   return (
     <Section title={locale.t('exam.home.areas')}>
       <ListCard>
-        {overview.areas.slice(0, areaCount).map(area => {
+        {overview.areas.map(area => {
           const { areaKey, learnedCount, cardCount } = area;
           const name = formatAreaName(locale, areaKey, overview.source);
           const value = joinParts([

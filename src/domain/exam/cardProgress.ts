@@ -54,7 +54,7 @@ export interface ProgressSummary {
 }
 
 export function summarizeProgress(
-  refs: QuestionRef[],
+  refs: Pick<QuestionRef, 'id'>[],
   progressById: ProgressById,
   now: Date,
 ): ProgressSummary {

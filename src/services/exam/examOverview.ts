@@ -47,21 +47,37 @@ export async function loadStudyHistory(
   return { progressById, attempts };
 }
 
+/** Has the overview's shape without reading a question, but not its figures: never show it. */
+export function createPlaceholderOverview(
+  { progressById, attempts }: StudyHistory,
+  now: Date,
+): ExamOverview {
+  const seenRefs = Array.from(progressById.keys(), id => ({ id }));
+  const total = summarizeProgress(seenRefs, progressById, now);
+  const areas = STUDY_AREAS.map(areaKey => ({ areaKey, ...total }));
+  return { source: 'practice', catalogSource: null, total, areas, attempts };
+}
+
+async function listAreaKeys(runtime: AppRuntime, stateCode: StateCode, source: QuestionSource) {
+  if (source === 'practice') {
+    return STUDY_AREAS;
+  }
+  const format = await getExamFormat(runtime.contentDatabase, stateCode);
+  return format.areas.map(area => area.name);
+}
+
 export async function loadExamOverview(
   runtime: AppRuntime,
   { stateCode, prefersPractice }: ExamSelection,
   { progressById, attempts }: StudyHistory,
 ): Promise<ExamOverview> {
-  const [catalogPool, format] = await Promise.all([
-    findCatalogPool(runtime, stateCode),
-    getExamFormat(runtime.contentDatabase, stateCode),
-  ]);
+  const catalogPool = await findCatalogPool(runtime, stateCode);
   const { source, refs } =
     catalogPool && !prefersPractice
       ? catalogPool
       : await loadBundledPool(runtime, stateCode, 'practice');
   const now = runtime.clock.now();
-  const knownKeys = source === 'practice' ? STUDY_AREAS : format.areas.map(area => area.name);
+  const knownKeys = await listAreaKeys(runtime, stateCode, source);
   const refsByArea = groupRefsByArea(refs);
   const areas = [...new Set([...knownKeys, ...refsByArea.keys()])].flatMap(areaKey => {
     const areaRefs = refsByArea.get(areaKey);
