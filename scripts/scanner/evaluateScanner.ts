@@ -36,7 +36,9 @@ function createFileClassifier() {
   return async (filePath: string) => {
     const sourcePath = files.writeTemporaryFile('jpg', new Uint8Array(readFileSync(filePath)));
     const photo = await preparePhoto({ files, imageResizer }, sourcePath).catch(() => null);
-    const predictions = photo ? await classifier.classify(photo.photoPath) : [];
+    const predictions = photo
+      ? await classifier.classify(photo.photoPath, photo.thumbnailPath)
+      : [];
     files.contents.clear();
     return predictions;
   };

@@ -70,7 +70,9 @@ export function useScanPhoto() {
 /** Fails if the model cannot be loaded or run. */
 export function useScanResult(photo: PreparedPhoto | null) {
   return useDataQuery(['device', 'scan', photo?.photoPath], async runtime => {
-    const predictions = photo ? await runtime.classifier.classify(photo.photoPath) : [];
+    const predictions = photo
+      ? await runtime.classifier.classify(photo.photoPath, photo.thumbnailPath)
+      : [];
     void recordUsage(runtime, 'photoScanned');
     return interpretPredictions(predictions, runtime.catalog.allSpecies);
   });

@@ -36,6 +36,9 @@ export interface Prediction {
 }
 
 export interface Classifier {
-  /** Returns all labels, the most probable first; none for an unreadable image. */
-  classify(imagePath: string): Promise<Prediction[]>;
+  /**
+   * Returns all labels, the most probable first; none for an unreadable image. `thumbnailPath`, a
+   * small copy with the same aspect ratio, saves decoding the image a second time.
+   */
+  classify(imagePath: string, thumbnailPath?: string): Promise<Prediction[]>;
 }

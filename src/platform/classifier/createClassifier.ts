@@ -41,9 +41,9 @@ export function createClassifier({
   }
 
   return {
-    async classify(imagePath) {
+    async classify(imagePath, thumbnailPath = imagePath) {
       const [pixels, model] = await Promise.all([
-        readModelInput({ files, imageResizer }, imagePath),
+        readModelInput({ files, imageResizer }, imagePath, thumbnailPath),
         loadModel(),
       ]);
       return pixels ? rankLabels(await model.run(pixels)) : [];

@@ -40,8 +40,9 @@ async function decodeResized(
 export async function readModelInput(
   services: ImageServices,
   imagePath: string,
+  thumbnailPath: string,
 ): Promise<Uint8Array | null> {
-  const probe = await decodeResized(services, imagePath, {
+  const probe = await decodeResized(services, thumbnailPath, {
     sizePx: PROBE_SIZE_PX,
     mode: 'contain',
   });

@@ -69,6 +69,17 @@ test.each([
   expect(pixels.at(-1)).toBeCloseTo(expectedEdgeValue, -1);
 });
 
+test('with a thumbnail, the model still receives the pixels of the image', async () => {
+  const { classifier, files, model, imagePath } = await createFixture();
+  const thumbnail = sharp({ create: { width: 40, height: 10, channels: 3, background: 'black' } });
+  const thumbnailBytes = new Uint8Array(await thumbnail.jpeg().toBuffer());
+
+  await classifier.classify(imagePath, files.writeTemporaryFile('jpg', thumbnailBytes));
+
+  const [pixels] = model.run.mock.calls[0];
+  expect(pixels[0]).toBeCloseTo(200, -1);
+});
+
 test('predictions come with the most probable label first', async () => {
   const { classifier, imagePath } = await createFixture({ carp: 0.25, pike: 0.75 });
 
