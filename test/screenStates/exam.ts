@@ -50,6 +50,11 @@ const openPassedAttempt = [
     page.getByRole('button', { name: new RegExp(`^${t('exam.outcomes.passed')}`) }).click(),
   waitForKey('exam.result.needed'),
 ];
+const timeOutSimulation = [
+  ...startSimulation,
+  page => page.clock.setSystemTime(addHours(new Date(), 3)),
+  waitForKey('exam.result.timedOut'),
+];
 const pickCatalog = encoding => [
   tapKey('exam.catalog.import'),
   (page, t) =>
@@ -107,11 +112,7 @@ export const EXAM_STATES = [
     tapKey('exam.simulation.submitConfirm'),
     waitForKey('exam.result.needed'),
   ]),
-  createExamState('result-timed-out', [
-    ...startSimulation,
-    page => page.clock.setFixedTime(addHours(new Date(), 3)),
-    waitForKey('exam.result.timedOut'),
-  ]),
+  createExamState('result-timed-out', timeOutSimulation),
   createExamState('result-passed', openPassedAttempt),
   createExamState('result-review', [...openPassedAttempt, scrollToKey('exam.result.review')]),
   createExamState('catalog', [tapKey('exam.catalog.import'), waitForKey('exam.catalog.format')]),
@@ -130,5 +131,22 @@ export const EXAM_STATES = [
     tapKey('exam.home.manageCatalog'),
     tapKey('exam.catalog.remove'),
     waitForKey('exam.catalog.removeTitle'),
+  ]),
+  createExamState('card-missing-questions', [
+    ...importCatalog,
+    ...timeOutSimulation,
+    tapKey('common.close'),
+    tapKey('exam.home.manageCatalog'),
+    tapKey('exam.catalog.remove'),
+    tapKey('exam.catalog.removeConfirm'),
+    (page, t) => getControl(page, t('exam.catalog.choose')).waitFor(),
+    tapKey('common.back'),
+    (page, t) =>
+      page
+        .getByRole('button', { name: new RegExp(`^${t('exam.outcomes.failed')}`) })
+        .first()
+        .click(),
+    tapKey('exam.home.mistakes'),
+    waitForKey('exam.flashcards.missingQuestions.title'),
   ]),
 ];

@@ -343,7 +343,7 @@ export const de: typeof en = {
     missingQuestions: {
       title: 'Diese Fragen gibt es nicht mehr',
       message:
-        'Ihr Katalog wurde entfernt oder ersetzt. Im Ergebnis kannst du sie weiter nachlesen.',
+        'Der Katalog wurde entfernt oder ersetzt. Im Ergebnis kannst du sie weiter nachlesen.',
     },
   },
   quiz: {
