@@ -10,7 +10,7 @@ type PinFeature = Supercluster.PointFeature<Pin>;
 const CLUSTER_RADIUS_PX: Record<MapPinKind, number> = { water: 56, spot: 72, shop: 46 };
 const MAX_CLUSTER_ZOOM = MAX_MAP_ZOOM - 1;
 
-/** Clusters one zoom level, because all levels together take four times as long. */
+/** Clusters one zoom level, because all levels together would delay the first map. */
 function createLevel(kind: MapPinKind, features: PinFeature[], zoom: number): Supercluster<Pin> {
   const clusterZoom = Math.min(zoom, MAX_CLUSTER_ZOOM);
   return new Supercluster<Pin>({

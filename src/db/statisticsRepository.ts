@@ -1,4 +1,5 @@
-import { getYearRange, type DateRange } from '../domain/localTime';
+import { toCatchFilter } from '../domain/catch';
+import type { DateRange } from '../domain/localTime';
 import {
   calculateCatchTotals,
   mergeBaitSpellings,
@@ -70,6 +71,7 @@ function listSpotTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<S
 }
 
 async function countCatchesByMonth(executor: SqlExecutor, year: number | null) {
+  // As text, day 32 sorts after every time in the month.
   const fromMonth = "FROM catch WHERE local_time BETWEEN prefix AND prefix || '-32'";
   const rows = await executor.execute<{ month: number; dayCount: number; catchCount: number }>(
     `${definePeriods('YYYY-MM')}
@@ -101,16 +103,12 @@ async function countCatchesByHour(executor: SqlExecutor, dateRange?: DateRange) 
   );
 }
 
-function toDateRange(year: number | null): DateRange | undefined {
-  return year === null ? undefined : getYearRange(year);
-}
-
 /** A `year` of null covers all catches. */
 export async function getCatchStatistics(
   executor: SqlExecutor,
   year: number | null,
 ): Promise<CatchStatistics> {
-  const dateRange = toDateRange(year);
+  const { dateRange } = toCatchFilter({ year });
   const speciesTotals = await listSpeciesTotals(executor, dateRange);
   const speciesIds = speciesTotals.map(total => total.speciesId);
   return {
@@ -125,7 +123,7 @@ export async function getCatchBreakdown(
   executor: SqlExecutor,
   year: number | null,
 ): Promise<CatchBreakdown> {
-  const dateRange = toDateRange(year);
+  const { dateRange } = toCatchFilter({ year });
   return {
     countsByHour: await countCatchesByHour(executor, dateRange),
     speciesTotals: await listSpeciesTotals(executor, dateRange),
