@@ -17,6 +17,17 @@ function findChromium() {
   return executablePath;
 }
 
+const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+};
+
+/**
+ * Playwright's DevTools connection records a stack trace for each exception and request, for which
+ * V8 parses the script again unless it has kept the source positions. No user has that cost.
+ */
+const KEEP_SOURCE_POSITIONS_FLAG = '--js-flags=--no-enable-lazy-source-positions';
+
 export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
@@ -30,15 +41,23 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
-    },
+    launchOptions,
   },
   projects: [
     { name: 'browser', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
-    { name: 'bench', testDir: 'test/bench', testMatch: '*.bench.ts', timeout: 600_000 },
+    {
+      name: 'bench',
+      testDir: 'test/bench',
+      testMatch: '*.bench.ts',
+      timeout: 600_000,
+      use: {
+        launchOptions: {
+          ...launchOptions,
+          args: [...launchOptions.args, KEEP_SOURCE_POSITIONS_FLAG],
+        },
+      },
+    },
   ],
   webServer: {
     command: `npx vite preview --config dev/vite.config.mts --host 127.0.0.1 --port ${port}`,
