@@ -6,7 +6,7 @@ import { MAX_MAP_ZOOM, MIN_MAP_ZOOM, type MapAppMessage } from '../src/domain/ma
 import { mapColors } from '../src/theme/mapColors';
 import { connectToApp, postToApp, type AppMessageOf } from './bridge';
 import { listenForLongPress } from './longPress';
-import { createGlyphImages } from './symbols/glyphImages';
+import { GLYPHS } from './symbols/glyphs';
 import { MarkerPane } from './symbols/MarkerPane';
 import { PositionMarker } from './symbols/PositionMarker';
 import { SymbolLayer } from './symbols/SymbolLayer';
@@ -40,7 +40,7 @@ const viewport = new Viewport(map);
 const baseLayer = new BaseLayer(mapColors.dark);
 const markerPane = new MarkerPane(map);
 const userMarker = new PositionMarker(markerPane, 'user-position');
-const draftMarker = new PositionMarker(markerPane, 'pin spot draft');
+const draftMarker = new PositionMarker(markerPane, 'pin spot draft', GLYPHS.draft);
 const symbolLayer = new SymbolLayer(map, markerPane, mapTexts.de, symbol => {
   if (symbol.type === 'cluster') viewport.zoomTo(symbol, symbol.getExpansionZoom());
   else postToApp({ type: 'pinPressed', pin: { kind: symbol.kind, id: symbol.id } });
@@ -53,7 +53,7 @@ function applyAppearance(appearance: Omit<AppMessageOf<'setAppearance'>, 'type'>
   const { theme, language, insets } = appearance;
   const root = document.documentElement;
   const colors = mapColors[theme];
-  for (const [name, value] of Object.entries({ ...colors, ...createGlyphImages(colors) })) {
+  for (const [name, value] of Object.entries(colors)) {
     root.style.setProperty(`--${name}`, value);
   }
   baseLayer.setColors(colors);

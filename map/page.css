@@ -1,15 +1,20 @@
-/* The colour variables come from src/theme/mapColors.ts. */
+/* The colour variables come from src/theme/mapColors.ts, the fonts from scripts/map/buildMapFonts.ts. */
 
 @font-face {
   font-family: Barlow;
   font-weight: 500;
-  src: url('../assets/fonts/Barlow-Medium.ttf');
+  src: url('../build/map-fonts/Barlow-Medium.ttf');
 }
 
 @font-face {
   font-family: Barlow;
   font-weight: 600;
-  src: url('../assets/fonts/Barlow-SemiBold.ttf');
+  src: url('../build/map-fonts/Barlow-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Icons;
+  src: url('../build/map-fonts/MaterialDesignIcons.ttf');
 }
 
 html,

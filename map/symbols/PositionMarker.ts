@@ -9,10 +9,12 @@ export class PositionMarker {
   constructor(
     private readonly pane: MarkerPane,
     className: string,
+    glyph = '',
   ) {
     this.element = DomUtil.create('span', `symbol ${className}`);
     this.element.setAttribute('role', 'img');
-    DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', this.element));
+    DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', this.element)).textContent =
+      glyph;
   }
 
   setAccessibleName(name: string): void {

@@ -1,6 +1,7 @@
 // Names come from users and servers, so they enter the DOM only as text nodes and attributes.
 import { DomUtil } from 'leaflet';
 import type { MapTexts } from '../texts';
+import { GLYPHS } from './glyphs';
 import type { ClusterSymbol, LabelSide, MapSymbol, Pin, PinSymbol, TownSymbol } from './types';
 
 const MAX_RATING = 5;
@@ -14,7 +15,7 @@ function appendLabel(parent: HTMLElement, text: string, side: LabelSide): HTMLEl
 function appendRating(label: HTMLElement, rating: number): void {
   const row = DomUtil.create('span', 'rating', label);
   for (let value = 1; value <= MAX_RATING; value++) {
-    DomUtil.create('span', value <= rating ? 'star filled' : 'star', row);
+    DomUtil.create('span', value <= rating ? 'star filled' : 'star', row).textContent = GLYPHS.star;
   }
 }
 
@@ -27,7 +28,8 @@ function createPinElement(pin: PinSymbol, texts: MapTexts): HTMLElement {
   const button = DomUtil.create('button', `symbol pin ${pin.kind}`);
   button.setAttribute('aria-label', describePin(pin, texts));
   button.setAttribute('aria-current', String(pin.isSelected));
-  DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', button));
+  DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', button)).textContent =
+    GLYPHS[pin.kind];
   if (pin.labelSide) {
     const label = appendLabel(button, pin.name, pin.labelSide);
     if (pin.rating) appendRating(label, pin.rating);
@@ -39,7 +41,7 @@ function createClusterElement({ kind, count }: ClusterSymbol, texts: MapTexts): 
   const button = DomUtil.create('button', `symbol cluster ${kind}`);
   button.setAttribute('aria-label', `${count} ${texts.clusterKinds[kind]}, ${texts.zoomIn}`);
   const head = DomUtil.create('span', 'head', button);
-  DomUtil.create('span', 'glyph', head);
+  DomUtil.create('span', 'glyph', head).textContent = GLYPHS[kind];
   head.append(String(count));
   return button;
 }

@@ -78,31 +78,8 @@ button:active .head {
   border-radius: 7px;
 }
 
-.pin .glyph,
-.cluster .glyph {
-  width: calc(var(--size) * 0.58);
-  height: calc(var(--size) * 0.58);
-  background: center / contain no-repeat;
-}
-
-.pin.water .glyph {
-  background-image: var(--waterGlyph);
-}
-
-.cluster.water .glyph {
-  background-image: var(--waterClusterGlyph);
-}
-
-.symbol.spot .glyph {
-  background-image: var(--spotGlyph);
-}
-
-.symbol.draft .glyph {
-  background-image: var(--draftGlyph);
-}
-
-.symbol.shop .glyph {
-  background-image: var(--shopGlyph);
+.glyph {
+  font: calc(var(--size) * 0.62) / 1 Icons;
 }
 
 /* A drop whose tip points at the position. */
@@ -141,8 +118,7 @@ button:active .head {
 }
 
 .cluster .glyph {
-  width: 11px;
-  height: 10px;
+  font: 12px/10px Icons;
 }
 
 .cluster.water .head {
@@ -228,18 +204,13 @@ button:active .head {
 
 .rating {
   display: flex;
-  gap: 1px;
   padding: 1px 2px;
   border-radius: 6px;
   background: var(--textHalo);
-}
-
-.star {
-  width: 11px;
-  height: 11px;
-  background: var(--emptyStarGlyph) center / contain no-repeat;
+  color: var(--emptyStar);
+  font: 12px/11px Icons;
 }
 
 .star.filled {
-  background-image: var(--starGlyph);
+  color: var(--star);
 }

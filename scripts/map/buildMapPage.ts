@@ -1,8 +1,10 @@
 import { cp } from 'node:fs/promises';
+import { buildMapFonts } from './buildMapFonts';
 
 const OUTPUT_DIRECTORY = 'build/assets/bundled/map';
 
 async function buildMapPage(): Promise<void> {
+  await buildMapFonts();
   const { build } = await import('vite');
   await build({
     configFile: false,
