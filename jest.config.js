@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'color',
+  'lineclip',
   'nanoid',
   'react-error-boundary',
   'suncalc',

@@ -4,6 +4,8 @@ import type { TilePaths } from './tilePack';
 
 export const TILE_SIZE_PX = 256;
 const GRID_SPACING_PX = 32;
+/** Round caps and joins take a quarter of a stroke's drawing time, and do not show on thinner lines. */
+const MIN_ROUNDED_STROKE_WIDTH_PX = 2;
 
 interface PaintStep {
   layer: TileLayerName;
@@ -28,7 +30,7 @@ function listPaintSteps(zoom: number): PaintStep[] {
     // Urban areas and roads are too coarse for the highest zooms.
     { layer: 'urbanArea', color: 'urbanArea', maxZoom: 11 },
     { layer: 'motorway', color: 'motorway', strokeWidthPx: 0.3 * (zoom - 5), maxZoom: 10 },
-    { layer: 'stateBorder', color: 'stateBorder', strokeWidthPx: 0.9, dashPx: [3, 3] },
+    { layer: 'stateBorder', color: 'stateBorder', strokeWidthPx: 0.9, dashPx: [4, 2] },
     // Country borders continue through territorial waters, where the sea covers them.
     { layer: 'countryBorder', color: 'countryBorder', strokeWidthPx: zoom < 7 ? 0.7 : 1.2 },
     // All outlines precede all fills, so that adjoining waters merge into one shape.
@@ -50,7 +52,6 @@ export function drawLayers(
   paths: TilePaths,
   { colors, zoom, unitsPerPx }: { colors: MapColors; zoom: number; unitsPerPx: number },
 ): void {
-  context.lineCap = context.lineJoin = 'round';
   for (const { layer, color, strokeWidthPx, dashPx = [] } of listPaintSteps(zoom)) {
     const path = paths.get(layer);
     if (!path) continue;
@@ -58,6 +59,9 @@ export function drawLayers(
     if (strokeWidthPx === undefined) {
       context.fill(path);
     } else {
+      const isRounded = strokeWidthPx >= MIN_ROUNDED_STROKE_WIDTH_PX;
+      context.lineCap = isRounded ? 'round' : 'butt';
+      context.lineJoin = isRounded ? 'round' : 'bevel';
       context.lineWidth = strokeWidthPx * unitsPerPx;
       context.setLineDash(dashPx.map(lengthPx => lengthPx * unitsPerPx));
       context.stroke(path);

@@ -1,15 +1,14 @@
 import type { FeatureCollection } from 'geojson';
 import { OVERVIEW_LEVEL, REGION_LEVEL } from '../../../map/tileFormat';
+import { extractAllBorders, extractSharedBorders } from './borders';
 import { REGION_BOUNDS, SOURCE_BOUNDS } from './coverage';
 import {
   clipPolygons,
-  listEdges,
   listLines,
   listPolygons,
   smoothLine,
   smoothPolygon,
   touchesBounds,
-  type Line,
 } from './geometry';
 import { readGeoMap } from './readGeoMap';
 import { readStateRings } from './readRegions';
@@ -20,30 +19,21 @@ const HOME_COUNTRY_ALPHA3_CODES = ['DEU', 'AUT', 'CHE'];
 
 async function readCountries(inputDirectory: string): Promise<TileFeature[]> {
   const collection = await readGeoMap(inputDirectory, 'countries-maritime-10m');
-  return (collection as FeatureCollection).features.flatMap(({ geometry, properties }) => {
-    const polygons = clipPolygons(listPolygons(geometry), SOURCE_BOUNDS);
-    const homeLand = HOME_COUNTRY_ALPHA3_CODES.includes(String(properties?.A3)) ? polygons : [];
-    return [
-      ...homeLand.map(polygon => createPolygonFeature('homeLand', OVERVIEW_LEVEL, polygon)),
-      ...polygons.flat().map(ring => createLineFeature('countryBorder', OVERVIEW_LEVEL, ring)),
-    ];
-  });
+  const countries = (collection as FeatureCollection).features.map(({ geometry, properties }) => ({
+    isHome: HOME_COUNTRY_ALPHA3_CODES.includes(String(properties?.A3)),
+    polygons: clipPolygons(listPolygons(geometry), SOURCE_BOUNDS),
+  }));
+  const homePolygons = countries.flatMap(({ isHome, polygons }) => (isHome ? polygons : []));
+  const rings = countries.flatMap(({ polygons }) => polygons.flat());
+  return [
+    ...homePolygons.map(polygon => createPolygonFeature('homeLand', OVERVIEW_LEVEL, polygon)),
+    ...extractAllBorders(rings).map(border =>
+      createLineFeature('countryBorder', OVERVIEW_LEVEL, border),
+    ),
+  ];
 }
 
-/** Returns each border between two rings once. Outer edges would duplicate the country border. */
-function extractSharedBorders(rings: Line[]): Line[] {
-  const visitedEdges = new Set<string>();
-  const borders: Line[] = [];
-  for (const [start, end] of rings.flatMap(listEdges)) {
-    visitedEdges.add([start, end].join());
-    if (!visitedEdges.has([end, start].join())) continue;
-    const lastBorder = borders.at(-1);
-    if (lastBorder?.at(-1) === start) lastBorder.push(end);
-    else borders.push([start, end]);
-  }
-  return borders;
-}
-
+/** Only the shared borders, because the outer ones would duplicate the country border. */
 async function readStateBorders(inputDirectory: string): Promise<TileFeature[]> {
   const ringsByState = Object.entries(await readStateRings(inputDirectory));
   return ['DE-', 'AT-']
