@@ -50,3 +50,20 @@ export async function queryRow<Row>(
   }
   return row;
 }
+
+/**
+ * Reads a whole table as one JSON value, which passes from SQLite to JavaScript faster than
+ * hundreds of rows. A REAL may be rounded to 15 digits, so never write the result back.
+ */
+export async function queryTableAsJson<Row>(
+  executor: SqlExecutor,
+  table: string,
+  fieldNames: readonly string[],
+): Promise<Row[]> {
+  const members = fieldNames.map(name => `'${name}', ${toColumnName(name)}`).join(', ');
+  const { json } = await queryRow<{ json: string }>(
+    executor,
+    `SELECT json_group_array(json_object(${members})) AS json FROM ${table}`,
+  );
+  return JSON.parse(json) as Row[];
+}

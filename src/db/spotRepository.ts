@@ -2,19 +2,22 @@ import type { LoggedCatch } from '../domain/catch';
 import type { Spot } from '../domain/spot';
 import type { Database, SqlExecutor } from '../platform/database';
 import { findCatch } from './catchRepository';
-import { insertRows, selectFields } from './rows';
+import { insertRows, queryTableAsJson, selectFields } from './rows';
 
 // prettier-ignore
-const SELECT_SPOTS = `SELECT ${selectFields('spot', [
+const SPOT_FIELDS = [
   'id', 'name', 'lat', 'lon', 'rating', 'note', 'waterId', 'stateCode', 'createdAt', 'updatedAt',
-])} FROM spot`;
+];
 
 export function listSpots(executor: SqlExecutor): Promise<Spot[]> {
-  return executor.execute(SELECT_SPOTS);
+  return queryTableAsJson(executor, 'spot', SPOT_FIELDS);
 }
 
 export async function findSpot(executor: SqlExecutor, id: string): Promise<Spot | null> {
-  const [spot] = await executor.execute<Spot>(`${SELECT_SPOTS} WHERE id = ?`, [id]);
+  const [spot] = await executor.execute<Spot>(
+    `SELECT ${selectFields('spot', SPOT_FIELDS)} FROM spot WHERE id = ?`,
+    [id],
+  );
   return spot ?? null;
 }
 
