@@ -1,17 +1,38 @@
 // The map page bundles this file, and only the functional API of Zod is tree-shakable.
 import * as z from 'zod/mini';
+import { SPOT_RATINGS } from './spot';
 
 export const MIN_MAP_ZOOM = 5;
 export const MAX_MAP_ZOOM = 13;
 
+const MAX_LATITUDE = 90;
+const MAX_LONGITUDE = 180;
+
+interface MapPin extends MapPosition {
+  id: string;
+  name: string;
+  rating?: number | null;
+}
+
+function isPin(value: unknown): boolean {
+  const { id, name, lat, lon, rating = null } = Object(value) as Record<string, unknown>;
+  return (
+    typeof id === 'string' &&
+    typeof name === 'string' &&
+    typeof lat === 'number' &&
+    typeof lon === 'number' &&
+    Math.abs(lat) <= MAX_LATITUDE &&
+    Math.abs(lon) <= MAX_LONGITUDE &&
+    (rating === null || SPOT_RATINGS.includes(rating as number))
+  );
+}
+
 const positionSchema = z.object({
-  lat: z.number().check(z.gte(-90), z.lte(90)),
-  lon: z.number().check(z.gte(-180), z.lte(180)),
+  lat: z.number().check(z.gte(-MAX_LATITUDE), z.lte(MAX_LATITUDE)),
+  lon: z.number().check(z.gte(-MAX_LONGITUDE), z.lte(MAX_LONGITUDE)),
 });
-const pinSchema = z.extend(positionSchema, { id: z.string(), name: z.string() });
-const spotPinSchema = z.extend(pinSchema, {
-  rating: z.nullable(z.int().check(z.gte(1), z.lte(5))),
-});
+/** One check for the list, because an object schema is too slow for thousands of pins. */
+const pinsSchema = z.custom<MapPin[]>(value => Array.isArray(value) && value.every(isPin));
 const pinReferenceSchema = z.object({ kind: z.enum(['water', 'spot', 'shop']), id: z.string() });
 const insetSchema = z.number().check(z.gte(0));
 
@@ -28,9 +49,9 @@ const appMessageSchema = z.discriminatedUnion('type', [
       left: insetSchema,
     }),
   }),
-  z.object({ type: z.literal('setWaters'), waters: z.array(pinSchema) }),
-  z.object({ type: z.literal('setSpots'), spots: z.array(spotPinSchema) }),
-  z.object({ type: z.literal('setShops'), shops: z.array(pinSchema) }),
+  z.object({ type: z.literal('setWaters'), waters: pinsSchema }),
+  z.object({ type: z.literal('setSpots'), spots: pinsSchema }),
+  z.object({ type: z.literal('setShops'), shops: pinsSchema }),
   z.object({
     type: z.literal('setLayerVisibility'),
     visibility: z.object({ water: z.boolean(), spot: z.boolean(), shop: z.boolean() }),

@@ -28,3 +28,17 @@ test.each([
 ])('%s is not a page message', (_description, json) => {
   expect(parseMapPageMessage(json)).toBeNull();
 });
+
+test.each([
+  ['a numeric id', { id: 1 }],
+  ['no name', { name: undefined }],
+  ['a latitude as text', { lat: '47.9' }],
+  ['no longitude', { lon: null }],
+  ['a latitude beyond the pole', { lat: -91 }],
+  ['a longitude beyond 180 degrees', { lon: 181 }],
+  ['a rating of 6', { rating: 6 }],
+])('a spot with %s invalidates the message', (_description, invalidFields) => {
+  const spot = { ...position, id: '1', name: 'Steg', rating: 4 };
+  const message = { type: 'setSpots', spots: [spot, { ...spot, ...invalidFields }] };
+  expect(parseMapAppMessage(JSON.stringify(message))).toBeNull();
+});
