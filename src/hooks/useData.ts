@@ -15,6 +15,7 @@ export const USER_DATA_SCOPES = ['catches', 'spots', 'conditions', 'shops', 'exa
 
 /** The first part of every query key. A write reloads the queries of the scopes that it names. */
 export type DataScope = (typeof USER_DATA_SCOPES)[number] | 'content' | 'device';
+type DataQueryKey = [DataScope, ...unknown[]];
 
 // By default a result waits for a timer, which delays it by up to a frame.
 notifyManager.setScheduler(queueMicrotask);
@@ -29,9 +30,15 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Cancels first, because invalidation does not restart a first read, which may predate the write. */
+export function reloadQueries(queryClient: QueryClient, queryKey: DataQueryKey): Promise<void> {
+  void queryClient.cancelQueries({ queryKey });
+  return queryClient.invalidateQueries({ queryKey });
+}
+
 /** While a changed key loads, `shouldKeepPrevious` keeps the earlier result on screen. */
 export function useDataQuery<Data>(
-  queryKey: [DataScope, ...unknown[]],
+  queryKey: DataQueryKey,
   load: (runtime: AppRuntime) => Promise<Data>,
   { isEnabled = true, shouldKeepPrevious = false } = {},
 ): UseQueryResult<Data> {
@@ -68,7 +75,7 @@ export function useDataAction<Input = void, Result = void>(
     onSettled() {
       isRunningRef.current = false;
       for (const scope of changedScopes) {
-        void queryClient.invalidateQueries({ queryKey: [scope] });
+        void reloadQueries(queryClient, [scope]);
       }
     },
   });

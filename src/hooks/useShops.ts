@@ -3,7 +3,7 @@ import { listShops } from '../db/shopRepository';
 import { calculateDistanceKm, roundToGridCell, type Coordinates } from '../domain/geography';
 import { SHOP_RADIUS_KM, type CachedShop } from '../domain/shop';
 import { refreshShops } from '../services/refreshShops';
-import { useDataQuery } from './useData';
+import { reloadQueries, useDataQuery } from './useData';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useRuntime } from './useRuntime';
 import type { UserPosition } from './useUserPosition';
@@ -23,7 +23,7 @@ function useShopRefresh(position: Coordinates | null) {
     async queryFn() {
       if (position) {
         await refreshShops(runtime, position);
-        await queryClient.invalidateQueries({ queryKey: ['shops', 'list'] });
+        await reloadQueries(queryClient, ['shops', 'list']);
       }
       return null;
     },

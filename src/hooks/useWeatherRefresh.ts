@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../domain/localTime';
 import { REGION_CAPITALS } from '../domain/region';
 import type { WeatherLocation } from '../domain/weather';
 import { refreshWeather } from '../services/refreshWeather';
-import { useDataQuery } from './useData';
+import { reloadQueries, useDataQuery } from './useData';
 import { usePermission } from './usePermission';
 import { useOnForeground } from './useOnForeground';
 import { useRuntime } from './useRuntime';
@@ -54,9 +54,7 @@ export function useWeatherRefresh(nowMs: number): WeatherRefresh {
     queryKey: ['device', 'weatherRequest', refreshKey, location],
     async queryFn({ signal }) {
       await refreshWeather(runtime, location, signal);
-      // Invalidation does not restart a query's first read, which may predate the new weather.
-      await queryClient.cancelQueries({ queryKey: ['conditions'] });
-      await queryClient.invalidateQueries({ queryKey: ['conditions'] });
+      await reloadQueries(queryClient, ['conditions']);
       return null;
     },
     enabled: isConfigured && !isLocating,
