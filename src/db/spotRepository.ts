@@ -2,7 +2,7 @@ import type { LoggedCatch } from '../domain/catch';
 import type { Spot } from '../domain/spot';
 import type { Database, SqlExecutor } from '../platform/database';
 import { findCatch } from './catchRepository';
-import { insertRows, queryTableAsJson, selectFields } from './rows';
+import { insertRows, queryRow, queryTableAsJson, selectFields } from './rows';
 
 // prettier-ignore
 const SPOT_FIELDS = [
@@ -19,6 +19,19 @@ export async function findSpot(executor: SqlExecutor, id: string): Promise<Spot 
     [id],
   );
   return spot ?? null;
+}
+
+/** SQL for a spot's name. A deleted spot keeps the name that its latest catch has stored. */
+export function selectSpotName(spotIdExpression: string): string {
+  return `coalesce(
+    (SELECT name FROM spot WHERE id = ${spotIdExpression}),
+    (SELECT spot_name FROM catch WHERE spot_id = ${spotIdExpression} ORDER BY local_time DESC LIMIT 1)
+  )`;
+}
+
+export async function findSpotName(executor: SqlExecutor, id: string): Promise<string | null> {
+  const sql = `SELECT ${selectSpotName('?')} AS name`;
+  return (await queryRow<{ name: string | null }>(executor, sql, [id, id])).name;
 }
 
 export function upsertSpots(executor: SqlExecutor, spots: Spot[]): Promise<void> {

@@ -12,6 +12,7 @@ import {
 import { sumBy } from '../domain/sumBy';
 import type { SqlExecutor } from '../platform/database';
 import { buildWhereClause, listBestCatches } from './catchRepository';
+import { selectSpotName } from './spotRepository';
 
 /**
  * Defines the table `period`, with each year or month that has catches, the latest first, and a
@@ -54,17 +55,13 @@ async function listBaitTotals(executor: SqlExecutor, dateRange?: DateRange): Pro
   return mergeBaitSpellings(totals);
 }
 
-/** A deleted spot keeps the name that its latest catch has stored. */
 function listSpotTotals(executor: SqlExecutor, dateRange?: DateRange): Promise<SpotTotal[]> {
   const { whereClause, parameters } = buildWhereClause({ dateRange });
   return executor.execute(
-    `SELECT spotId, catchCount, coalesce(
-       spot.name,
-       (SELECT spot_name FROM catch WHERE spot_id = spotId ORDER BY local_time DESC LIMIT 1)
-     ) AS spotName
+    `SELECT spotId, catchCount, ${selectSpotName('spotId')} AS spotName
      FROM (
        SELECT spot_id AS spotId, count(*) AS catchCount FROM catch ${whereClause} GROUP BY spot_id
-     ) LEFT JOIN spot ON spot.id = spotId
+     )
      WHERE spotId IS NOT NULL ORDER BY catchCount DESC, spotName`,
     parameters,
   );

@@ -4,6 +4,7 @@ import {
   deleteSpot,
   findBestSpotCatch,
   findSpot,
+  findSpotName,
   listSpots,
 } from '../db/spotRepository';
 import { useDataAction, useDataQuery } from './useData';
@@ -36,6 +37,14 @@ export function useSpot(spotId: string | null | undefined) {
   return useDataQuery(['spots', 'record', spotId], async ({ userDatabase }) =>
     spotId ? findSpot(userDatabase, spotId) : null,
   );
+}
+
+export function useSpotName(spotId: string | undefined): string | null | undefined {
+  return useDataQuery(
+    ['spots', 'name', spotId],
+    async ({ userDatabase }) => (spotId ? findSpotName(userDatabase, spotId) : null),
+    { isEnabled: spotId !== undefined },
+  ).data;
 }
 
 export function useBestSpotCatch(spotId: string) {

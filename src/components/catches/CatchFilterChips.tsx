@@ -4,7 +4,7 @@ import { useCaughtSpeciesIds } from '../../hooks/useCatches';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { useSpeciesNames } from '../../hooks/useSpecies';
-import { useSpot } from '../../hooks/useSpots';
+import { useSpotName } from '../../hooks/useSpots';
 import { Chip, ChipRow } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { SpeciesPickerSheet } from '../species/SpeciesPickerSheet';
@@ -22,7 +22,7 @@ export const CatchFilterChips = memo(function CatchFilterChips({
   const { t } = useLocale();
   const { speciesId, spotId, year } = filter;
   const getSpeciesName = useSpeciesNames();
-  const spot = useSpot(spotId).data;
+  const spotName = useSpotName(spotId);
   const speciesSheet = useModal();
   const spotSheet = useModal();
   const caughtSpeciesIds = useCaughtSpeciesIds({
@@ -55,7 +55,7 @@ export const CatchFilterChips = memo(function CatchFilterChips({
         />
         <Chip
           hasMenu
-          label={spot?.name ?? t('catches.fields.spot')}
+          label={spotName ?? t('catches.fields.spot')}
           isSelected={Boolean(spotId)}
           onPress={spotSheet.open}
         />

@@ -66,6 +66,15 @@ test('the spot filter hides other spots', async () => {
   await expectRows(['Perch']);
 });
 
+test('the filter of a deleted spot shows the name that its catches keep', async () => {
+  await openLog({ catches: [buildCatch({ spotId: 'deleted', spotName: 'Old lock' })] });
+  await press('Statistics');
+
+  await press(/^Old lock/);
+
+  expect(await screen.findByRole('button', { name: 'Old lock' })).toBeOnTheScreen();
+});
+
 test('an edit shows in the list and on Home without reopening', async () => {
   await openLog();
   await press(/^Pike,/);
