@@ -16,6 +16,7 @@ import { NoticesScreen } from '../screens/settings/NoticesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ImageViewerScreen } from '../screens/species/ImageViewerScreen';
+import { useThemeName } from '../theme/themeContext';
 import { DETAIL_SCREENS, Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,8 +26,10 @@ const IMAGE_VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
 export function RootNavigator() {
   const hasAcceptedNotices = useSetting('noticesAccepted');
   const homeState = useSetting('homeState');
+  // React Native's StatusBar component has no effect from iOS 27 on.
+  const statusBarStyle = useThemeName() === 'dark' ? 'light' : 'dark';
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={{ ...STACK_OPTIONS, statusBarStyle }}>
       {hasAcceptedNotices && homeState ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import type { Language } from '../../domain/language';
 import { LocaleContext } from '../../hooks/useLocale';
@@ -23,7 +22,6 @@ export function AppearanceProvider({ themeName, language, children }: Appearance
   return (
     <LocaleContext value={locale}>
       <ThemeContext value={themeName}>
-        <StatusBar barStyle={themeName === 'dark' ? 'light-content' : 'dark-content'} />
         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
           {children}
         </PaperProvider>
