@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -22,6 +22,9 @@ const TAB_APPEARANCES = {
 
 /** React Native's `tab` role has no VoiceOver trait. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** `tabbar` exists only on iOS, where it makes VoiceOver announce the buttons as tabs. */
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar', collapsable: false } : { role: 'tablist' };
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   route: BottomTabBarProps['state']['routes'][number];
@@ -50,6 +53,8 @@ const TabButton = memo(function TabButton({ navigation, route, isFocused }: TabB
       role={TAB_ROLE}
       aria-label={label}
       aria-selected={isFocused}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={selectTab}
       style={styles.tab}
     >
@@ -72,7 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const safeArea = { height: TAB_BAR_HEIGHT + insets.bottom, paddingBottom: insets.bottom };
   return (
-    <View role="tablist" style={[styles.bar, safeArea]}>
+    <View {...BAR_ROLE_PROPS} style={[styles.bar, safeArea]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
