@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { AppearanceProvider } from './components/common/AppearanceProvider';
 import { AppSnackbar } from './components/common/AppSnackbar';
 import { selectLanguage, type Language } from './domain/language';
@@ -31,9 +31,12 @@ function RunningApp({ deviceLanguage }: { deviceLanguage: Language }) {
       language={language === 'system' ? deviceLanguage : language}
     >
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-          <RootNavigator />
-        </NavigationContainer>
+        {/* Android rotates the app on large screens, which can put a cutout at the side. */}
+        <SafeAreaView edges={['left', 'right']} style={styles.root}>
+          <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+            <RootNavigator />
+          </NavigationContainer>
+        </SafeAreaView>
       </ErrorBoundary>
       <AppSnackbar />
     </AppearanceProvider>
