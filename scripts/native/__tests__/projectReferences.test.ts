@@ -15,6 +15,7 @@ const REQUIRED_ASSET_LIST = 'scripts/native/required-assets.txt';
 const PROJECT_PATHS = [
   'android/app/build.gradle',
   'android/app/debug.keystore',
+  'android/app/proguard-rules.pro',
   'android/app/src',
   'assets/fonts',
   'ios/Uferbuch',
