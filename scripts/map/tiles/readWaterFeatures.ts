@@ -25,6 +25,13 @@ const MIN_AREA_KM2 = { overview: 25, largeLake: 10, region: 0.8, lake: 0.2 };
 const LAKE_SMOOTHING_PASS_COUNT = 3;
 const RIVER_FRAGMENT_DISTANCE_KM = 1.5;
 
+/** Schematic lines across the gaps that the sources leave between a river and its estuary. */
+// prettier-ignore
+const ESTUARY_LINKS: River[] = [
+  { level: 1, line: [[9.68, 53.564], [9.74, 53.558], [9.8, 53.55]] }, // Elbe at Wedel
+  { level: 1, line: [[7.363, 53.2993], [7.352, 53.302], [7.32, 53.32], [7.27, 53.325], [7.22, 53.325]] }, // Ems
+];
+
 function indexLines(lines: Line[]): Flatbush {
   const index = new Flatbush(lines.length);
   for (const line of lines) {
@@ -122,6 +129,6 @@ export async function readWaterFeatures(inputDirectory: string): Promise<TileFea
       createPolygonFeature('sea', OVERVIEW_LEVEL, smoothPolygon(sea)),
     ),
     ...[...largeLakes, ...smallWaters].map(createLakeFeature),
-    ...rivers.map(createRiverFeature),
+    ...[...rivers, ...ESTUARY_LINKS].map(createRiverFeature),
   ];
 }
