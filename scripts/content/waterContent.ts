@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { REGION_CODES, toStateCode } from '../../src/domain/region';
+import { STATE_CODES, toStateCode } from '../../src/domain/region';
 import { numberCellSchema, readCsvFile, readYamlFile, textSchema } from './contentFiles';
 import type { ContentTable } from './contentTable';
 
@@ -19,13 +19,14 @@ const waterSchema = z
     message: 'must be a state code when country is DE',
   });
 
+const OUTLINE_CODES = ['DE', ...STATE_CODES] as const;
 const ringsSchema = z.array(z.array(z.tuple([z.number(), z.number()])).min(3)).min(1);
 
 export function readWaterTables(contentDirectory: string): ContentTable[] {
   const resolvePath = (fileName: string) => path.join(contentDirectory, 'waters', fileName);
   const outlines = readYamlFile(
     resolvePath('regions.json'),
-    z.record(z.enum(REGION_CODES), ringsSchema),
+    z.record(z.enum(OUTLINE_CODES), ringsSchema),
   );
   return [
     {
@@ -37,7 +38,7 @@ export function readWaterTables(contentDirectory: string): ContentTable[] {
     {
       name: 'region',
       columnDefinitions: 'code TEXT PRIMARY KEY, rings TEXT',
-      rows: REGION_CODES.map(code => ({ code, rings: JSON.stringify(outlines[code]) })),
+      rows: OUTLINE_CODES.map(code => ({ code, rings: JSON.stringify(outlines[code]) })),
     },
   ];
 }

@@ -1,4 +1,4 @@
-import { listRegionOutlines } from '../db/regionRepository';
+import { getOutlines } from '../db/regionRepository';
 import type { Coordinates } from '../domain/geography';
 import type { Jurisdiction } from '../domain/region';
 import { isJurisdictionNearby, suggestJurisdiction } from '../domain/regionOutline';
@@ -10,7 +10,7 @@ export async function findJurisdiction(
   position: Coordinates,
   tripJurisdiction: Jurisdiction | null = null,
 ): Promise<Jurisdiction> {
-  const outlines = await listRegionOutlines(contentDatabase);
+  const outlines = await getOutlines(contentDatabase);
   return tripJurisdiction && isJurisdictionNearby(outlines, position, tripJurisdiction)
     ? tripJurisdiction
     : suggestJurisdiction(outlines, position);

@@ -103,6 +103,6 @@ export function smoothPolygon(polygon: Polygon, passCount = SMOOTHING_PASS_COUNT
   return polygon.map(ring => smoothRing(ring, passCount)) as Polygon;
 }
 
-export function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(3));
+export function roundCoordinate(degrees: number, decimalCount = 3): number {
+  return Number(degrees.toFixed(decimalCount));
 }

@@ -1,4 +1,3 @@
-import type { FeatureCollection } from 'geojson';
 import { OVERVIEW_LEVEL, REGION_LEVEL } from '../../../map/tileFormat';
 import { extractAllBorders, extractSharedBorders } from './borders';
 import { REGION_BOUNDS, SOURCE_BOUNDS } from './coverage';
@@ -10,18 +9,17 @@ import {
   smoothPolygon,
   touchesBounds,
 } from './geometry';
-import { readGeoMap } from './readGeoMap';
-import { readStateRings } from './readRegions';
+import { readCountryPolygons, readStateRings } from './readRegions';
 import { readShapefile } from './readShapefile';
 import { createLineFeature, createPolygonFeature, type TileFeature } from './tileFeature';
 
 const HOME_COUNTRY_ALPHA3_CODES = ['DEU', 'AUT', 'CHE'];
 
 async function readCountries(inputDirectory: string): Promise<TileFeature[]> {
-  const collection = await readGeoMap(inputDirectory, 'countries-maritime-10m');
-  const countries = (collection as FeatureCollection).features.map(({ geometry, properties }) => ({
-    isHome: HOME_COUNTRY_ALPHA3_CODES.includes(String(properties?.A3)),
-    polygons: clipPolygons(listPolygons(geometry), SOURCE_BOUNDS),
+  const polygonsByCode = await readCountryPolygons(inputDirectory);
+  const countries = Object.entries(polygonsByCode).map(([code, polygons]) => ({
+    isHome: HOME_COUNTRY_ALPHA3_CODES.includes(code),
+    polygons: clipPolygons(polygons, SOURCE_BOUNDS),
   }));
   const homePolygons = countries.flatMap(({ isHome, polygons }) => (isHome ? polygons : []));
   const rings = countries.flatMap(({ polygons }) => polygons.flat());

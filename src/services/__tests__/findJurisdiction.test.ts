@@ -10,6 +10,11 @@ test.each([
   ['the North Sea off Sylt', 54.9, 8.24, 'SH'],
   ['Rødbyhavn in Denmark, 19 km from Fehmarn', 54.654, 11.35, 'ABROAD'],
   ['Eemshaven in the Netherlands', 53.45, 6.83, 'ABROAD'],
+  ['the old town of Passau', 48.574, 13.465, 'BY'],
+  ['Konstanz', 47.6633, 9.176, 'BW'],
+  ['Büsingen, an exclave in Switzerland', 47.697, 8.69, 'BW'],
+  ['Heligoland', 54.182, 7.885, 'SH'],
+  ['Słubice in Poland', 52.351, 14.565, 'ABROAD'],
   ['Vienna', 48.208, 16.373, 'ABROAD'],
   ['Roermond in the Netherlands', 51.19, 5.96, 'ABROAD'],
 ])('suggests the rules for %s', async (_name, lat, lon, expectedJurisdiction) => {
