@@ -91,6 +91,7 @@ export function createSampleCatches(catchCount: number, spots: Spot[], now: Date
       bait: getCyclic(baits, Math.floor(index / SAMPLE_SPECIES.length)),
       spotId: spot?.id ?? null,
       spotName: spot?.name ?? null,
+      spotWaterId: spot?.waterId ?? null,
       lat: spot?.lat ?? null,
       lon: spot?.lon ?? null,
       stateCode: 'BY',

@@ -11,8 +11,9 @@ import { insertRows, queryRow, selectFields } from './rows';
 
 // prettier-ignore
 const STORED_FIELDS = selectFields('catch', [
-  'id', 'speciesId', 'photoFileName', 'weightG', 'lengthCm', 'bait', 'spotId', 'lat', 'lon',
-  'stateCode', 'isKept', 'caughtAt', 'utcOffsetMinutes', 'scannerConfidence', 'createdAt', 'updatedAt',
+  'id', 'speciesId', 'photoFileName', 'weightG', 'lengthCm', 'bait', 'spotId', 'spotWaterId',
+  'lat', 'lon', 'stateCode', 'isKept', 'caughtAt', 'utcOffsetMinutes', 'scannerConfidence',
+  'createdAt', 'updatedAt',
 ]);
 
 /** A species' best catch is its longest, then its heaviest, then its earliest measured one. */

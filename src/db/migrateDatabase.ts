@@ -3,6 +3,7 @@ import { CREATE_CATCH_TABLES } from './migrations/001-catches';
 import { CREATE_CONDITIONS_TABLES } from './migrations/002-conditions';
 import { CREATE_SHOP_TABLES } from './migrations/003-shops';
 import { CREATE_EXAM_TABLES } from './migrations/004-exam';
+import { ADD_CATCH_WATER } from './migrations/005-catch-water';
 import { queryRow } from './rows';
 
 /** Append only: a database's `user_version` is the count of migrations that it has received. */
@@ -11,6 +12,7 @@ const MIGRATIONS = [
   CREATE_CONDITIONS_TABLES,
   CREATE_SHOP_TABLES,
   CREATE_EXAM_TABLES,
+  ADD_CATCH_WATER,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -9,7 +9,8 @@ export function listDailyCatchGroups(
 ): Promise<DailyCatchGroup[]> {
   const { whereClause, parameters } = buildWhereClause({ dateRange: getYearRange(year) });
   return executor.execute(
-    `SELECT spot.water_id AS waterId, coalesce(spot.name, catch.spot_name) AS spotName,
+    `SELECT iif(spot.id IS NULL, catch.spot_water_id, spot.water_id) AS waterId,
+       coalesce(spot.name, catch.spot_name) AS spotName,
        species_id AS speciesId, substr(local_time, 1, 10) AS date,
        sum(is_kept IS 1) AS keptCount,
        count(weight_g) FILTER (WHERE is_kept = 1) AS weighedCount,

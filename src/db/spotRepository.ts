@@ -39,13 +39,13 @@ export function upsertSpots(executor: SqlExecutor, spots: Spot[]): Promise<void>
   return insertRows(executor, 'spot', rows, 'REPLACE');
 }
 
-/** The catches get the spot's last name and keep `spot_id`, so that a restore links them again. */
+/** The catches copy the spot's name and water, and keep `spot_id` so that a restore links them again. */
 export function deleteSpot(database: Database, id: string): Promise<void> {
   return database.runTransaction(async transaction => {
     await transaction.execute(
-      `UPDATE catch SET spot_name = coalesce((SELECT name FROM spot WHERE id = ?), spot_name)
-       WHERE spot_id = ?`,
-      [id, id],
+      `UPDATE catch SET spot_name = spot.name, spot_water_id = spot.water_id
+       FROM spot WHERE spot.id = ? AND catch.spot_id = spot.id`,
+      [id],
     );
     await transaction.execute('DELETE FROM spot WHERE id = ?', [id]);
   });

@@ -18,6 +18,8 @@ export interface Catch {
   /** Can outlive its spot, so that restoring the spot links its catches again. */
   spotId: string | null;
   spotName: string | null;
+  /** The water that the spot was linked to. It counts only once the spot is deleted. */
+  spotWaterId: string | null;
   lat: number | null;
   lon: number | null;
   stateCode: Jurisdiction | null;

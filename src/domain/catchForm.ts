@@ -18,7 +18,10 @@ export interface PreparedPhoto {
 export type FormPhoto =
   { kind: 'stored'; fileName: string } | ({ kind: 'prepared' } & PreparedPhoto);
 
-export type CatchLocation = Pick<Catch, 'spotId' | 'spotName' | 'lat' | 'lon' | 'stateCode'>;
+export type CatchLocation = Pick<
+  Catch,
+  'spotId' | 'spotName' | 'spotWaterId' | 'lat' | 'lon' | 'stateCode'
+>;
 
 function createMeasurementSchema(parseInput: (input: string) => ParsedMeasurement) {
   return z.string().transform((input, context) => {
@@ -56,11 +59,18 @@ export type CatchFormInput = z.input<CatchFormSchema>;
 export type CatchFormOutput = z.output<CatchFormSchema>;
 
 export function createEmptyLocation(stateCode: Jurisdiction | null): CatchLocation {
-  return { spotId: null, spotName: null, lat: null, lon: null, stateCode };
+  return { spotId: null, spotName: null, spotWaterId: null, lat: null, lon: null, stateCode };
 }
 
-export function createSpotLocation({ id, name, lat, lon, stateCode }: Spot): CatchLocation {
-  return { spotId: id, spotName: name, lat, lon, stateCode };
+export function createSpotLocation({
+  id,
+  name,
+  waterId,
+  lat,
+  lon,
+  stateCode,
+}: Spot): CatchLocation {
+  return { spotId: id, spotName: name, spotWaterId: waterId, lat, lon, stateCode };
 }
 
 /** The state of `latestCatch` if it belongs to the current trip, whose rules then still apply. */
@@ -88,14 +98,14 @@ export function createEmptyCatchForm(now: Date, stateCode: Jurisdiction | null):
 }
 
 export function createFormFromCatch(record: Catch, language: Language): CatchFormInput {
-  const { spotId, spotName, lat, lon, stateCode, photoFileName } = record;
+  const { spotId, spotName, spotWaterId, lat, lon, stateCode, photoFileName } = record;
   return {
     speciesId: record.speciesId,
     photo: photoFileName === null ? null : { kind: 'stored', fileName: photoFileName },
     lengthCm: String(record.lengthCm ?? '').replace('.', language === 'de' ? ',' : '.'),
     weightG: String(record.weightG ?? ''),
     bait: record.bait ?? '',
-    location: { spotId, spotName, lat, lon, stateCode },
+    location: { spotId, spotName, spotWaterId, lat, lon, stateCode },
     time: getCatchZonedTime(record),
     isKept: record.isKept,
     scannerConfidence: record.scannerConfidence,

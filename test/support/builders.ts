@@ -11,6 +11,7 @@ export function buildCatch(overrides = {}) {
     bait: null,
     spotId: null,
     spotName: null,
+    spotWaterId: null,
     lat: null,
     lon: null,
     stateCode: 'BY',

@@ -58,12 +58,7 @@ export function LocationField({ control, recentSpots, createdSpotId }: LocationF
     const currentPosition = await positionRequest.requestPosition();
     if (currentPosition) {
       const stateCode = await findJurisdiction(runtime, currentPosition);
-      field.onChange({
-        spotId: null,
-        spotName: null,
-        ...currentPosition,
-        stateCode,
-      } satisfies CatchLocation);
+      field.onChange({ ...createEmptyLocation(stateCode), ...currentPosition });
     }
   }
 

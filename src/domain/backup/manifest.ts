@@ -5,7 +5,7 @@ import { BackupError } from './backupError';
 export const BACKUP_FORMAT = 'uferbuch-backup';
 
 /** Raise it whenever an older app would lose something that a new backup holds. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 

@@ -48,6 +48,8 @@ export const catchSchema = z.object({
   bait: nameSchema.nullable(),
   spotId: idSchema.nullable(),
   spotName: nameSchema.nullable(),
+  /** Absent in version 1. */
+  spotWaterId: idSchema.nullable().default(null),
   lat: latitudeSchema.nullable(),
   lon: longitudeSchema.nullable(),
   stateCode: z.enum(JURISDICTIONS).nullable(),

@@ -2,15 +2,19 @@ import { buildCatch, buildSpot } from '../../../test/support/builders';
 import { readTableRows } from '../../../test/support/printedHtml';
 import { createLocale } from '../../i18n/locale';
 import { createTestRuntime } from '../../../test/support/testRuntime';
+import { deleteSpot } from '../../db/spotRepository';
 import { getDefaultReportYear } from '../../domain/yearlyReport';
 import { exportYearlyReport } from '../exportYearlyReport';
 
 const WATER_ID = 'at-1-neusiedler-see';
 
-async function exportHtml(options, year = 2026) {
-  const runtime = await createTestRuntime(options);
+async function exportRuntimeHtml(runtime, year = 2026) {
   await exportYearlyReport(runtime, { year, locale: createLocale('en') });
   return runtime.device.sharedFiles[0].text;
+}
+
+async function exportHtml(options, year) {
+  return exportRuntimeHtml(await createTestRuntime(options), year);
 }
 
 function readHeadings(html) {
@@ -41,6 +45,29 @@ test('a catch counts for the linked water, else the spot name, else "No spot"', 
     ['No spot', '1 catch day'],
   ]);
   expect(html).toContain('Days with catches: 2');
+});
+
+test('the catches of a deleted spot still count for its water', async () => {
+  const spot = buildSpot({ waterId: WATER_ID });
+  const runtime = await createTestRuntime({
+    spots: [spot],
+    catches: [buildCatch({ spotId: spot.id })],
+  });
+
+  await deleteSpot(runtime.userDatabase, spot.id);
+
+  expect(readHeadings(await exportRuntimeHtml(runtime))).toEqual([
+    ['Neusiedler See', '1 catch day'],
+  ]);
+});
+
+test('a catch no longer counts for a water that its spot was unlinked from', async () => {
+  const spot = buildSpot({ name: 'Pond', waterId: null });
+  const catches = [buildCatch({ spotId: spot.id, spotWaterId: WATER_ID })];
+
+  expect(readHeadings(await exportHtml({ catches, spots: [spot] }))).toEqual([
+    ['Pond', '1 catch day'],
+  ]);
 });
 
 test('only kept fish count towards the weight; released and unmarked fish stand apart', async () => {

@@ -47,6 +47,7 @@ const catchRecord = fc.record({
   bait: createOptional(createText(60)),
   spotId: createOptional(id),
   spotName: createOptional(createText(60)),
+  spotWaterId: createOptional(fc.constant('at-1-neusiedler-see')),
   lat: createOptional(createNumber(-90, 90)),
   lon: createOptional(createNumber(-180, 180)),
   stateCode: createOptional(fc.constantFrom(...JURISDICTIONS)),
