@@ -35,3 +35,10 @@ export function findNearestWater(waters: Water[], position: Coordinates): Water 
   );
   return sortWatersByDistance(nearbyWaters, position)[0] ?? null;
 }
+
+/** A river's point can be far from a spot on it, so only a long move away from `water` counts. */
+export function isMoveAwayFromWater(water: Water, from: Coordinates, to: Coordinates): boolean {
+  return (
+    calculateDistanceKm(to, water) - calculateDistanceKm(from, water) > MAX_SUGGESTION_DISTANCE_KM
+  );
+}

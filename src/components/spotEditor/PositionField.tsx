@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import type { Coordinates } from '../../domain/geography';
 import { hasCoastalWaters, JURISDICTIONS, toStateCode } from '../../domain/region';
-import type { Water } from '../../domain/water';
+import { isMoveAwayFromWater, type Water } from '../../domain/water';
 import { useLocale } from '../../hooks/useLocale';
 import { useModal } from '../../hooks/useModal';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
@@ -23,12 +23,17 @@ export function PositionField({ control, waters }: { control: SpotFormControl; w
   const runtime = useRuntime();
   const { t } = useLocale();
   const { field, fieldState } = useController({ control, name: 'location' });
+  const { field: waterField } = useController({ control, name: 'waterId' });
   const error = useSpotFieldError(fieldState);
   const location = field.value;
   const picker = useModal();
   const { status, isBlocked, requestPosition, cancelRequest } = usePositionRequest();
 
   async function moveTo(position: Coordinates) {
+    const linkedWater = waters.find(({ id }) => id === waterField.value);
+    if (linkedWater && location && isMoveAwayFromWater(linkedWater, location, position)) {
+      waterField.onChange(null);
+    }
     field.onChange(await moveSpotLocation(runtime, location, position));
   }
 

@@ -103,6 +103,23 @@ test('an edit keeps the id and the other fields', async () => {
   });
 });
 
+test.each([
+  ['across the lake keeps', { lat: 47.85, lon: 12.5 }, '47.8500, 12.5000', 'de-by-chiemsee'],
+  ['to Hamburg removes', { lat: 53.55, lon: 9.99 }, '53.5500, 9.9900', null],
+])('a move %s the linked water', async (_description, position, positionText, expectedWaterId) => {
+  const spot = buildSpot({ lat: 47.88, lon: 12.38, waterId: 'de-by-chiemsee' });
+  const app = await renderMap({ spots: [spot] });
+  await pressPin('spot', spot.id);
+  await press('Edit spot');
+
+  await press('Place pin');
+  await sendPageMessage({ type: 'mapPressed', position });
+  await press('Use this position');
+  await screen.findByText(positionText);
+
+  expect((await saveNamedSpot(app)).waterId).toBe(expectedWaterId);
+});
+
 test('closing with typed text asks first', async () => {
   await openEditorAtChiemsee();
   await enterText('Name', 'Reed edge');
