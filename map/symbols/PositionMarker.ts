@@ -13,7 +13,7 @@ export class PositionMarker {
   ) {
     this.element = DomUtil.create('span', `symbol ${className}`);
     this.element.setAttribute('role', 'img');
-    DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', this.element)).textContent =
+    DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', this.element)).dataset.glyph =
       glyph;
   }
 

@@ -15,7 +15,8 @@ function appendLabel(parent: HTMLElement, text: string, side: LabelSide): HTMLEl
 function appendRating(label: HTMLElement, rating: number): void {
   const row = DomUtil.create('span', 'rating', label);
   for (let value = 1; value <= MAX_RATING; value++) {
-    DomUtil.create('span', value <= rating ? 'star filled' : 'star', row).textContent = GLYPHS.star;
+    DomUtil.create('span', value <= rating ? 'star filled' : 'star', row).dataset.glyph =
+      GLYPHS.star;
   }
 }
 
@@ -28,7 +29,7 @@ function createPinElement(pin: PinSymbol, texts: MapTexts): HTMLElement {
   const button = DomUtil.create('button', `symbol pin ${pin.kind}`);
   button.setAttribute('aria-label', describePin(pin, texts));
   button.setAttribute('aria-current', String(pin.isSelected));
-  DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', button)).textContent =
+  DomUtil.create('span', 'glyph', DomUtil.create('span', 'head', button)).dataset.glyph =
     GLYPHS[pin.kind];
   if (pin.labelSide) {
     const label = appendLabel(button, pin.name, pin.labelSide);
@@ -41,7 +42,7 @@ function createClusterElement({ kind, count }: ClusterSymbol, texts: MapTexts): 
   const button = DomUtil.create('button', `symbol cluster ${kind}`);
   button.setAttribute('aria-label', `${count} ${texts.clusterKinds[kind]}, ${texts.zoomIn}`);
   const head = DomUtil.create('span', 'head', button);
-  DomUtil.create('span', 'glyph', head).textContent = GLYPHS[kind];
+  DomUtil.create('span', 'glyph', head).dataset.glyph = GLYPHS[kind];
   head.append(String(count));
   return button;
 }

@@ -78,6 +78,11 @@ button:active .head {
   border-radius: 7px;
 }
 
+/* Generated content keeps the glyph out of the pin's text. */
+[data-glyph]::before {
+  content: attr(data-glyph);
+}
+
 .glyph {
   font: calc(var(--size) * 0.62) / 1 Icons;
 }
