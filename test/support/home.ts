@@ -12,6 +12,9 @@ export async function reopenPreview(page, changedParameters = {}) {
 }
 
 /** Taps an option of the conditions sheet, whose accessible name continues with its hint. */
-export function tapOption(page, label) {
-  return page.getByRole('radio', { name: new RegExp(`^${label},`) }).click();
+export async function tapOption(page, label) {
+  const option = page.getByRole('radio', { name: new RegExp(`^${label},`) });
+  // On a busy page the slide-in can pause, which Playwright mistakes for its end.
+  await page.locator('[style*="translateY(0px)"]', { has: option }).waitFor();
+  await option.click();
 }
