@@ -11,20 +11,27 @@ const MAX_LONGITUDE = 180;
 interface MapPin extends MapPosition {
   id: string;
   name: string;
-  rating?: number | null;
+}
+
+interface SpotPin extends MapPin {
+  rating: number | null;
 }
 
 function isPin(value: unknown): boolean {
-  const { id, name, lat, lon, rating = null } = Object(value) as Record<string, unknown>;
+  const { id, name, lat, lon } = Object(value) as Record<string, unknown>;
   return (
     typeof id === 'string' &&
     typeof name === 'string' &&
     typeof lat === 'number' &&
     typeof lon === 'number' &&
     Math.abs(lat) <= MAX_LATITUDE &&
-    Math.abs(lon) <= MAX_LONGITUDE &&
-    (rating === null || SPOT_RATINGS.includes(rating as number))
+    Math.abs(lon) <= MAX_LONGITUDE
   );
+}
+
+function isSpotPin(value: unknown): boolean {
+  const { rating } = Object(value) as SpotPin;
+  return isPin(value) && (rating === null || SPOT_RATINGS.includes(rating));
 }
 
 const positionSchema = z.object({
@@ -33,6 +40,7 @@ const positionSchema = z.object({
 });
 /** One check for the list, because an object schema is too slow for thousands of pins. */
 const pinsSchema = z.custom<MapPin[]>(value => Array.isArray(value) && value.every(isPin));
+const spotPinsSchema = z.custom<SpotPin[]>(value => Array.isArray(value) && value.every(isSpotPin));
 const pinReferenceSchema = z.object({ kind: z.enum(['water', 'spot', 'shop']), id: z.string() });
 const insetSchema = z.number().check(z.gte(0));
 
@@ -50,7 +58,7 @@ const appMessageSchema = z.discriminatedUnion('type', [
     }),
   }),
   z.object({ type: z.literal('setWaters'), waters: pinsSchema }),
-  z.object({ type: z.literal('setSpots'), spots: pinsSchema }),
+  z.object({ type: z.literal('setSpots'), spots: spotPinsSchema }),
   z.object({ type: z.literal('setShops'), shops: pinsSchema }),
   z.object({
     type: z.literal('setLayerVisibility'),

@@ -36,6 +36,7 @@ test.each([
   ['no longitude', { lon: null }],
   ['a latitude beyond the pole', { lat: -91 }],
   ['a longitude beyond 180 degrees', { lon: 181 }],
+  ['no rating field', { rating: undefined }],
   ['a rating of 6', { rating: 6 }],
 ])('a spot with %s invalidates the message', (_description, invalidFields) => {
   const spot = { ...position, id: '1', name: 'Steg', rating: 4 };
