@@ -53,7 +53,7 @@ export async function queryRow<Row>(
 
 /**
  * Reads a whole table as one JSON value, which passes from SQLite to JavaScript faster than
- * hundreds of rows. A REAL may be rounded to 15 digits, so never write the result back.
+ * hundreds of rows. A REAL may be rounded to 15 digits, so a backup must not use it.
  */
 export async function queryTableAsJson<Row>(
   executor: SqlExecutor,
